@@ -1,0 +1,12 @@
+import { insertRecord, updateRecord } from "../../src/db/sql.js";
+
+/** Puts sample households straight into a surveyor's database, with their own dates and states. */
+export const storeHouseholds = (db, households) =>
+  db.write(async (sql) => {
+    for (const { children, state, completedAt, ...household } of households) {
+      await insertRecord(sql, "households", household);
+      for (const child of children) await insertRecord(sql, "children", child);
+      // Last, since an exported household takes no more children.
+      await updateRecord(sql, "households", household.id, { state, completedAt });
+    }
+  });

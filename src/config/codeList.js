@@ -1,0 +1,17 @@
+export const OTHER = "other";
+
+/**
+ * One list drives its picker, its zod enum, its exported label and its import.
+ * Codes are stored and labels are exported, so neither may change once released.
+ */
+export function defineCodeList(entries) {
+  const options = entries.map(([code, label, details]) => ({ code, label, ...details }));
+  const labels = new Map(options.map(({ code, label }) => [code, label]));
+  const byLabel = new Map(options.map((option) => [option.label, option]));
+  return {
+    options,
+    codes: [...labels.keys()],
+    labelOf: (code) => labels.get(code),
+    withLabel: (label) => byLabel.get(label),
+  };
+}

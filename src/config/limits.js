@@ -1,0 +1,25 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+export const NAME_LENGTH = { min: 2, max: 80 };
+export const HOUSEHOLD_NO_LENGTH = { min: 1, max: 20 };
+export const MEMBER_COUNT = { min: 1, max: 30 };
+export const SCHOOL_CLASS = { min: 1, max: 12 };
+export const MAX_TEXT_LENGTH = 120;
+export const MAX_CHILD_AGE = 18;
+export const SCHOOL_AGE = 6;
+export const MIN_AGE_OVER_CLASS = 4;
+export const MIN_AGE_AT_LEAVING = 5;
+
+export const PIN_LENGTH = { min: 4, max: 6 };
+export const ATTEMPTS_BEFORE_LOCKOUT = 5;
+export const LOCKOUT_MS = 60_000;
+export const LOCK_AFTER_BACKGROUND_MS = 5 * 60_000;
+
+export const BACKUP_REMINDER_DAYS = 3;
+export const LOW_STORAGE_BYTES = 20 * MB;
+export const WORKSHEET_ROWS = 1_048_576;
+
+export const MAX_IMPORT_FILE_BYTES = 250 * MB;
+export const MAX_IMPORT_ROW_BYTES = 64 * KB;
+export const MAX_IMPORT_CELL_LENGTH = 1000;

@@ -1,0 +1,35 @@
+import { AppError } from "../utils/errors.js";
+import { MIGRATIONS } from "./migrations/index.js";
+import { firstRow } from "./sql.js";
+import { inTransaction } from "./transaction.js";
+
+// A 32 MB page cache halves a district's import: every page that leaves it is encrypted again.
+const SETTINGS = "PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -32768";
+
+async function migrate(connection) {
+  const { user_version: version } = await firstRow(connection, "PRAGMA user_version");
+  if (version > MIGRATIONS.length) {
+    throw new AppError(
+      "newer_database",
+      "A newer release of Dehleez wrote this data. Update the app to open it.",
+    );
+  }
+  for (let next = version; next < MIGRATIONS.length; next++) {
+    await inTransaction(connection, (sql) =>
+      sql.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
+    );
+  }
+}
+
+/** Opens a database file and brings it up to this release's schema. */
+export async function openConnection(device, uri, key) {
+  const connection = await device.database.open(uri, key);
+  try {
+    await connection.exec(SETTINGS);
+    await migrate(connection);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}

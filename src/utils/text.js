@@ -1,0 +1,33 @@
+// Where zero stands in each script: Arabic, Urdu, the nine Brahmic scripts, Ol Chiki and Meitei.
+const ZEROS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0x1c50, 0xabf0,
+];
+const DIGIT_VALUES = new Map(
+  ZEROS.flatMap((zero) =>
+    Array.from({ length: 10 }, (_, value) => [String.fromCharCode(zero + value), String(value)]),
+  ),
+);
+const SCRIPT_DIGIT = new RegExp(`[${[...DIGIT_VALUES.keys()].join("")}]`, "g");
+
+export const toAsciiDigits = (text) =>
+  text.replace(SCRIPT_DIGIT, (digit) => DIGIT_VALUES.get(digit));
+
+export const cleanText = (text) => text.trim().normalize("NFC");
+
+/** The same for two names that differ only in case or spacing. */
+export const foldName = (name) => name.normalize("NFC").toLowerCase().replace(/\s+/g, "");
+
+/** Groups digits as India does: 3,00,000. */
+export const formatCount = (count) => String(count).replace(/\B(?=(\d\d)*\d{3}$)/g, ",");
+
+export const countOf = (count, one, many = `${one}s`) =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+export const countOfChildren = (count) => countOf(count, "child", "children");
+
+export function formatBytes(bytes) {
+  const megabytes = bytes / 1024 / 1024;
+  if (megabytes < 1) return `${Math.ceil(bytes / 1024)} KB`;
+  const [size, unit] = megabytes < 1024 ? [megabytes, "MB"] : [megabytes / 1024, "GB"];
+  return `${Math.floor(size * 10) / 10} ${unit}`;
+}
