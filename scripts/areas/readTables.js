@@ -1,0 +1,41 @@
+import fs from "node:fs";
+import Papa from "papaparse";
+import XLSX from "xlsx";
+import { readText } from "./readText.js";
+
+const WORKBOOK = /\.(xls[xmb]?|xml|ods)$/i;
+const DELIMITERS = [",", ";", "\t", "|"];
+
+// SheetJS alone reads both the portal's XML ".xls" and the binary one that Excel saves it as.
+function openWorkbook(file) {
+  const bytes = fs.readFileSync(file);
+  try {
+    return XLSX.read(bytes);
+  } catch (cause) {
+    throw new Error(`The workbook cannot be read (${cause.message}). Download it again.`, {
+      cause,
+    });
+  }
+}
+
+const readSheets = (file) =>
+  Object.values(openWorkbook(file).Sheets).map((sheet) =>
+    XLSX.utils.sheet_to_json(sheet, { header: 1, range: 0, defval: "" }),
+  );
+
+function readDelimited(file) {
+  const text = readText(file).replace(/\r\n?/g, "\n");
+  // Title rows mislead papaparse's own guess, which looks at the first lines alone.
+  const [delimiter] = DELIMITERS.toSorted((a, b) => text.split(b).length - text.split(a).length);
+  const { data, errors } = Papa.parse(text, { delimiter, newline: "\n" });
+  if (errors.length > 0) {
+    throw new Error(`Row ${errors[0].row + 1} cannot be read as CSV. ${errors[0].message}.`);
+  }
+  return data;
+}
+
+/** Each sheet of a workbook, or the one table of a text file, as rows of trimmed text. */
+export function readTables(file) {
+  const tables = WORKBOOK.test(file) ? readSheets(file) : [readDelimited(file)];
+  return tables.map((rows) => rows.map((row) => row.map((cell) => String(cell).trim())));
+}

@@ -1,0 +1,4 @@
+import fs from "node:fs";
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
+
+export const readText = (file) => legacyHookDecode(fs.readFileSync(file));
