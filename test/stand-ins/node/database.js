@@ -1,29 +1,47 @@
 import Database from "better-sqlite3-multiple-ciphers";
+import { storageError, translatingErrors } from "../../../src/device/errors.js";
+import { boundParams } from "../sqlParams.js";
 
-const bound = (params = []) =>
-  Array.isArray(params)
-    ? params
-    : [
-        Object.assign(
-          Object.create(null),
-          ...Object.entries(params).map(([name, value]) => ({ [name.slice(1)]: value })),
-        ),
-      ];
+const AS_ON_THE_PHONE = "PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY";
 
-/** Real SQLite on a file that is really encrypted, in SQLCipher 4's format. */
-export const createDatabase = () => ({
-  async open(uri, key) {
-    const file = new Database(uri);
-    file.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${key}'"`);
-    return {
-      exec: async (sql) => void file.exec(sql),
-      async run(sql, params) {
-        const { changes, lastInsertRowid } = file.prepare(sql).run(...bound(params));
-        return { changes, lastInsertRowId: lastInsertRowid };
-      },
-      all: async (sql, params) => file.prepare(sql).all(...bound(params)),
-      isInTransaction: async () => file.inTransaction,
-      close: async () => void file.close(),
-    };
-  },
-});
+export const bound = (params) => boundParams(params, (name) => name.slice(1));
+
+/** A file in SQLCipher 4's format, not yet keyed. */
+export const openCipherFile = (path) =>
+  new Database(path).exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; ${AS_ON_THE_PHONE}`);
+
+function openKeyed(path, key) {
+  const file = openCipherFile(path);
+  try {
+    return file.exec(`PRAGMA key = "x'${key}'"; SELECT count(*) FROM sqlite_schema`);
+  } catch (error) {
+    file.close();
+    throw error;
+  }
+}
+
+const connectionTo = (file, key) =>
+  translatingErrors(storageError, {
+    exec: (sql) => void file.exec(sql),
+    run(sql, params) {
+      const { changes, lastInsertRowid } = file.prepare(sql).run(bound(params));
+      return { changes, lastInsertRowId: lastInsertRowid };
+    },
+    all: (sql, params) => file.prepare(sql).all(bound(params)),
+    isInTransaction: () => file.inTransaction,
+    // This SQLite has no sqlcipher_export, and its VACUUM INTO keeps the key.
+    copyTo(uri, copyKey) {
+      file.prepare("VACUUM INTO ?").run(uri);
+      const copy = openKeyed(uri, key);
+      try {
+        copy.exec(`PRAGMA rekey = "x'${copyKey}'"`);
+      } finally {
+        copy.close();
+      }
+    },
+    close: () => void file.close(),
+  });
+
+/** Real SQLite on a file that is really encrypted. */
+export const createDatabase = () =>
+  translatingErrors(storageError, { open: (uri, key) => connectionTo(openKeyed(uri, key), key) });

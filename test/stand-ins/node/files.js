@@ -1,52 +1,62 @@
+import { Buffer } from "node:buffer";
 import fs from "node:fs";
+import { storageError, translatingErrors } from "../../../src/device/errors.js";
 
-/** Real files under `folder`, where a URI is a path. */
-export function createFiles(folder) {
+function describeEntry(folderUri, name) {
+  const stats = fs.statSync(folderUri + name);
+  const isFolder = stats.isDirectory();
+  const uri = folderUri + name + (isFolder ? "/" : "");
+  return { name, uri, isFolder, modifiedAt: Math.round(stats.mtimeMs) };
+}
+
+function openReader(uri) {
+  const handle = fs.openSync(uri, "r");
+  return translatingErrors(storageError, {
+    read(maxBytes) {
+      const bytes = new Uint8Array(maxBytes);
+      return bytes.subarray(0, fs.readSync(handle, bytes));
+    },
+    close: () => fs.closeSync(handle),
+  });
+}
+
+/** Real files under `folder`, where a URI is a path. What is made here is dated by `clock`. */
+export function createFiles(folder, clock) {
   const documentsDir = `${folder}/documents/`;
   const cacheDir = `${folder}/cache/`;
   [documentsDir, cacheDir].forEach((dir) => fs.mkdirSync(dir, { recursive: true }));
-  return {
-    documentsDir,
-    cacheDir,
-    exists: async (uri) => fs.existsSync(uri),
-    sizeOf: async (uri) => fs.statSync(uri).size,
-    async freeSpace() {
+  const stamp = (uri) => fs.utimesSync(uri, clock.now() / 1000, clock.now() / 1000);
+
+  const calls = translatingErrors(storageError, {
+    exists: (uri) => fs.existsSync(uri),
+    sizeOf: (uri) => fs.statSync(uri).size,
+    freeSpace() {
       const { bavail, bsize } = fs.statfsSync(folder);
       return bavail * bsize;
     },
-    makeFolder: async (uri) => void fs.mkdirSync(uri, { recursive: true }),
-    list: async (uri) =>
-      (fs.existsSync(uri) ? fs.readdirSync(uri) : []).map((name) => {
-        const stats = fs.statSync(uri + name);
-        const isFolder = stats.isDirectory();
-        return {
-          name,
-          uri: uri + name + (isFolder ? "/" : ""),
-          isFolder,
-          modifiedAt: stats.mtimeMs,
-        };
-      }),
-    async move(from, to) {
+    makeFolder(uri) {
+      if (fs.mkdirSync(uri, { recursive: true })) stamp(uri);
+    },
+    list: (uri) =>
+      fs.existsSync(uri) ? fs.readdirSync(uri).map((name) => describeEntry(uri, name)) : [],
+    move(from, to) {
       if (fs.existsSync(to)) throw new Error("Destination already exists");
       fs.renameSync(from, to);
     },
-    remove: async (uri) => fs.rmSync(uri, { recursive: true, force: true }),
-    async openWriter(uri) {
+    remove: (uri) => fs.rmSync(uri, { recursive: true, force: true }),
+    openWriter(uri) {
       const handle = fs.openSync(uri, "wx");
-      return {
-        write: async (data) => fs.writeSync(handle, data),
-        close: async () => fs.closeSync(handle),
-      };
-    },
-    async openReader(uri) {
-      const handle = fs.openSync(uri, "r");
-      return {
-        async read(maxBytes) {
-          const bytes = new Uint8Array(maxBytes);
-          return bytes.subarray(0, fs.readSync(handle, bytes));
+      stamp(uri);
+      return translatingErrors(storageError, {
+        write(data) {
+          fs.writeFileSync(handle, data);
+          stamp(uri);
+          return Buffer.byteLength(data);
         },
-        close: async () => fs.closeSync(handle),
-      };
+        close: () => fs.closeSync(handle),
+      });
     },
-  };
+    openReader,
+  });
+  return { documentsDir, cacheDir, ...calls };
 }

@@ -1,62 +1,43 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
-import fs from "node:fs";
+import { writeToCache } from "../cacheCopy.js";
 import { createKeyValue } from "../keyValue.js";
+import { createRunningClock, createStoppedClock } from "./clock.js";
 import { createDatabase } from "./database.js";
 import { createFiles } from "./files.js";
 
-/** A clock that stands still until it is set or advanced. */
-function createClock(start) {
-  let now, offset;
-  let elapsed = 0;
-  const clock = {
-    now: () => now,
-    utcOffsetMinutes: () => offset,
-    monotonic: () => elapsed,
-    yieldToScreen: async () => {},
-    /** As a user sets the phone's clock and zone: no time passes. */
-    set(timestamp) {
-      now = Date.parse(timestamp);
-      offset = (Date.parse(`${timestamp.slice(0, 19)}Z`) - now) / 60_000;
-    },
-    advance(milliseconds) {
-      now += milliseconds;
-      elapsed += milliseconds;
-    },
-  };
-  clock.set(start);
-  return clock;
-}
-
-/** The device for Node, with its files under `folder`. */
+/**
+ * The device for Node, with its files under `folder`. Its clock stands at the timestamp `now`, or
+ * is the real one when that is left out.
+ */
 export function createNodeDevice({ folder, now }) {
-  const files = createFiles(folder);
+  const clock = now ? createStoppedClock(now) : createRunningClock();
+  const files = createFiles(folder, clock);
   const [shared, printed, picks, dates, buzzes] = [[], [], [], [], []];
   const listeners = new Set();
-  function writeToCache(subfolder, content) {
-    const uri = `${files.cacheDir}${subfolder}/${randomUUID()}`;
-    fs.mkdirSync(files.cacheDir + subfolder, { recursive: true });
-    fs.writeFileSync(uri, content);
-    return uri;
-  }
+  const cacheCopy = (folder, content) =>
+    writeToCache(files, { folder, name: randomUUID(), content });
   return {
     database: createDatabase(),
     secrets: createKeyValue(),
     settings: createKeyValue(),
-    files,
+    // A copy, so that a fault put on the app's files spares the picker and the printer.
+    files: { ...files },
     sharing: { shared, share: async (uri, options) => void shared.push({ uri, ...options }) },
     filePicker: {
       /** What the user picks next: `[{ name, content }]`. */
       willPick: (chosen) => picks.push(chosen),
-      pick: async () =>
-        (picks.shift() ?? []).map(({ name, content }) => {
-          const uri = writeToCache("DocumentPicker", content);
-          return { name, uri, size: fs.statSync(uri).size };
-        }),
+      pick: () =>
+        Promise.all(
+          (picks.shift() ?? []).map(async ({ name, content }) => ({
+            name,
+            ...(await cacheCopy("DocumentPicker", content)),
+          })),
+        ),
     },
     datePicker: { willPick: (date) => dates.push(date), pick: async () => dates.shift() ?? null },
     printer: {
       printed,
-      toPdf: async (html) => writeToCache("Print", html),
+      toPdf: async (html) => (await cacheCopy("Print", html)).uri,
       print: async (html) => void printed.push(html),
     },
     crypto: {
@@ -69,7 +50,7 @@ export function createNodeDevice({ folder, now }) {
       success: async () => void buzzes.push("success"),
       error: async () => void buzzes.push("error"),
     },
-    clock: createClock(now),
+    clock,
     appState: {
       subscribe(listener) {
         listeners.add(listener);

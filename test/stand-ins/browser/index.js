@@ -1,0 +1,54 @@
+import { Asset } from "expo-asset";
+import initSqlJs from "sql.js/dist/sql-wasm-browser.js";
+import sqliteWasm from "sql.js/dist/sql-wasm-browser.wasm";
+import { clock } from "../../../src/device/clock.js";
+import { crypto } from "./crypto.js";
+import { createDatabase } from "./database.js";
+import { datePicker } from "./datePicker.js";
+import { createFilePicker } from "./filePicker.js";
+import { createDisk } from "./files.js";
+import { createPrinter } from "./printer.js";
+import { createSharing } from "./sharing.js";
+import { openShelves } from "./storage.js";
+
+/** Removes all that the device has stored. Reload the page afterwards. */
+export { emptyShelves as eraseBrowserDevice } from "./storage.js";
+
+const keyValueOn = (shelf) => ({
+  get: async (name) => (await shelf.get(name)) ?? null,
+  set: (name, text) => shelf.update({ put: { [name]: text } }),
+  remove: (name) => shelf.update({ remove: [name] }),
+  clear: async () => shelf.update({ remove: await shelf.keys() }),
+});
+
+const appState = {
+  subscribe(listener) {
+    const onChange = () => listener(document.hidden ? "background" : "active");
+    document.addEventListener("visibilitychange", onChange);
+    return () => document.removeEventListener("visibilitychange", onChange);
+  },
+  hideFromSwitcher: async () => {},
+};
+
+/** The device for a browser. It keeps its data over a reload, and encrypts none of it. */
+export async function createBrowserDevice() {
+  const [shelves, SQL] = await Promise.all([
+    openShelves(),
+    initSqlJs({ locateFile: () => Asset.fromModule(sqliteWasm).uri }),
+  ]);
+  const disk = createDisk(shelves.files);
+  return {
+    database: createDatabase(SQL, disk),
+    secrets: keyValueOn(shelves.secrets),
+    settings: keyValueOn(shelves.settings),
+    files: disk.files,
+    sharing: createSharing(disk),
+    filePicker: createFilePicker(disk.files),
+    datePicker,
+    printer: createPrinter(disk.files),
+    crypto,
+    haptics: { success: async () => {}, error: async () => {} },
+    clock,
+    appState,
+  };
+}
