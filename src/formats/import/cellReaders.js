@@ -1,0 +1,64 @@
+import { COLUMNS } from "../columns.js";
+import { typedText, valueText, visibleText } from "./cellText.js";
+import { createLabelFinder } from "./labels.js";
+import { numberOf } from "./numbers.js";
+import { COLUMN_REJECTIONS } from "./rejections.js";
+
+const OUR_ID = /^[\da-f][\da-f-]*$/;
+const NO_VALUE = /^(-+|n\/?a|nan|null|none|nil|#(n\/a|ref!|value!|name\?))$/i;
+const LOST_SCRIPT = "???";
+const AGES = Array.from({ length: 100 }, (_, age) => String(age));
+
+/** Empty also where a tool or a person has written that there is no value. */
+function presentText(cell) {
+  const text = visibleText(cell);
+  return NO_VALUE.test(text) ? "" : text;
+}
+
+const readId = (cell) => (OUR_ID.test(cell) ? cell : presentText(cell).toLowerCase() || null);
+
+const readName = (cell) => (cell.includes(LOST_SCRIPT) ? null : typedText(cell));
+
+function findInteger(cell) {
+  const number = numberOf(valueText(cell));
+  return Number.isSafeInteger(number) ? String(number) : null;
+}
+
+/** Looks a cell up among our own spellings first, as `find` costs many times more. */
+function readerOf({ name }, ourSpellings, find) {
+  const isNeeded = name in COLUMN_REJECTIONS;
+  const ours = new Set(isNeeded ? ourSpellings : ["", ...ourSpellings]);
+  return (cell) => (ours.has(cell) ? cell : (find(cell) ?? (isNeeded ? null : presentText(cell))));
+}
+
+const BY_KIND = {
+  id: () => readId,
+  text: () => typedText,
+  integer: (column) => readerOf(column, AGES, findInteger),
+  label(column) {
+    const labels = column.list.options.map(({ label }) => label);
+    return readerOf(column, labels, createLabelFinder(column));
+  },
+};
+
+const BY_NAME = {
+  District: () => visibleText,
+  Block: () => (cell) => presentText(cell) || null,
+  HeadName: () => readName,
+  ChildName: () => readName,
+  Age: (column) => readerOf(column, AGES, (cell) => AGES[findInteger(cell)] ?? null),
+  DeviceTag: () => (cell) => visibleText(cell).toUpperCase(),
+};
+
+let sharedReaders;
+
+/**
+ * One function a column. Each gives its cell in our own spelling, or null if the row must be
+ * rejected. Only `dateReaders` depend on the file, so the others are built once.
+ */
+export function cellReadersWith(dateReaders) {
+  sharedReaders ??= COLUMNS.map((column) =>
+    (BY_NAME[column.name] ?? BY_KIND[column.kind])?.(column),
+  );
+  return COLUMNS.map(({ kind }, index) => sharedReaders[index] ?? dateReaders[kind]);
+}

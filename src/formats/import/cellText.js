@@ -1,0 +1,20 @@
+import { cleanText } from "../../utils/text.js";
+
+const GUARDED_FORMULA = /^'+[=+\-@\t\r]/;
+
+/** Spaces that `trim` leaves: controls, zero-width spaces and direction marks. Joiners are letters. */
+export const INVISIBLE =
+  "\\0-\\x08\\x0E-\\x1F\\x85\\u180E\\u200B\\u200E\\u200F\\u202A-\\u202E\\u2060";
+const INVISIBLES = new RegExp(`[${INVISIBLE}]`, "g");
+
+/** What a person typed: trimmed, NFC, and without the apostrophe that guards a formula. */
+export function typedText(cell) {
+  const text = cleanText(cell);
+  return text[0] === "'" && GUARDED_FORMULA.test(text) ? text.slice(1) : text;
+}
+
+/** What the app wrote by itself, where nothing invisible belongs. */
+export const visibleText = (cell) => typedText(cell.replace(INVISIBLES, ""));
+
+/** A number, date or label, less the apostrophe that tells a spreadsheet to leave it as text. */
+export const valueText = (cell) => visibleText(cell).replace(/^'/, "");

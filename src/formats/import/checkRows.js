@@ -1,0 +1,73 @@
+import { countOf, toAsciiDigits } from "../../utils/text.js";
+import { AT, COLUMNS } from "../columns.js";
+import { cellReadersWith } from "./cellReaders.js";
+import { typedText } from "./cellText.js";
+import { createDateReaders } from "./dateCells.js";
+import { COLUMN_REJECTIONS, REJECTIONS } from "./rejections.js";
+
+const WIDTH = COLUMNS.length;
+const FORMATTED_NUMBER = /^(\d+|[1-9]\d{0,2}(?:,\d\d\d?)*,\d{3})(?:\.0+|,00?)?$/;
+const OUR_HOUSEHOLD_NO = /^\w*$/;
+
+/** A completed household's number is letters and digits, so 12.0 and 1,204 are a spreadsheet's. */
+function completedHouseholdNo(text) {
+  if (OUR_HOUSEHOLD_NO.test(text)) return text;
+  return FORMATTED_NUMBER.exec(toAsciiDigits(text))?.[1].replace(/,/g, "") ?? text;
+}
+
+const rejection = ({ cells, line }, reason, detail) => ({
+  line,
+  child: typedText(cells[AT.ChildName] ?? ""),
+  reason,
+  detail,
+});
+
+function rejectShape(record) {
+  if (record.isCut) return rejection(record, REJECTIONS.cutShort, "");
+  const count = record.cells.length;
+  const reason = count < WIDTH ? REJECTIONS.tooFewCells : REJECTIONS.tooManyCells;
+  return rejection(record, reason, `${countOf(count, "cell")}, not ${WIDTH}`);
+}
+
+/** Sorts records into `rows` in our own spelling, each ending in its line number, and `rejected`. */
+export function checkRows(records, { today, utcOffsetMinutes, order }) {
+  const dateReaders = createDateReaders({ today, utcOffsetMinutes, order });
+  const readers = cellReadersWith(dateReaders);
+  const rows = [];
+  const rejected = [];
+  // Most cells repeat the row above, and are not read again.
+  let cellsAbove = COLUMNS.map(() => null);
+  const values = [...cellsAbove, 0];
+
+  function rejectCell(record, index) {
+    const { name, kind } = COLUMNS[index];
+    const cell = record.cells[index];
+    const doubt = kind in dateReaders && dateReaders.doubtAbout(cell);
+    return rejection(record, doubt || COLUMN_REJECTIONS[name], typedText(cell));
+  }
+
+  function check(record) {
+    const { cells } = record;
+    if (record.isCut || cells.length !== WIDTH) return rejected.push(rejectShape(record));
+    for (let index = 0; index < WIDTH; index++) {
+      if (cells[index] !== cellsAbove[index]) values[index] = readers[index](cells[index]);
+    }
+    cellsAbove = cells;
+    const unread = values.indexOf(null);
+    if (unread >= 0) return rejected.push(rejectCell(record, unread));
+
+    const row = values.slice();
+    row[WIDTH] = record.line;
+    // A draft's row keeps what was typed, valid or not.
+    if (row[AT.SurveyedAt] !== "") {
+      if (row[AT.DOB] > today && row[AT.DOB] > row[AT.SurveyedAt]) {
+        return rejected.push(rejection(record, REJECTIONS.bornInFuture, typedText(cells[AT.DOB])));
+      }
+      row[AT.HouseholdNo] = completedHouseholdNo(row[AT.HouseholdNo]);
+    }
+    return rows.push(row);
+  }
+
+  records.forEach(check);
+  return { rows, rejected };
+}

@@ -1,0 +1,49 @@
+import { yearOf } from "../../utils/dates.js";
+import { AT, HEADER } from "../columns.js";
+import { valueText } from "./cellText.js";
+import { dateParts } from "./dateParts.js";
+import { numberOf } from "./numbers.js";
+import { DATE_DOUBTS } from "./rejections.js";
+
+const STARTS_WITH_YEAR = /^\d{4}-/;
+
+/** What is known before the whole file has been looked at. */
+export const UNKNOWN_ORDER = { hasDayFirst: false, hasMonthFirst: false, mayBeYearFirst: true };
+
+/** `{ date }`, or `{ doubt }` where the file's `order` does not choose between the readings. */
+export function settleDate({ dayFirst, monthFirst, yearFirst }, order) {
+  if (yearFirst && order.mayBeYearFirst) return { doubt: DATE_DOUBTS.yearFirst };
+  if (!dayFirst || !monthFirst || dayFirst === monthFirst) return { date: dayFirst ?? monthFirst };
+  if (order.hasDayFirst === order.hasMonthFirst) {
+    return { doubt: order.hasDayFirst ? DATE_DOUBTS.conflict : DATE_DOUBTS.unsettled };
+  }
+  return { date: order.hasDayFirst ? dayFirst : monthFirst };
+}
+
+/** Gathers what a file's dates show about their order. */
+export function createOrderSurvey(today) {
+  const thisYear = yearOf(today);
+  const order = { ...UNKNOWN_ORDER };
+  let yearFirstLead = 0;
+
+  function note(cell) {
+    if (STARTS_WITH_YEAR.test(cell)) return null;
+    const parts = dateParts(valueText(cell), thisYear);
+    if (parts && !parts.monthFirst) order.hasDayFirst = true;
+    if (parts && !parts.dayFirst) order.hasMonthFirst = true;
+    return parts;
+  }
+
+  function add({ cells }) {
+    if (cells.length !== HEADER.length) return;
+    note(cells[AT.SurveyedAt]);
+    const born = note(cells[AT.DOB]);
+    if (!born?.yearFirst) return;
+    // 15-03-04 has a part above 12 even if that is its year. Only the ages can show it.
+    const birthYear = thisYear - numberOf(valueText(cells[AT.Age]));
+    const fits = (date) => Number(Math.abs(birthYear - 1 - yearOf(date)) <= 2);
+    yearFirstLead += fits(born.yearFirst) - fits(born.dayFirst ?? born.monthFirst);
+  }
+
+  return { add, result: () => ({ ...order, mayBeYearFirst: yearFirstLead > 0 }) };
+}

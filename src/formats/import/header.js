@@ -1,0 +1,99 @@
+import Papa from "papaparse";
+import { MAX_IMPORT_ROW_BYTES } from "../../config/limits.js";
+import { HEADER } from "../columns.js";
+import { visibleText } from "./cellText.js";
+import { refuse } from "./refusals.js";
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const HALF_THE_COLUMNS = HEADER.length / 2;
+const SHOWN_LENGTH = 40;
+const LEADING_ID = /^\W*[\da-f]{8}-[\da-f]{4}-/i;
+const STATUS = /enrolled$|^dropout$/i;
+
+const looseName = (name) => name.toLowerCase().replace(/[^a-z]/g, "");
+const LOOSE_NAMES = new Set(HEADER.map(looseName));
+
+const isCloser = (one, other) =>
+  !other || (one.known - other.known || one.names.length - other.names.length) > 0;
+
+/** The line's cells under the separator that shows most of our column names. */
+function asHeader(text, line) {
+  return SEPARATORS.map((separator) => {
+    const [cells = []] = Papa.parse(text, { delimiter: separator, newline: "\n" }).data;
+    // papaparse leaves the quotes on a cell that has a space before them.
+    const names = cells.map((cell) => visibleText(cell).replace(/^"(.*)"$/, "$1"));
+    while (names[names.length - 1] === "") names.pop();
+    const known = names.filter((name) => LOOSE_NAMES.has(looseName(name))).length;
+    return { separator, names, known, line };
+  }).reduce((best, reading) => (isCloser(reading, best) ? reading : best));
+}
+
+function differenceOf({ names, known }) {
+  const at = [...HEADER, undefined].findIndex((name, index) => name !== names[index]);
+  if (at < 0) return null;
+  const column = `column ${at + 1}`;
+  if (!names[at]) return `${column} should be "${HEADER[at]}" but is missing`;
+  // With none of our names, the line may be about a person.
+  if (known === 0) return `${column} should be "${HEADER[at]}"`;
+  const found = `"${names[at].slice(0, SHOWN_LENGTH)}"`;
+  return at < HEADER.length
+    ? `${column} should be "${HEADER[at]}" but is ${found}`
+    : `${column}, ${found}, is extra`;
+}
+
+function separatorOf(header) {
+  const difference = differenceOf(header);
+  if (difference) throw refuse.wrongHeader(header.line, difference);
+  return header.separator;
+}
+
+const isChildRow = (text, { names }) =>
+  LEADING_ID.test(text) ||
+  (names.length >= HEADER.length && names.filter((name) => STATUS.test(name)).length === 1);
+
+function isStartOfHeader({ names }) {
+  const [start, whole] = [names.join().replace('"', ""), HEADER.join()];
+  return names.length > 0 && start !== whole && whole.startsWith(start);
+}
+
+/** Looks for the header below any title lines. */
+export function createHeaderSearch() {
+  let closest = null;
+  let searched = 0;
+
+  const failure = () =>
+    closest?.names.length
+      ? refuse.wrongHeader(closest.line, differenceOf(closest))
+      : refuse.empty();
+
+  /** The separator if this line is the header, or null for a title. */
+  function offer(text, line, hasLineEnd) {
+    if (text.includes("\0")) throw refuse.otherEncoding();
+    const header = asHeader(text, line);
+    if (!hasLineEnd && isStartOfHeader(header)) throw refuse.cutInHeader();
+    if (header.known >= HALF_THE_COLUMNS) return separatorOf(header);
+    // Sorting a sheet moves its header down, and the rows above must not pass for titles.
+    if (isChildRow(text, header)) throw refuse.rowBeforeHeader(line, HEADER[0]);
+    if (isCloser(header, closest)) closest = header;
+    searched += text.length;
+    if (searched > MAX_IMPORT_ROW_BYTES) throw failure();
+    return null;
+  }
+
+  return { offer, failure };
+}
+
+/**
+ * Where files were pasted together: `{ separator, rowBefore }` if the line holds another header.
+ * It shares its line with a row when the file above had no last line end.
+ */
+export function findRepeatedHeader(text, line) {
+  const at = text.indexOf(HEADER[0]);
+  if (at < 0) return null;
+  const start = text[at + HEADER[0].length] === '"' ? Math.max(at - 1, 0) : at;
+  const tail = asHeader(text.slice(start), line);
+  if (!differenceOf(tail)) return { separator: tail.separator, rowBefore: text.slice(0, start) };
+  const whole = asHeader(text, line);
+  if (whole.known < HALF_THE_COLUMNS || LEADING_ID.test(text)) return null;
+  return { separator: separatorOf(whole), rowBefore: "" };
+}

@@ -1,0 +1,64 @@
+import Papa from "papaparse";
+import { MAX_IMPORT_CELL_LENGTH } from "../../config/limits.js";
+import { AT, HEADER } from "../columns.js";
+import { typedText, visibleText } from "./cellText.js";
+import { readText } from "./readText.js";
+import { refuse } from "./refusals.js";
+import { createRowCutter } from "./rowCutter.js";
+
+const DEVICE_TAG_LENGTH = 6;
+const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
+
+const isBlank = (cell) => cell === "" || visibleText(cell) === "";
+const isTooLong = (cell) => Array.from(typedText(cell)).length > MAX_IMPORT_CELL_LENGTH;
+
+/** Rows without quotes are parsed apart, since one quote turns papaparse's fast mode off. */
+function addCells(rows) {
+  const batches = {};
+  for (const row of rows) {
+    const batch = (batches[row.separator] ??= { plain: [], quoted: [] });
+    (row.hasQuotes ? batch.quoted : batch.plain).push(row);
+  }
+  for (const [delimiter, { plain, quoted }] of Object.entries(batches)) {
+    for (const batch of [plain, quoted]) {
+      const text = batch.map((row) => row.text).join("\n");
+      const { data } = Papa.parse(`${text}\n`, { delimiter, newline: "\n" });
+      batch.forEach((row, index) => (row.cells = data[index]));
+    }
+  }
+}
+
+function holdsValues({ cells, text }) {
+  const first = cells[0][0];
+  if (cells.length >= HEADER.length && first > " " && first <= "~") return true;
+  return !cells.every(isBlank) && !SEPARATOR_LINE.test(text);
+}
+
+function finish(row) {
+  const { cells, text, line } = row;
+  if (text.length > MAX_IMPORT_CELL_LENGTH && cells.some(isTooLong)) throw refuse.cellTooLong(line);
+  while (cells.length > HEADER.length && isBlank(cells[cells.length - 1])) cells.pop();
+  if (!row.hasLineEnd) {
+    // The last cell has a fixed length, which tells a whole row from one cut inside it.
+    const deviceTag = visibleText(cells[AT.DeviceTag] ?? "");
+    row.isCut = row.hasOpenQuote || deviceTag.length < DEVICE_TAG_LENGTH;
+  }
+}
+
+/**
+ * Awaits `onRecords(records, bytesRead)` for each piece of the file. A record is a row that is not
+ * empty, as `{ cells, line, isCut }`, with its cells as the file spells them.
+ */
+export async function readRecords(file, pieceBytes, onRecords) {
+  const cutRows = createRowCutter();
+  let cutShort = false;
+  await readText(file, pieceBytes, ({ text, bytesRead, isLast, endsInsideLetter }) => {
+    const rows = cutRows(text, isLast);
+    addCells(rows);
+    const records = rows.filter(holdsValues);
+    records.forEach(finish);
+    cutShort ||= endsInsideLetter || records.some((record) => record.isCut);
+    return onRecords(records, bytesRead);
+  });
+  return { cutShort };
+}

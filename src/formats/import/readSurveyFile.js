@@ -1,0 +1,47 @@
+import { checkRows } from "./checkRows.js";
+import { createOrderSurvey, UNKNOWN_ORDER } from "./dateOrder.js";
+import { readRecords } from "./readRecords.js";
+import { DATE_DOUBTS } from "./rejections.js";
+
+const DOUBTS = new Set(Object.values(DATE_DOUBTS));
+
+/**
+ * Reads `file`, `{ size, open }`, and awaits `onPiece({ rows, rejected, bytesRead })` for each piece.
+ * A row is its 28 cells in our own spelling and then its line number; a rejection is
+ * `{ line, child, reason, detail }`. `bytesRead` never falls, and ends at the file's size.
+ *
+ * Resolves `{ cutShort }`. Throws the AppError `file_refused`, possibly after some pieces.
+ */
+export async function readSurveyFile(
+  file,
+  { onPiece, today, utcOffsetMinutes, pieceBytes = 256 * 1024 },
+) {
+  let order = UNKNOWN_ORDER;
+  let bytesChecked = 0;
+  let bytesAhead = 0;
+
+  // A file that is read twice shares its progress between the two passes.
+  const progress = () => Math.max(bytesChecked, Math.floor((bytesChecked + bytesAhead) / 2));
+
+  async function lookAheadForOrder() {
+    const survey = createOrderSurvey(today);
+    await readRecords(file, pieceBytes, (records, bytesRead) => {
+      records.forEach(survey.add);
+      bytesAhead = bytesRead;
+      return onPiece({ rows: [], rejected: [], bytesRead: progress() });
+    });
+    return survey.result();
+  }
+
+  return readRecords(file, pieceBytes, async (records, bytesRead) => {
+    bytesChecked = bytesRead;
+    const check = () => checkRows(records, { today, utcOffsetMinutes, order });
+    let piece = check();
+    // Any date in the file can settle the order or contradict it. Our own files never ask.
+    if (order === UNKNOWN_ORDER && piece.rejected.some(({ reason }) => DOUBTS.has(reason))) {
+      order = await lookAheadForOrder();
+      piece = check();
+    }
+    await onPiece({ ...piece, bytesRead: progress() });
+  });
+}
