@@ -2,14 +2,19 @@ import { readableName } from "./names.js";
 
 // Spreadsheets turn the code 6498 into 6498.0, 6,498 or '6498.
 const CODE = /^'?(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?$/;
-// What a wrong encoding or a broken formula leaves of a name.
-const DAMAGED = /[\uFFFD?]|^#/;
+// What a wrong encoding, a pasted web page or a broken formula leaves in a name.
+const DAMAGED = /[\uFFFD?<>\p{Cc}]|^#/u;
 
 function cleanCode(written, what, place) {
   const text = String(written ?? "").trim();
   if (text === "") throw new Error(`${place} has no ${what} code.`);
   const digits = CODE.exec(text)?.[1];
-  if (!digits) throw new Error(`${place} has the ${what} code "${text}", not a whole number.`);
+  if (!digits) {
+    throw new Error(
+      `${place} has the ${what} code "${text}", not a whole number. ` +
+        "If a spreadsheet changed it, give the file as it was downloaded.",
+    );
+  }
   return String(BigInt(digits.replaceAll(",", "")));
 }
 

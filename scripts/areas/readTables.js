@@ -7,21 +7,18 @@ const WORKBOOK = /\.(xls[xmb]?|xml|ods)$/i;
 const DELIMITERS = [",", ";", "\t", "|"];
 
 // SheetJS alone reads both the portal's XML ".xls" and the binary one that Excel saves it as.
-function openWorkbook(file) {
+function readSheets(file) {
   const bytes = fs.readFileSync(file);
   try {
-    return XLSX.read(bytes);
+    const sheets = Object.values(XLSX.read(bytes).Sheets);
+    if (sheets.length === 0) throw new Error("it has no complete sheet");
+    return sheets.map((sheet) =>
+      XLSX.utils.sheet_to_json(sheet, { header: 1, range: 0, defval: "" }),
+    );
   } catch (cause) {
-    throw new Error(`The workbook cannot be read (${cause.message}). Download it again.`, {
-      cause,
-    });
+    throw new Error(`The workbook is damaged (${cause.message}). Download it again.`, { cause });
   }
 }
-
-const readSheets = (file) =>
-  Object.values(openWorkbook(file).Sheets).map((sheet) =>
-    XLSX.utils.sheet_to_json(sheet, { header: 1, range: 0, defval: "" }),
-  );
 
 function readDelimited(file) {
   const text = readText(file).replace(/\r\n?/g, "\n");
