@@ -1,8 +1,9 @@
 import { cleanText } from "../../utils/text.js";
 
 const GUARDED_FORMULA = /^'+[=+\-@\t\r]/;
+const FULL_WIDTH = /[\uFF01-\uFF5E]+/g;
 
-/** Spaces that `trim` leaves: controls, zero-width spaces and direction marks. Joiners are letters. */
+/** What `trim` leaves: controls, zero-width spaces and direction marks. Joiners are letters. */
 export const INVISIBLE =
   "\\0-\\x08\\x0E-\\x1F\\x85\\u180E\\u200B\\u200E\\u200F\\u202A-\\u202E\\u2060";
 const INVISIBLES = new RegExp(`[${INVISIBLE}]`, "g");
@@ -16,5 +17,10 @@ export function typedText(cell) {
 /** What the app wrote by itself, where nothing invisible belongs. */
 export const visibleText = (cell) => typedText(cell.replace(INVISIBLES, ""));
 
+const narrow = (text) => text.normalize("NFKC");
+
 /** A number, date or label, less the apostrophe that tells a spreadsheet to leave it as text. */
-export const valueText = (cell) => visibleText(cell).replace(/^'/, "");
+export function valueText(cell) {
+  const text = visibleText(cell).replace(FULL_WIDTH, narrow);
+  return text[0] === "'" ? text.slice(1) : text;
+}

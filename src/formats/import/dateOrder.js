@@ -1,4 +1,4 @@
-import { yearOf } from "../../utils/dates.js";
+import { ageOn, yearOf } from "../../utils/dates.js";
 import { AT, HEADER } from "../columns.js";
 import { valueText } from "./cellText.js";
 import { dateParts } from "./dateParts.js";
@@ -6,6 +6,8 @@ import { numberOf } from "./numbers.js";
 import { DATE_DOUBTS } from "./rejections.js";
 
 const STARTS_WITH_YEAR = /^\d{4}-/;
+// The years by which a child may have grown since the survey.
+const AGE_SLACK = 1;
 
 /** What is known before the whole file has been looked at. */
 export const UNKNOWN_ORDER = { hasDayFirst: false, hasMonthFirst: false, mayBeYearFirst: true };
@@ -40,9 +42,10 @@ export function createOrderSurvey(today) {
     const born = note(cells[AT.DOB]);
     if (!born?.yearFirst) return;
     // 15-03-04 has a part above 12 even if that is its year. Only the ages can show it.
-    const birthYear = thisYear - numberOf(valueText(cells[AT.Age]));
-    const fits = (date) => Number(Math.abs(birthYear - 1 - yearOf(date)) <= 2);
-    yearFirstLead += fits(born.yearFirst) - fits(born.dayFirst ?? born.monthFirst);
+    const age = numberOf(valueText(cells[AT.Age]));
+    const fitsAge = (dob) => Math.abs(ageOn(dob, today) - age) <= AGE_SLACK;
+    if (!fitsAge(born.yearFirst)) yearFirstLead--;
+    else if (!fitsAge(born.dayFirst ?? born.monthFirst)) yearFirstLead++;
   }
 
   return { add, result: () => ({ ...order, mayBeYearFirst: yearFirstLead > 0 }) };

@@ -25,6 +25,8 @@ const INDIA = { name: "ist", offset: 330 };
 
 // Spreadsheets count days from 30 December 1899. Fewer than five digits is a year or an age.
 const SERIAL = { epoch: Date.UTC(1899, 11, 30), min: 10_000, max: 99_999 };
+// A spreadsheet shows a cell that is zero, or a small number, as a day in 1899 or 1900.
+const YEARS = { min: 1901, max: 2099 };
 const DAY_SECONDS = DAY_MS / 1000;
 
 function zoneOf(text) {
@@ -63,11 +65,12 @@ function fullYear(digits, thisYear) {
 const isName = (part) => part >= "a";
 
 function dateOf(year, month, day, thisYear) {
-  if (day.length > 2) return null;
+  const yearNumber = fullYear(year, thisYear);
+  if (day.length > 2 || yearNumber < YEARS.min || yearNumber > YEARS.max) return null;
   const monthNumber = isName(month)
     ? MONTHS.findIndex((name) => name.startsWith(month)) + 1
     : month;
-  return calendarDate(fullYear(year, thisYear), Number(monthNumber), Number(day));
+  return calendarDate(yearNumber, Number(monthNumber), Number(day));
 }
 
 function readingsOf(first, second, third, thisYear) {

@@ -5,7 +5,9 @@ import { visibleText } from "./cellText.js";
 import { refuse } from "./refusals.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
+const MORE_THAN_SEPARATORS = new RegExp(`[^${SEPARATORS.join("")}]`);
 const HALF_THE_COLUMNS = HEADER.length / 2;
+const MAX_TITLE_LINES = 1000;
 const SHOWN_LENGTH = 40;
 const LEADING_ID = /^\W*[\da-f]{8}-[\da-f]{4}-/i;
 const STATUS = /enrolled$|^dropout$/i;
@@ -14,7 +16,7 @@ const looseName = (name) => name.toLowerCase().replace(/[^a-z]/g, "");
 const LOOSE_NAMES = new Set(HEADER.map(looseName));
 
 const isCloser = (one, other) =>
-  !other || (one.known - other.known || one.names.length - other.names.length) > 0;
+  !other || (one.known - other.known || one.filled - other.filled) > 0;
 
 /** The line's cells under the separator that shows most of our column names. */
 function asHeader(text, line) {
@@ -24,21 +26,21 @@ function asHeader(text, line) {
     const names = cells.map((cell) => visibleText(cell).replace(/^"(.*)"$/, "$1"));
     while (names[names.length - 1] === "") names.pop();
     const known = names.filter((name) => LOOSE_NAMES.has(looseName(name))).length;
-    return { separator, names, known, line };
+    const filled = names.filter((name) => MORE_THAN_SEPARATORS.test(name)).length;
+    return { separator, names, known, filled, line };
   }).reduce((best, reading) => (isCloser(reading, best) ? reading : best));
 }
 
 function differenceOf({ names, known }) {
-  const at = [...HEADER, undefined].findIndex((name, index) => name !== names[index]);
-  if (at < 0) return null;
-  const column = `column ${at + 1}`;
-  if (!names[at]) return `${column} should be "${HEADER[at]}" but is missing`;
+  const shown = (index) => `"${names[index].slice(0, SHOWN_LENGTH)}"`;
+  const at = HEADER.findIndex((name, index) => name !== names[index]);
+  if (at < 0) {
+    const extra = names.findIndex((name, index) => index >= HEADER.length && name !== "");
+    return extra < 0 ? null : `column ${extra + 1}, ${shown(extra)}, is extra`;
+  }
+  const expected = `column ${at + 1} should be "${HEADER[at]}"`;
   // With none of our names, the line may be about a person.
-  if (known === 0) return `${column} should be "${HEADER[at]}"`;
-  const found = `"${names[at].slice(0, SHOWN_LENGTH)}"`;
-  return at < HEADER.length
-    ? `${column} should be "${HEADER[at]}" but is ${found}`
-    : `${column}, ${found}, is extra`;
+  return known === 0 ? expected : `${expected} but is ${names[at] ? shown(at) : "missing"}`;
 }
 
 function separatorOf(header) {
@@ -59,12 +61,10 @@ function isStartOfHeader({ names }) {
 /** Looks for the header below any title lines. */
 export function createHeaderSearch() {
   let closest = null;
-  let searched = 0;
+  const titles = { lines: 0, length: 0 };
 
   const failure = () =>
-    closest?.names.length
-      ? refuse.wrongHeader(closest.line, differenceOf(closest))
-      : refuse.empty();
+    closest?.filled ? refuse.wrongHeader(closest.line, differenceOf(closest)) : refuse.empty();
 
   /** The separator if this line is the header, or null for a title. */
   function offer(text, line, hasLineEnd) {
@@ -75,8 +75,9 @@ export function createHeaderSearch() {
     // Sorting a sheet moves its header down, and the rows above must not pass for titles.
     if (isChildRow(text, header)) throw refuse.rowBeforeHeader(line, HEADER[0]);
     if (isCloser(header, closest)) closest = header;
-    searched += text.length;
-    if (searched > MAX_IMPORT_ROW_BYTES) throw failure();
+    titles.lines++;
+    titles.length += text.length;
+    if (titles.lines > MAX_TITLE_LINES || titles.length > MAX_IMPORT_ROW_BYTES) throw failure();
     return null;
   }
 

@@ -4,7 +4,8 @@ import { typedText, valueText } from "./cellText.js";
 
 const OTHER_WITH_TEXT = new RegExp(`^${OTHER}\\s*:\\s*`, "i");
 
-const fold = (text) => text.toLowerCase().replace(/[\s_\-–,.:'’()]+/g, "");
+// A mark before a digit stays, or -1 would read as 1.
+const fold = (text) => text.toLowerCase().replace(/[\s_:'’()]|[-–,.](?!\d)/g, "");
 
 /** The returned function gives the list's label for a cell, or null if it names none. */
 export function createLabelFinder({ list, hasOtherText }) {

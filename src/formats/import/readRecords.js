@@ -1,12 +1,13 @@
 import Papa from "papaparse";
-import { MAX_IMPORT_CELL_LENGTH } from "../../config/limits.js";
-import { AT, HEADER } from "../columns.js";
+import { MAX_IMPORT_CELL_LENGTH, MAX_TEXT_LENGTH } from "../../config/limits.js";
+import { AT, HEADER, OTHER_PREFIX } from "../columns.js";
 import { typedText, visibleText } from "./cellText.js";
 import { readText } from "./readText.js";
 import { refuse } from "./refusals.js";
 import { createRowCutter } from "./rowCutter.js";
 
 const DEVICE_TAG_LENGTH = 6;
+const LONGEST_TYPED_CELL = OTHER_PREFIX.length + MAX_TEXT_LENGTH;
 const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
 
 const isBlank = (cell) => cell === "" || visibleText(cell) === "";
@@ -28,14 +29,24 @@ function addCells(rows) {
   }
 }
 
-function holdsValues({ cells, text }) {
-  const first = cells[0][0];
-  if (cells.length >= HEADER.length && first > " " && first <= "~") return true;
-  return !cells.every(isBlank) && !SEPARATOR_LINE.test(text);
+function holdsValues({ cells, text, hasOpenQuote }) {
+  // An ID's first character spares nearly every row the search.
+  if (cells.length >= HEADER.length && text[0] >= "0" && text[0] <= "f" && cells[0]) return true;
+  return hasOpenQuote || !(cells.every(isBlank) || SEPARATOR_LINE.test(text));
 }
+
+/** A stray quote that a later one happens to close makes one cell of the rows between them. */
+const hasSwallowedRows = ({ cells, separator }) =>
+  cells.some(
+    (cell) =>
+      cell.length > LONGEST_TYPED_CELL &&
+      /[\r\n]/.test(cell) &&
+      cell.split(separator).length >= HEADER.length,
+  );
 
 function finish(row) {
   const { cells, text, line } = row;
+  if (row.spansLines && hasSwallowedRows(row)) throw refuse.unclosedQuote(line);
   if (text.length > MAX_IMPORT_CELL_LENGTH && cells.some(isTooLong)) throw refuse.cellTooLong(line);
   while (cells.length > HEADER.length && isBlank(cells[cells.length - 1])) cells.pop();
   if (!row.hasLineEnd) {

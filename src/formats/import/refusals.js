@@ -35,7 +35,7 @@ export const refuse = {
   rowTooLong: (line, hasOpenQuote) =>
     refusal(
       `The row on line ${line} is over the limit of ${formatBytes(MAX_IMPORT_ROW_BYTES)}` +
-        (hasOpenQuote ? ', as a quote (") in it is not closed.' : "."),
+        (hasOpenQuote ? '. A quote (") in it may not be closed.' : "."),
     ),
   cellTooLong: (line) =>
     refusal(

@@ -1,6 +1,5 @@
 import { TextEncoder } from "@exodus/bytes/encoding-lite.js";
 import { MAX_IMPORT_ROW_BYTES } from "../../config/limits.js";
-import { HEADER } from "../columns.js";
 import { createHeaderSearch, findRepeatedHeader } from "./header.js";
 import { createQuotedRowMatcher } from "./quoting.js";
 import { refuse } from "./refusals.js";
@@ -27,8 +26,8 @@ function createLineEndFinder(text) {
 }
 
 /**
- * The returned function takes each piece of text in turn and gives the rows that it completes, as
- * `{ text, line, separator, hasQuotes, hasLineEnd, hasOpenQuote }`. Titles and headers are left out.
+ * The returned function takes each piece of text in turn and gives the rows that it completes,
+ * each with its text and the line that it starts on. Titles and headers are left out.
  */
 export function createRowCutter() {
   const headerSearch = createHeaderSearch();
@@ -42,12 +41,6 @@ export function createRowCutter() {
     separator = found;
   }
 
-  const holdsWholeRows = (text) =>
-    text
-      .split(LINE_END)
-      .slice(1)
-      .some((below) => below.split(separator).length >= HEADER.length);
-
   /** The row with quotes that starts `rest`, or null while more text could close it. */
   function cutQuotedRow(rest, isLast) {
     const allowed = rest.slice(0, MAX_IMPORT_ROW_BYTES + 1);
@@ -55,7 +48,7 @@ export function createRowCutter() {
     if (isOverLimit(row ? rest.slice(0, row.length) : allowed)) throw refuse.rowTooLong(line, !row);
     if (row || !isLast) return row;
     const closed = matchQuotedRow(`${rest}"`);
-    if (!closed || holdsWholeRows(rest)) throw refuse.unclosedQuote(line);
+    if (!closed) throw refuse.unclosedQuote(line);
     return { text: closed.text, length: rest.length, hasOpenQuote: true };
   }
 
@@ -85,17 +78,23 @@ export function createRowCutter() {
       if (isOverLimit(text)) throw refuse.rowTooLong(line);
       if (end >= waitFrom) break;
       if (text !== "" && !takeHeading(text, end < all.length, rows)) {
-        const row = { text, line, separator, hasQuotes: text.includes('"'), hasLineEnd: true };
-        if (row.hasQuotes) {
-          const quoted = matchQuotedRow(text) ?? cutQuotedRow(all.slice(start), isLast);
-          if (!quoted || start + quoted.length >= waitFrom) break;
-          if (quoted.length > text.length) line += quoted.text.split(LINE_END).length - 1;
-          end = start + quoted.length;
-          row.text = quoted.text;
-          row.hasOpenQuote = quoted.hasOpenQuote;
-        }
-        row.hasLineEnd = end < all.length;
-        rows.push(row);
+        const hasQuotes = text.includes('"');
+        const row = hasQuotes
+          ? (matchQuotedRow(text) ?? cutQuotedRow(all.slice(start), isLast))
+          : { text, length: text.length };
+        if (!row || start + row.length >= waitFrom) break;
+        end = start + row.length;
+        const spansLines = row.length > text.length;
+        rows.push({
+          text: row.text,
+          line,
+          separator,
+          hasQuotes,
+          hasOpenQuote: row.hasOpenQuote,
+          hasLineEnd: end < all.length,
+          spansLines,
+        });
+        if (spansLines) line += row.text.split(LINE_END).length - 1;
       }
       start = end + (all[end] === "\r" && all[end + 1] === "\n" ? 2 : 1);
       line++;
