@@ -1,11 +1,10 @@
 import { AppError, diskFullError } from "../utils/errors.js";
 
-// The native modules give one code for every failure, so only the text tells them apart: SQLite's
-// own words, the C library's, or the number of Apple's NSFileWriteOutOfSpaceError.
-const DISK_FULL =
-  /database or disk is full|ENOSPC|No space left on device|NSCocoaErrorDomain Code=640/;
+// The native modules give one code for every failure, so only the text, which is SQLite's or the C
+// library's, tells them apart.
+const DISK_FULL = /database or disk is full|ENOSPC|No space left on device/;
 
-// Once a page has failed its check, SQLCipher answers with a bare "SQL logic error".
+// A bare "SQL logic error" is SQLCipher's answer to an integrity check that meets a damaged page.
 const DAMAGED = /file is not a database|disk image is malformed|malformed database|SQL logic error/;
 
 export const unreadableError = (cause) =>
@@ -35,7 +34,7 @@ export const translatingErrors = (translate, calls) =>
         try {
           return await call(...args);
         } catch (error) {
-          throw translate(error);
+          throw await translate(error);
         }
       },
     ]),

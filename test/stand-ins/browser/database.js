@@ -1,11 +1,11 @@
 import { storageError, translatingErrors, unreadableError } from "../../../src/device/errors.js";
+import { rawKey } from "../../../src/device/rawKey.js";
 import { boundParams } from "../sqlParams.js";
 import { crypto } from "./crypto.js";
-import { snapshotOf } from "./snapshot.js";
 
 // Nothing is encrypted here. A file is the hash of its key followed by plain SQLite, which is
 // enough to refuse a wrong key.
-const keyMarkOf = async (key) => new TextEncoder().encode(await crypto.sha256(key));
+const keyMarkOf = async (key) => new TextEncoder().encode(await crypto.sha256(rawKey(key)));
 
 const REVISION = "SELECT total_changes(), * FROM pragma_schema_version, pragma_user_version";
 const revisionOf = (db) => db.exec(REVISION)[0].values.join();
@@ -49,16 +49,19 @@ export function createDatabase(SQL, disk) {
     let db = await load(uri, key);
     let storedRevision = revisionOf(db);
 
+    async function returnToStored() {
+      const [{ foreign_keys: foreignKeys }] = rowsOf(db, "PRAGMA foreign_keys");
+      db.close();
+      db = await load(uri, key);
+      db.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
+    }
+
     async function storeCommitted() {
       if (isInTransaction(db) || revisionOf(db) === storedRevision) return;
-      const { bytes, restoreInto } = snapshotOf(db);
       try {
-        await store(uri, key, bytes);
+        await store(uri, key, db.export());
       } catch (error) {
-        // A commit that could not be stored is undone, as on a full disk.
-        db.close();
-        db = await load(uri, key);
-        restoreInto(db);
+        await returnToStored();
         throw error;
       } finally {
         storedRevision = revisionOf(db);
@@ -83,9 +86,7 @@ export function createDatabase(SQL, disk) {
       isInTransaction: () => isInTransaction(db),
       copyTo(copyUri, copyKey) {
         if (isInTransaction(db)) throw new Error("Cannot copy within a transaction");
-        const { bytes } = snapshotOf(db);
-        storedRevision = revisionOf(db);
-        return store(copyUri, copyKey, bytes);
+        return store(copyUri, copyKey, db.export());
       },
       close: () => db.close(),
     });

@@ -1,4 +1,4 @@
-import { writeToCache } from "../cacheCopy.js";
+import { writeToCache } from "../wholeFiles.js";
 import { crypto } from "./crypto.js";
 import { addElement, firstEvent } from "./dom.js";
 

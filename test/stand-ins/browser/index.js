@@ -1,7 +1,8 @@
 import { Asset } from "expo-asset";
 import initSqlJs from "sql.js/dist/sql-wasm-browser.js";
 import sqliteWasm from "sql.js/dist/sql-wasm-browser.wasm";
-import { clock } from "../../../src/device/clock.js";
+import { createClock } from "../../../src/device/clock.js";
+import { asKeystore } from "../keyValue.js";
 import { crypto } from "./crypto.js";
 import { createDatabase } from "./database.js";
 import { datePicker } from "./datePicker.js";
@@ -39,7 +40,7 @@ export async function createBrowserDevice() {
   const disk = createDisk(shelves.files);
   return {
     database: createDatabase(SQL, disk),
-    secrets: keyValueOn(shelves.secrets),
+    secrets: asKeystore(keyValueOn(shelves.secrets)),
     settings: keyValueOn(shelves.settings),
     files: disk.files,
     sharing: createSharing(disk),
@@ -48,7 +49,7 @@ export async function createBrowserDevice() {
     printer: createPrinter(disk.files),
     crypto,
     haptics: { success: async () => {}, error: async () => {} },
-    clock,
+    clock: createClock(appState),
     appState,
   };
 }

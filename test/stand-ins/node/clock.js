@@ -1,9 +1,9 @@
-import { clock as realClock } from "../../../src/device/clock.js";
+import { realTime } from "../../../src/device/clock.js";
 
 // Node has no screen, and a timer's wait would be counted in every measurement.
 const yieldToScreen = async () => {};
 
-export const createRunningClock = () => ({ ...realClock, yieldToScreen });
+export const createRunningClock = () => ({ ...realTime, yieldToScreen });
 
 /** A clock that stands still until it is set or advanced. */
 export function createStoppedClock(start) {

@@ -1,5 +1,6 @@
 import Database from "better-sqlite3-multiple-ciphers";
 import { storageError, translatingErrors } from "../../../src/device/errors.js";
+import { rawKey } from "../../../src/device/rawKey.js";
 import { boundParams } from "../sqlParams.js";
 
 const AS_ON_THE_PHONE = "PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY";
@@ -13,7 +14,7 @@ export const openCipherFile = (path) =>
 function openKeyed(path, key) {
   const file = openCipherFile(path);
   try {
-    return file.exec(`PRAGMA key = "x'${key}'"; SELECT count(*) FROM sqlite_schema`);
+    return file.exec(`PRAGMA key = "${rawKey(key)}"; SELECT count(*) FROM sqlite_schema`);
   } catch (error) {
     file.close();
     throw error;
@@ -34,7 +35,7 @@ const connectionTo = (file, key) =>
       file.prepare("VACUUM INTO ?").run(uri);
       const copy = openKeyed(uri, key);
       try {
-        copy.exec(`PRAGMA rekey = "x'${copyKey}'"`);
+        copy.exec(`PRAGMA rekey = "${rawKey(copyKey)}"`);
       } finally {
         copy.close();
       }

@@ -1,6 +1,6 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
-import { writeToCache } from "../cacheCopy.js";
-import { createKeyValue } from "../keyValue.js";
+import { writeToCache } from "../wholeFiles.js";
+import { asKeystore, createKeyValue } from "../keyValue.js";
 import { createRunningClock, createStoppedClock } from "./clock.js";
 import { createDatabase } from "./database.js";
 import { createFiles } from "./files.js";
@@ -18,7 +18,7 @@ export function createNodeDevice({ folder, now }) {
     writeToCache(files, { folder, name: randomUUID(), content });
   return {
     database: createDatabase(),
-    secrets: createKeyValue(),
+    secrets: asKeystore(createKeyValue()),
     settings: createKeyValue(),
     // A copy, so that a fault put on the app's files spares the picker and the printer.
     files: { ...files },

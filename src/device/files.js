@@ -1,0 +1,67 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy";
+import { storageCalls } from "./storageCalls.js";
+
+const entryAt = (uri) => (uri.endsWith("/") ? new Directory(uri) : new File(uri));
+
+const describeEntry = (entry) => ({
+  name: entry.name,
+  uri: entry.uri,
+  isFolder: entry instanceof Directory,
+  modifiedAt: entry.info().modificationTime,
+});
+
+function openWriter(uri) {
+  const file = new File(uri);
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  const encoder = new TextEncoder();
+  return storageCalls({
+    write(data) {
+      const bytes = typeof data === "string" ? encoder.encode(data) : data;
+      handle.writeBytes(bytes);
+      return bytes.length;
+    },
+    close: () => handle.close(),
+  });
+}
+
+function openReader(uri) {
+  // In the default mode Android would make a missing file.
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  return storageCalls({
+    read: (maxBytes) => handle.readBytes(maxBytes),
+    close: () => handle.close(),
+  });
+}
+
+export const files = {
+  documentsDir: Paths.document.uri,
+  cacheDir: Paths.cache.uri,
+  freeSpace: () => getFreeDiskStorageAsync(),
+  ...storageCalls({
+    exists: (uri) => entryAt(uri).exists,
+    sizeOf(uri) {
+      const file = new File(uri);
+      if (!file.exists) throw new Error("File does not exist");
+      return file.size;
+    },
+    makeFolder: (uri) => new Directory(uri).create({ intermediates: true, idempotent: true }),
+    list(uri) {
+      const folder = new Directory(uri);
+      return folder.exists ? folder.list().map(describeEntry) : [];
+    },
+    async move(from, to) {
+      const destination = entryAt(to);
+      // A folder would be moved into one that exists.
+      if (destination.exists) throw new Error("Destination already exists");
+      await entryAt(from).move(destination);
+    },
+    remove(uri) {
+      const entry = entryAt(uri);
+      if (entry.exists) entry.delete();
+    },
+    openWriter,
+    openReader,
+  }),
+};

@@ -1,0 +1,27 @@
+import { appState } from "./appState.js";
+import { createClock } from "./clock.js";
+import { crypto } from "./crypto.js";
+import { database } from "./database.js";
+import { datePicker } from "./datePicker.js";
+import { filePicker } from "./filePicker.js";
+import { files } from "./files.js";
+import { haptics } from "./haptics.js";
+import { printer } from "./printer.js";
+import { secrets } from "./secrets.js";
+import { settings } from "./settings.js";
+import { sharing } from "./sharing.js";
+
+export const createPhoneDevice = () => ({
+  database,
+  secrets,
+  settings,
+  files,
+  sharing,
+  filePicker,
+  datePicker,
+  printer,
+  crypto,
+  haptics,
+  clock: createClock(appState),
+  appState,
+});
