@@ -23,6 +23,11 @@ const INTERFACE_MODULES = {
   message: "Services and all below them run under plain Node.",
 };
 
+const NOT_ON_HERMES = ["toSorted", "groupBy", "throwIfAborted"].map((property) => ({
+  property,
+  message: "The phone's JavaScript engine lacks it.",
+}));
+
 export default [
   { ignores: ["**/dist", "**/.expo", "**/android", "**/ios"] },
   ...expo,
@@ -43,6 +48,7 @@ export default [
     files: ["App.js", "app/**", "src/**"],
     rules: {
       "no-console": "error",
+      "no-restricted-properties": ["error", ...NOT_ON_HERMES],
       "import/no-restricted-paths": [
         "error",
         {

@@ -65,3 +65,9 @@ export const HOUSEHOLD_STATES = defineCodeList([
   ["completed", "Completed", { hue: "blue", icon: "checkmark-circle" }],
   ["exported", "Exported", { hue: "teal", icon: "lock-closed" }],
 ]);
+
+export const VISIT_OUTCOMES = defineCodeList([
+  ["nobody_home", "Nobody home", { hue: "amber" }],
+  ["refused", "Refused", { hue: "amber" }],
+  ["no_children", "No children here", { hue: "blue" }],
+]);

@@ -6,12 +6,13 @@ export const OTHER = "other";
  */
 export function defineCodeList(entries) {
   const options = entries.map(([code, label, details]) => ({ code, label, ...details }));
-  const labels = new Map(options.map(({ code, label }) => [code, label]));
+  const byCode = new Map(options.map((option) => [option.code, option]));
   const byLabel = new Map(options.map((option) => [option.label, option]));
   return {
     options,
-    codes: [...labels.keys()],
-    labelOf: (code) => labels.get(code),
+    codes: [...byCode.keys()],
+    labelOf: (code) => byCode.get(code)?.label,
+    withCode: (code) => byCode.get(code),
     withLabel: (label) => byLabel.get(label),
   };
 }

@@ -23,3 +23,8 @@ export const WORKSHEET_ROWS = 1_048_576;
 export const MAX_IMPORT_FILE_BYTES = 250 * MB;
 export const MAX_IMPORT_ROW_BYTES = 64 * KB;
 export const MAX_IMPORT_CELL_LENGTH = 1000;
+
+/** Long enough for a block's file to cross by Bluetooth. */
+export const SHARED_FILE_LIFE_MS = 60 * 60_000;
+/** The phone lays a PDF out whole, in memory. */
+export const MAX_PRINTED_CHILDREN = 2000;

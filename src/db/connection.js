@@ -4,7 +4,10 @@ import { firstRow } from "./sql.js";
 import { inTransaction } from "./transaction.js";
 
 // A 32 MB page cache halves a district's import: every page that leaves it is encrypted again.
-const SETTINGS = "PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA cache_size = -32768";
+// Temporary tables stay in memory, since their files would not be encrypted.
+const SETTINGS = `
+  PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY`;
 
 async function migrate(connection) {
   const { user_version: version } = await firstRow(connection, "PRAGMA user_version");
@@ -32,4 +35,10 @@ export async function openConnection(device, uri, key) {
     await connection.close();
     throw error;
   }
+}
+
+/** Reads every page, so that damage anywhere in the file shows. */
+export async function isWhole(connection) {
+  const { quick_check: verdict } = await firstRow(connection, "PRAGMA quick_check(1)");
+  return verdict === "ok";
 }

@@ -10,6 +10,7 @@ export function createDatabase() {
   const inTurn = pLimit(1);
   const listeners = new Set();
   let connection = null;
+  let writeCount = 0;
 
   const read = (work) =>
     inTurn(() => {
@@ -24,9 +25,12 @@ export function createDatabase() {
     /** All of `work` is stored, or none of it. */
     async write(work) {
       const result = await read((sql) => inTransaction(sql, work));
+      writeCount++;
       listeners.forEach((listener) => listener());
       return result;
     },
+
+    writeCount: () => writeCount,
 
     onWrite(listener) {
       listeners.add(listener);

@@ -1,4 +1,4 @@
-import { fieldsSql, firstRow, insertRecord, updateRecord } from "./sql.js";
+import { fieldsSql, firstRow, firstValue, insertRecord, updateRecord } from "./sql.js";
 
 const FIELDS = fieldsSql([
   "id",
@@ -10,6 +10,7 @@ const FIELDS = fieldsSql([
   "activeDistrictName",
   "activeBlockCode",
   "activeBlockName",
+  "lastBackupAt",
 ]);
 
 export const findProfile = (sql) => firstRow(sql, `SELECT ${FIELDS} FROM profile`);
@@ -21,3 +22,5 @@ export async function updateProfile(sql, changes) {
   await updateRecord(sql, "profile", profile.id, changes);
   return { ...profile, ...changes };
 }
+
+export const findRecoveryKey = (sql) => firstValue(sql, "SELECT recovery_key FROM profile");

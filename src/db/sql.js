@@ -11,6 +11,21 @@ export const labelSql = (column, list) =>
 /** The same for two names that differ only in case or spacing. */
 export const foldSql = (column) => `replace(lower(${column}), ' ', '')`;
 
+/** Whether `column` holds the text bound as `containing(text)`, in any case. */
+export const containsSql = (column, param) => `${column} LIKE ${param} ESCAPE '!'`;
+export const containing = (text) => `%${text.replace(/[%_!]/g, "!$&")}%`;
+
+/** Joins those of `[condition, params]` that are given into `{ where, params }`. */
+export function allOf(conditions) {
+  const given = conditions.filter(Boolean);
+  return {
+    where: given.map(([condition]) => `(${condition})`).join(" AND ") || "1",
+    params: Object.assign({}, ...given.map(([, params]) => params)),
+  };
+}
+
+export const pageSql = ({ offset, limit }) => `LIMIT ${literal(limit)} OFFSET ${literal(offset)}`;
+
 const columnOf = (field) => field.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
 /** "head_name AS headName, ..." for the given fields of a record. */
@@ -18,6 +33,12 @@ export const fieldsSql = (fields) =>
   fields.map((field) => `${columnOf(field)} AS ${field}`).join(", ");
 
 export const firstRow = async (sql, query, params) => (await sql.all(query, params))[0] ?? null;
+
+export const firstColumn = async (sql, query, params) =>
+  (await sql.all(query, params)).map((row) => Object.values(row)[0]);
+
+export const firstValue = async (sql, query, params) =>
+  (await firstColumn(sql, query, params))[0] ?? null;
 
 const storedValues = (record) =>
   Object.values(record).map((value) => (typeof value === "boolean" ? Number(value) : value));

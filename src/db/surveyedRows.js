@@ -1,6 +1,6 @@
+import { SCHOOL_TYPES } from "../config/answers.js";
 import { OTHER } from "../config/codeList.js";
 import { COLUMNS, OTHER_PREFIX } from "../formats/columns.js";
-import { scanTotalsByBlock } from "./rowSource.js";
 import { labelSql, literal } from "./sql.js";
 
 const STORED_IN = {
@@ -11,7 +11,8 @@ const STORED_IN = {
   Village: "h.village",
   Habitation: "h.habitation",
   HouseholdNo: "h.household_no",
-  HeadName: "h.head_name",
+  // A draft's name is unchecked, and an import takes "???" for a script that a spreadsheet lost.
+  HeadName: "iif(instr(h.head_name, '???'), trim(replace(h.head_name, '?', '')), h.head_name)",
   Religion: "h.religion",
   Community: "h.community",
   MotherTongue: "h.mother_tongue",
@@ -30,11 +31,11 @@ const STORED_IN = {
   Certificate: "c.has_certificate",
   Support: "c.receiving_support",
   SurveyedAt: "h.completed_at",
-  SurveyorName: "h.surveyor_name",
+  SurveyorName: "(SELECT name FROM profile)",
   DeviceTag: "h.device_tag",
 };
 
-function cellSql({ name, kind, list, hasOtherText }) {
+export function surveyedCellSql({ name, kind, list, hasOtherText }) {
   const stored = STORED_IN[name];
   if (hasOtherText) {
     return `iif(${stored} = ${literal(OTHER)} AND ${stored}_other <> '',
@@ -44,11 +45,20 @@ function cellSql({ name, kind, list, hasOtherText }) {
   return `coalesce(${kind === "integer" ? `CAST(${stored} AS TEXT)` : stored}, '')`;
 }
 
-const rows = `
-  SELECT c.seq AS row_key, h.district_code || '/' || h.block_code AS block_key,
-    ${COLUMNS.map((column) => `${cellSql(column)} AS ${column.column}`).join(", ")},
-    h.state, h.member_count, c.mother_name, c.father_name, c.school_type
-  FROM children c JOIN households h ON h.id = c.household_id`;
+const cellsSql = (columns) =>
+  columns.map((column) => `${surveyedCellSql(column)} AS ${column.column}`).join(", ");
 
-/** The surveyor's row source. It also has the household's state and the answers that files omit. */
-export const SURVEYED_ROWS = { rows, totalsByBlock: scanTotalsByBlock(rows) };
+// One block code can stand under two districts.
+export const BLOCK_KEY = "h.district_code || '/' || h.block_code";
+
+const TALLIED = COLUMNS.filter(({ name }) => ["Status", "CWSN", "Age", "Reason"].includes(name));
+
+/** The surveyor's row source. Its rows also carry their household's `state`. */
+export const SURVEYED_ROWS = {
+  rows: `
+    SELECT c.seq AS row_key, ${BLOCK_KEY} AS block_key, 1 AS n,
+      ${cellsSql(COLUMNS)}, h.seq AS entry_order, h.state, h.member_count,
+      c.mother_name, c.father_name, ${labelSql("c.school_type", SCHOOL_TYPES)} AS school_type
+    FROM children c JOIN households h ON h.id = c.household_id`,
+  tallies: `SELECT ${cellsSql(TALLIED)}, n FROM child_tallies c`,
+};

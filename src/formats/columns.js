@@ -50,3 +50,15 @@ export const HEADER = COLUMNS.map(({ name }) => name);
 
 /** A cell's place in its row: `cells[AT.ChildName]`. */
 export const AT = Object.fromEntries(HEADER.map((name, index) => [name, index]));
+
+export const HOUSEHOLD_COLUMNS = [
+  COLUMNS[AT.HouseholdID],
+  ...COLUMNS.slice(AT.District, AT.ChildName),
+  ...COLUMNS.slice(AT.SurveyedAt),
+];
+export const CHILD_COLUMNS = COLUMNS.filter((column) => !HOUSEHOLD_COLUMNS.includes(column));
+
+/** A follow-up list passes through many hands, so it leaves these two out. */
+export const FOLLOW_UP_COLUMNS = COLUMNS.filter(
+  ({ name }) => name !== "Religion" && name !== "Community",
+);

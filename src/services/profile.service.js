@@ -1,8 +1,17 @@
 import { findProfile, updateProfile } from "../db/profile.js";
+import { accessSchema } from "../schemas/access.js";
+import { parseOrRefuse } from "../schemas/rules.js";
 
-export function createProfileService({ db }) {
+export function createProfileService({ db, access }) {
   return {
     get: () => db.read(findProfile),
+
+    /** Changing the role takes `currentPin`, and deletes nothing. */
+    async edit({ currentPin = "", ...answers }) {
+      const details = parseOrRefuse(accessSchema("profile"), answers);
+      if (details.role !== (await db.read(findProfile)).role) await access.checkPin(currentPin);
+      await db.write((sql) => updateProfile(sql, details));
+    },
 
     /** An officer's area may be a whole district, with no block. */
     chooseArea: ({ districtCode, districtName, blockCode = null, blockName = null }) =>

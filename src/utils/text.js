@@ -12,7 +12,8 @@ const SCRIPT_DIGIT = new RegExp(`[${[...DIGIT_VALUES.keys()].join("")}]`, "g");
 export const toAsciiDigits = (text) =>
   text.replace(SCRIPT_DIGIT, (digit) => DIGIT_VALUES.get(digit));
 
-export const cleanText = (text) => text.trim().normalize("NFC");
+// SQLite's text functions stop at a NUL.
+export const cleanText = (text) => text.replaceAll("\0", "").trim().normalize("NFC");
 
 /** The same for two names that differ only in case or spacing. */
 export const foldName = (name) => name.normalize("NFC").toLowerCase().replace(/\s+/g, "");

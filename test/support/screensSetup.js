@@ -1,1 +1,2 @@
+import "../stand-ins/native/hermes.js";
 import "react-native-gesture-handler/jestSetup";

@@ -8,5 +8,7 @@ CREATE TABLE profile (
   active_district_code TEXT,
   active_district_name TEXT,
   active_block_code TEXT,
-  active_block_name TEXT
+  active_block_name TEXT,
+  recovery_key TEXT,
+  last_backup_at TEXT
 )`;

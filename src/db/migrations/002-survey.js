@@ -1,5 +1,20 @@
-// A household keeps its own copy of the area's names, the surveyor's name and the device tag, so
-// that another area list or a restore on another phone changes no record.
+import { tallySql } from "./tally.js";
+
+const AFTER_LETTERS = "ltrim(lower(household_no), 'abcdefghijklmnopqrstuvwxyz')";
+
+/** Puts 2 before 10 and H2 before H10. A query uses the index only if it repeats this exactly. */
+export const NUMBER_ORDER = `
+  substr(lower(household_no), 1, length(household_no) - length(${AFTER_LETTERS})),
+  CAST(${AFTER_LETTERS} AS INTEGER), lower(household_no)`;
+
+const REFUSE = "BEGIN SELECT RAISE(ABORT, 'An exported household is read-only'); END";
+
+const guardSql = (table, event, ids) => `
+CREATE TRIGGER ${table}_locked_${event} BEFORE ${event} ON ${table}
+WHEN EXISTS (SELECT 1 FROM households WHERE id IN (${ids}) AND state = 'exported') ${REFUSE}`;
+
+// A household keeps its own copy of the area's names and the device tag, so that another area list
+// or a restore on another phone changes no record.
 export const SURVEY = `
 CREATE TABLE households (
   seq INTEGER PRIMARY KEY,
@@ -18,7 +33,7 @@ CREATE TABLE households (
   community_other TEXT NOT NULL DEFAULT '',
   mother_tongue TEXT,
   mother_tongue_other TEXT NOT NULL DEFAULT '',
-  member_count INTEGER,
+  member_count, -- no type, so that a draft keeps what was typed
   visit_outcome TEXT,
   visit_note TEXT NOT NULL DEFAULT '',
   state TEXT NOT NULL DEFAULT 'draft' CHECK (state IN ('draft', 'completed', 'exported')),
@@ -26,8 +41,8 @@ CREATE TABLE households (
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL,
   completed_at TEXT,
+  save_order INTEGER NOT NULL,
   surveyor_id TEXT NOT NULL,
-  surveyor_name TEXT NOT NULL,
   device_tag TEXT NOT NULL,
   CHECK ((state = 'draft') = (completed_at IS NULL))
 );
@@ -56,4 +71,29 @@ CREATE TABLE children (
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL
 );
-CREATE INDEX children_by_household ON children (household_id)`;
+
+CREATE TABLE unfinished_children (
+  seq INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  household_id TEXT NOT NULL REFERENCES households (id) ON DELETE CASCADE,
+  typed TEXT NOT NULL
+);
+
+CREATE INDEX households_by_save
+  ON households (save_order, seq, state, visit_outcome, village, household_no, head_name);
+CREATE INDEX households_by_number ON households (${NUMBER_ORDER});
+CREATE INDEX households_in_block
+  ON households (district_code, block_code, household_no COLLATE NOCASE);
+CREATE INDEX households_by_completion ON households (completed_at);
+CREATE INDEX children_by_household ON children (household_id, education_status, is_cwsn);
+CREATE INDEX unfinished_by_household ON unfinished_children (household_id);
+
+${tallySql("household_tallies", "households", ["state", "visit_outcome", "exported_since_completion"])};
+${tallySql("child_tallies", "children", ["education_status", "is_cwsn", "age_years", "reason"])};
+
+${guardSql("households", "update", "OLD.id")};
+${guardSql("households", "delete", "OLD.id")};
+${guardSql("children", "insert", "NEW.household_id")};
+${guardSql("children", "update", "OLD.household_id, NEW.household_id")};
+${guardSql("children", "delete", "OLD.household_id")};
+${guardSql("unfinished_children", "insert", "NEW.household_id")}`;

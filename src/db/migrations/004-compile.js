@@ -1,32 +1,103 @@
+import { tallySql } from "./tally.js";
+
+// Written out, since a migration must stay the same when the table of columns grows.
+const CELLS = `household_id child_id district block village habitation household_no head_name
+  religion community mother_tongue child_name gender dob age status school class
+  last_class left_year reason cwsn disability_type certificate support surveyed_at
+  surveyor_name device_tag`.split(/\s+/);
+
 export const COMPILE = `
+CREATE TABLE imports (
+  seq INTEGER PRIMARY KEY AUTOINCREMENT,
+  file_name TEXT NOT NULL,
+  imported_at TEXT NOT NULL,
+  senders TEXT NOT NULL DEFAULT '',
+  row_count INTEGER NOT NULL DEFAULT 0,
+  rejected INTEGER NOT NULL DEFAULT 0,
+  cut_short INTEGER NOT NULL DEFAULT 0,
+  refusal TEXT
+);
+
+-- Each holds n rejections of one reason, as JSON: [[line, child, detail], ...].
+CREATE TABLE import_rejections (
+  import_seq INTEGER NOT NULL REFERENCES imports (seq) ON DELETE CASCADE,
+  reason TEXT NOT NULL,
+  n INTEGER NOT NULL,
+  entries TEXT NOT NULL
+);
+CREATE INDEX rejections_by_import ON import_rejections (import_seq, reason);
+
+-- Each distinct version of a child, under the import that brought it first. The defaults are right
+-- for a child seen once; src/db/compile/settle.js works out the rest.
 CREATE TABLE imported_rows (
   seq INTEGER PRIMARY KEY,
-  household_id TEXT NOT NULL,
-  child_id TEXT NOT NULL,
+  import_seq INTEGER NOT NULL,
+  line INTEGER NOT NULL,
+  arrival TEXT NOT NULL DEFAULT 'new',
+  verdict TEXT,
+  verdict_order INTEGER,
+  is_held INTEGER NOT NULL DEFAULT 1,
+  is_change INTEGER NOT NULL DEFAULT 0,
+  is_gone INTEGER NOT NULL DEFAULT 0,
+  is_counted INTEGER NOT NULL DEFAULT 1,
+  ${CELLS.map((cell) => `${cell} TEXT NOT NULL`).join(", ")}
+);
+CREATE INDEX rows_by_child ON imported_rows (child_id);
+CREATE INDEX rows_by_household ON imported_rows (household_id);
+CREATE INDEX rows_by_import ON imported_rows (import_seq, arrival);
+CREATE INDEX rows_changed ON imported_rows (seq) WHERE is_change;
+CREATE INDEX rows_gone ON imported_rows (seq) WHERE is_gone;
+
+-- A row that came again, cell for cell. Undo hands the stored version on to it.
+CREATE TABLE repeated_rows (
+  import_seq INTEGER NOT NULL REFERENCES imports (seq) ON DELETE CASCADE,
+  line INTEGER NOT NULL,
+  row_seq INTEGER NOT NULL,
+  PRIMARY KEY (import_seq, line)
+) WITHOUT ROWID;
+CREATE INDEX repeats_by_row ON repeated_rows (row_seq);
+
+-- Empty between transactions.
+CREATE TABLE unsettled_households (household_id TEXT PRIMARY KEY) WITHOUT ROWID;
+
+CREATE TRIGGER known_child BEFORE INSERT ON imported_rows
+WHEN EXISTS (SELECT 1 FROM imported_rows WHERE child_id = NEW.child_id)
+BEGIN
+  INSERT INTO repeated_rows SELECT NEW.import_seq, NEW.line, seq
+  FROM imported_rows INDEXED BY rows_by_child
+  WHERE ${CELLS.map((cell) => `${cell} = NEW.${cell}`).join(" AND ")};
+  SELECT RAISE(IGNORE) WHERE changes() > 0;
+  INSERT OR IGNORE INTO unsettled_households
+  SELECT NEW.household_id UNION ALL SELECT household_id FROM imported_rows WHERE child_id = NEW.child_id;
+END;
+
+-- kind is child or household (left out), or gone or gone_kept (a child missing from a later file).
+CREATE TABLE decisions (kind TEXT NOT NULL, id TEXT NOT NULL, UNIQUE (kind, id));
+
+CREATE TABLE block_merges (from_key TEXT PRIMARY KEY, to_key TEXT NOT NULL) WITHOUT ROWID;
+
+-- Each spelling of a block in the rows, and the block that it counts as.
+CREATE TABLE block_spellings (
   district TEXT NOT NULL,
   block TEXT NOT NULL,
-  village TEXT NOT NULL,
-  habitation TEXT NOT NULL,
-  household_no TEXT NOT NULL,
-  head_name TEXT NOT NULL,
-  religion TEXT NOT NULL,
-  community TEXT NOT NULL,
-  mother_tongue TEXT NOT NULL,
-  child_name TEXT NOT NULL,
-  gender TEXT NOT NULL,
-  dob TEXT NOT NULL,
-  age TEXT NOT NULL,
-  status TEXT NOT NULL,
-  school TEXT NOT NULL,
-  class TEXT NOT NULL,
-  last_class TEXT NOT NULL,
-  left_year TEXT NOT NULL,
-  reason TEXT NOT NULL,
-  cwsn TEXT NOT NULL,
-  disability_type TEXT NOT NULL,
-  certificate TEXT NOT NULL,
-  support TEXT NOT NULL,
-  surveyed_at TEXT NOT NULL,
-  surveyor_name TEXT NOT NULL,
-  device_tag TEXT NOT NULL
-)`;
+  own_key TEXT NOT NULL,
+  block_key TEXT NOT NULL,
+  shown_district TEXT NOT NULL,
+  shown_block TEXT NOT NULL,
+  PRIMARY KEY (district, block)
+) WITHOUT ROWID;
+
+-- The last search for children recorded twice. pair_search has a row for as long as that holds.
+CREATE TABLE likely_pairs (child_a TEXT NOT NULL, child_b TEXT NOT NULL);
+CREATE TABLE pair_search (is_current INTEGER NOT NULL);
+
+-- dropped_child is the one of the two that is not counted, or NULL for different children.
+CREATE TABLE pair_verdicts (
+  child_a TEXT NOT NULL,
+  child_b TEXT NOT NULL,
+  dropped_child TEXT,
+  UNIQUE (child_a, child_b)
+);
+CREATE INDEX verdicts_by_dropped ON pair_verdicts (dropped_child);
+
+${tallySql("row_tallies", "imported_rows", ["is_counted", "district", "block", "status", "cwsn", "age", "reason"])}`;

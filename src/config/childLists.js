@@ -1,0 +1,20 @@
+import { defineCodeList } from "./codeList.js";
+
+export const AGE_BANDS = defineCodeList(
+  [
+    [0, 5],
+    [6, 10],
+    [11, 14],
+    [15, 18],
+  ].map((ages) => [ages.join("-"), `Age ${ages.join("–")}`, { ages }]),
+);
+
+export const READY_LISTS = defineCodeList([
+  ["out_of_school", "Out of school", { kind: "outOfSchool" }],
+  ["out_6_14", "Out of school, 6–14", { kind: "outOfSchool", ages: [6, 14] }],
+  ["out_15_18", "Out of school, 15–18", { kind: "outOfSchool", ages: [15, 18] }],
+  ["no_certificate", "Special needs without a certificate", { kind: "noCertificate" }],
+  ["no_support", "Special needs without support", { kind: "noSupport" }],
+  ["due_to_start", "Five-year-olds due to start school", { kind: "notEnrolled", ages: [5, 5] }],
+  ["from_drafts", "From drafts", { kind: "fromDraft" }],
+]);

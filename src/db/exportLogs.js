@@ -1,0 +1,70 @@
+import { COMPILED_ROWS } from "./compile/compiledRows.js";
+import { selectedSql } from "./selection.js";
+import { allOf, fieldsSql, firstRow, firstValue, insertRecord, pageSql } from "./sql.js";
+import { SURVEYED_ROWS } from "./surveyedRows.js";
+
+const FIELDS = fieldsSql([
+  "seq",
+  "id",
+  "format",
+  "scope",
+  "fromDate",
+  "toDate",
+  "blockKey",
+  "fileName",
+  "householdCount",
+  "childCount",
+  "finalised",
+  "createdAt",
+]);
+
+const IN_EXPORT = "(SELECT household_id FROM export_households WHERE export_seq = $export)";
+
+function surveyorScope({ repeatOf, scope, fromDate, toDate }) {
+  if (repeatOf) return [`household_id IN ${IN_EXPORT}`, { $export: repeatOf }];
+  if (scope === "new") return ["state = 'completed'"];
+  // Not date(), which would move the early morning in India to the day before.
+  const completedInRange = "substr(surveyed_at, 1, 10) BETWEEN $from AND $to";
+  return scope === "range" && [completedInRange, { $from: fromDate, $to: toDate }];
+}
+
+/** The children that an export of this scope holds. */
+export const exportSelection = (role, request) =>
+  role === "officer"
+    ? {
+        source: COMPILED_ROWS,
+        isTallied: true,
+        ...allOf([request.blockKey && ["block_key = $block", { $block: request.blockKey }]]),
+      }
+    : { source: SURVEYED_ROWS, ...allOf([surveyorScope(request)]) };
+
+export const countFromDrafts = (sql, selection) =>
+  firstValue(
+    sql,
+    `SELECT count(*) FROM ${selectedSql(selection)} AND surveyed_at = ''`,
+    selection.params,
+  );
+
+export const findExport = (sql, id) =>
+  firstRow(sql, `SELECT ${FIELDS} FROM export_logs WHERE id = ?`, [id]);
+
+export const listExports = (sql, page, role) =>
+  sql.all(`SELECT ${FIELDS} FROM export_logs WHERE role = ? ORDER BY seq DESC ${pageSql(page)}`, [
+    role,
+  ]);
+
+export const insertExport = async (sql, log) =>
+  (await insertRecord(sql, "export_logs", log)).lastInsertRowId;
+
+/** Notes which households an export held, and locks the completed ones if it finalises. */
+export async function markExported(sql, exportSeq, selection, finalised) {
+  await sql.run(
+    `INSERT OR IGNORE INTO export_households SELECT $newExport, household_id FROM ${selectedSql(selection)}`,
+    { ...selection.params, $newExport: exportSeq },
+  );
+  await sql.run(
+    `UPDATE households SET exported_since_completion = 1${finalised ? ", state = 'exported'" : ""}
+    WHERE state = 'completed' ${finalised ? "" : "AND NOT exported_since_completion"} AND id IN ${IN_EXPORT}`,
+    { $export: exportSeq },
+  );
+}

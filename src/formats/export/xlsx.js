@@ -1,0 +1,26 @@
+import { createRowFinisher, sheetRowSql } from "./sheetRows.js";
+import { CHILDREN_SHEET, emptyWorkbook } from "./workbook.js";
+import { createZip } from "./zip.js";
+
+/** Streams the child rows into a workbook from SheetJS, which alone would need 1.7 GB for a block. */
+export function createXlsx(contents) {
+  const { parts, before, after, dateStyle } = emptyWorkbook(contents);
+  const finishRows = createRowFinisher();
+  const encoder = new TextEncoder();
+  const zip = createZip();
+  for (const [name, bytes] of Object.entries(parts)) zip.add(name)(bytes, true);
+  const addToSheet = zip.add(CHILDREN_SHEET);
+
+  function add(xml, isLast) {
+    addToSheet(encoder.encode(xml), isLast);
+    if (isLast) zip.end();
+    return zip.takeReady();
+  }
+
+  return {
+    lineSql: sheetRowSql(contents.columns, dateStyle),
+    start: () => add(before),
+    page: (rows) => add(finishRows(rows)),
+    end: () => add(after, true),
+  };
+}

@@ -1,0 +1,36 @@
+import { toHex } from "@exodus/bytes/hex.js";
+import { createTwinSecrets } from "./twinSecrets.js";
+
+const KEY_BYTES = 32;
+const SALT_BYTES = 16;
+
+/** Each database's key and PIN, under its own id, so a new database never writes over an old key. */
+export function createKeyring({ device: { secrets, crypto } }) {
+  const twins = createTwinSecrets(secrets);
+  const randomHex = async (count) => toHex(await crypto.randomBytes(count));
+  return {
+    newKey: () => randomHex(KEY_BYTES),
+    keyOf: (id) => twins.get(`key-${id}`),
+    setKey: (id, key) => twins.set(`key-${id}`, key),
+
+    hasPin: async (id) => (await twins.get(`pin-${id}`)) !== null,
+
+    async setPin(id, pin) {
+      const pinSalt = await randomHex(SALT_BYTES);
+      await twins.set(
+        `pin-${id}`,
+        JSON.stringify({ pinSalt, pinHash: await crypto.sha256(pinSalt + pin) }),
+      );
+    },
+
+    async isPin(id, pin) {
+      const stored = JSON.parse(await twins.get(`pin-${id}`));
+      return stored !== null && (await crypto.sha256(stored.pinSalt + pin)) === stored.pinHash;
+    },
+
+    async forget(id) {
+      await twins.remove(`key-${id}`);
+      await twins.remove(`pin-${id}`);
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { deleteChild, insertChild, listChildren, updateChild } from "../db/children.js";
+import { childSuggestions } from "../db/suggestions.js";
+import { deleteUnfinished, listUnfinished, putUnfinished } from "../db/unfinishedChildren.js";
+import { BLANK_CHILD, childSchema, differ, storedChild, typedChild } from "../schemas/child.js";
+import { noRoomForChild } from "../schemas/household.js";
+import { parseOrRefuse } from "../schemas/rules.js";
+import { ageOn, timestampOf, todayOf } from "../utils/dates.js";
+import { AppError } from "../utils/errors.js";
+import { applyEdit, findEditable, NO_VISIT_OUTCOME } from "./householdRules.js";
+
+/** `untouched` is the form before any typing: the saved child, or a new one with a sibling's parents. */
+async function findInFamily(sql, { householdId, id }) {
+  const household = await findEditable(sql, householdId);
+  const children = await listChildren(sql, householdId);
+  const saved = children.find((child) => child.id === id);
+  const sibling = children.at(-1);
+  const untouched = saved
+    ? typedChild(saved)
+    : {
+        ...BLANK_CHILD,
+        motherName: sibling?.motherName ?? "",
+        fatherName: sibling?.fatherName ?? "",
+      };
+  return { household, children, saved, untouched };
+}
+
+function requireRoom({ household, children }) {
+  const message = noRoomForChild(household.memberCount, children.length);
+  if (message) throw new AppError("no_room", message);
+}
+
+/** One child, named by `{ householdId, id }`. */
+export function createChildService({ device: { clock, crypto }, db, autosave }) {
+  const keepUnfinished = (child, typed) =>
+    db.write(async (sql) => {
+      const { untouched } = await findInFamily(sql, child);
+      if (!differ(typed, untouched)) return deleteUnfinished(sql, child.id);
+      await putUnfinished(sql, child.householdId, child.id, typed);
+      // Or an export could lock the household with this child left out for good.
+      return applyEdit(sql, clock, child.householdId);
+    });
+
+  return {
+    keepUnfinished,
+    keepSoon: (child, typed) => autosave.schedule(child, () => keepUnfinished(child, typed)),
+    suggestions: () => db.read(childSuggestions),
+
+    /** The id for one more child, if the household has room. */
+    async reserve(householdId) {
+      await autosave.flush();
+      requireRoom(await db.read((sql) => findInFamily(sql, { householdId })));
+      return crypto.uuid();
+    },
+
+    async open(child) {
+      await autosave.flush();
+      return db.read(async (sql) => {
+        const { household, saved, untouched } = await findInFamily(sql, child);
+        const unfinished = (await listUnfinished(sql, household.id)).find(
+          ({ id }) => id === child.id,
+        );
+        return {
+          headName: household.headName,
+          isSaved: Boolean(saved),
+          untouched,
+          typed: unfinished ? { ...BLANK_CHILD, ...unfinished.typed } : untouched,
+        };
+      });
+    },
+
+    async save(child, typed) {
+      const today = todayOf(clock);
+      const answers = storedChild(parseOrRefuse(childSchema(today), typed));
+      await autosave.flush();
+      await db.write(async (sql) => {
+        const family = await findInFamily(sql, child);
+        await deleteUnfinished(sql, child.id);
+        if (!differ(typedChild(answers), family.untouched)) return;
+        const now = timestampOf(clock);
+        const values = { ...answers, ageYears: ageOn(answers.dob, today), updatedAt: now };
+        if (family.saved) {
+          await updateChild(sql, child.id, values);
+        } else {
+          requireRoom(family);
+          await insertChild(sql, {
+            id: child.id,
+            householdId: child.householdId,
+            ...values,
+            createdAt: now,
+          });
+        }
+        await applyEdit(sql, clock, child.householdId, NO_VISIT_OUTCOME);
+      });
+    },
+
+    /** Throws away what is half typed. A saved child stays as it was saved. */
+    discard({ id }) {
+      autosave.drop(id);
+      return db.write((sql) => deleteUnfinished(sql, id));
+    },
+
+    remove(child) {
+      autosave.drop(child.id);
+      return db.write(async (sql) => {
+        await findEditable(sql, child.householdId);
+        await deleteUnfinished(sql, child.id);
+        const { changes } = await deleteChild(sql, child.id);
+        if (changes > 0) await applyEdit(sql, clock, child.householdId);
+      });
+    },
+  };
+}

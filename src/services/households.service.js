@@ -1,0 +1,166 @@
+import { deleteChildren, listChildren } from "../db/children.js";
+import {
+  deleteHousehold,
+  findHousehold,
+  firstFreeNumber,
+  insertHousehold,
+} from "../db/households.js";
+import { findProfile } from "../db/profile.js";
+import { householdSuggestions } from "../db/suggestions.js";
+import { deleteAllUnfinished, listUnfinished } from "../db/unfinishedChildren.js";
+import {
+  BLANK_HOUSEHOLD,
+  storedHousehold,
+  typedHousehold,
+  visitSchema,
+} from "../schemas/household.js";
+import { parseOrRefuse } from "../schemas/rules.js";
+import { timestampOf } from "../utils/dates.js";
+import { AppError } from "../utils/errors.js";
+import { numbersAfter } from "../utils/householdNumbers.js";
+import {
+  applyEdit,
+  complete,
+  findEditable,
+  findNumberClash,
+  NO_VISIT_OUTCOME,
+} from "./householdRules.js";
+
+const holds = (household, values) =>
+  Object.entries(values).every(([field, value]) => household[field] === value);
+
+/** What a new household takes from the profile. */
+async function newHousehold(sql, id) {
+  const profile = await findProfile(sql);
+  if (!profile.activeBlockCode)
+    throw new AppError("no_area", "Choose your district and block first.");
+  return {
+    id,
+    districtCode: profile.activeDistrictCode,
+    districtName: profile.activeDistrictName,
+    blockCode: profile.activeBlockCode,
+    blockName: profile.activeBlockName,
+    surveyorId: profile.id,
+    deviceTag: profile.deviceTag,
+  };
+}
+
+async function findWithChildren(sql, id) {
+  const household = await findHousehold(sql, id);
+  return (
+    household && {
+      ...household,
+      children: await listChildren(sql, id),
+      unfinished: await listUnfinished(sql, id),
+    }
+  );
+}
+
+async function carriedFrom(sql, previousId, area) {
+  const previous = previousId && (await findHousehold(sql, previousId));
+  if (!previous) return {};
+  const householdNo = await firstFreeNumber(sql, area, numbersAfter(previous.householdNo));
+  return {
+    village: previous.village,
+    habitation: previous.habitation,
+    householdNo: householdNo ?? "",
+  };
+}
+
+/** One household. A form makes up the id before there is a record, so a double tap cannot make two. */
+export function createHouseholdService({ device: { clock }, db, autosave }) {
+  /** What is still waiting to be saved is saved before `work` runs. */
+  const onceSaved =
+    (work) =>
+    async (...args) => {
+      await autosave.flush();
+      return work(...args);
+    };
+
+  const saveDraft = (id, typed) =>
+    db.write(async (sql) => {
+      const values = storedHousehold(typed);
+      if (await findHousehold(sql, id)) {
+        if (!holds(await findEditable(sql, id), values)) await applyEdit(sql, clock, id, values);
+        return;
+      }
+      const now = timestampOf(clock);
+      await insertHousehold(sql, {
+        ...(await newHousehold(sql, id)),
+        ...values,
+        createdAt: now,
+        updatedAt: now,
+      });
+    });
+
+  return {
+    saveDraft,
+    saveSoon: (id, typed) => autosave.schedule({ id }, () => saveDraft(id, typed)),
+    get: (id) => db.read((sql) => findWithChildren(sql, id)),
+    suggestions: () => db.read(householdSuggestions),
+
+    /** What a form starts with. A new one carries on from the household `previousId`, if given. */
+    open: onceSaved((id, previousId) =>
+      db.read(async (sql) => {
+        const household = await findWithChildren(sql, id);
+        if (household)
+          return { household, blockName: household.blockName, typed: typedHousehold(household) };
+        const area = await newHousehold(sql, id);
+        return {
+          household,
+          blockName: area.blockName,
+          typed: { ...BLANK_HOUSEHOLD, ...(await carriedFrom(sql, previousId, area)) },
+        };
+      }),
+    ),
+
+    numberClash: (id, householdNo) =>
+      db.read(async (sql) => {
+        const household = (await findHousehold(sql, id)) ?? (await newHousehold(sql, id));
+        return findNumberClash(sql, household, storedHousehold({ householdNo }).householdNo);
+      }),
+
+    complete: onceSaved((id) => db.write((sql) => complete(sql, clock, id))),
+
+    /** Notes why a draft could not be filled in. Null takes the note back. */
+    markVisit: onceSaved((id, answers) =>
+      db.write(async (sql) => {
+        await findEditable(sql, id);
+        const visit = answers ? parseOrRefuse(visitSchema, answers) : NO_VISIT_OUTCOME;
+        if (visit.visitOutcome === "no_children" && (await listChildren(sql, id)).length > 0) {
+          throw new AppError("invalid", "This household has children recorded. Delete them first.");
+        }
+        await applyEdit(sql, clock, id, visit);
+      }),
+    ),
+
+    reset(id) {
+      autosave.drop(id);
+      return db.write(async (sql) => {
+        if (!(await findHousehold(sql, id))) return;
+        await findEditable(sql, id);
+        await deleteChildren(sql, id);
+        await deleteAllUnfinished(sql, id);
+        await applyEdit(sql, clock, id, {
+          ...storedHousehold(BLANK_HOUSEHOLD),
+          ...NO_VISIT_OUTCOME,
+        });
+      });
+    },
+
+    remove(id) {
+      autosave.drop(id);
+      return db.write(async (sql) => deleteHousehold(sql, (await findEditable(sql, id)).id));
+    },
+
+    /** Leaves no record of a new household that still holds only what its form started with. */
+    dropIfUntouched: onceSaved((id, startedWith) =>
+      db.write(async (sql) => {
+        const household = await findWithChildren(sql, id);
+        if (!household || household.children.length + household.unfinished.length > 0) return;
+        if (holds(household, { ...storedHousehold(startedWith), ...NO_VISIT_OUTCOME }))
+          await deleteHousehold(sql, id);
+      }),
+    ),
+  };
+}

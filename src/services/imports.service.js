@@ -1,0 +1,147 @@
+import { refreshBlocks } from "../db/compile/blocks.js";
+import {
+  findImport,
+  finishImport,
+  insertImport,
+  insertRejections,
+  insertRows,
+  listImports,
+  listReasons,
+  listRejections,
+} from "../db/compile/imports.js";
+import { forgetPairSearch } from "../db/compile/pairs.js";
+import { settle, unsettleImport } from "../db/compile/settle.js";
+import { removeImport } from "../db/compile/undo.js";
+import { findProfile } from "../db/profile.js";
+import { AT } from "../formats/columns.js";
+import { fileNameOf, newestFirst } from "../formats/fileNames.js";
+import { reasonHeading, rejectionLine, reportOpening } from "../formats/importReport.js";
+import { timestampOf, todayOf } from "../utils/dates.js";
+import { createCheckpoint } from "../utils/progress.js";
+import { formatCount } from "../utils/text.js";
+
+const NAMED_SENDERS = 2;
+const REPORT_PAGE = 5000;
+
+function sendersText(names) {
+  const named = [...names].filter(Boolean);
+  const more = named.length - NAMED_SENDERS;
+  return (
+    named.slice(0, NAMED_SENDERS).join(", ") + (more > 0 ? ` and ${formatCount(more)} more` : "")
+  );
+}
+
+/** The files that an officer receives. */
+export function createImportService({ device: { clock, filePicker, files }, db, outbox }) {
+  async function afterRowsChanged(sql, betweenPages) {
+    await settle(sql, betweenPages);
+    await refreshBlocks(sql);
+    await forgetPairSearch(sql);
+  }
+
+  async function store(sql, { name, uri, size }, report) {
+    const { readSurveyFile } = await import("../formats/import/readSurveyFile.js");
+    const seq = await insertImport(sql, { fileName: name, importedAt: timestampOf(clock) });
+    const counts = { rowCount: 0, rejected: 0 };
+    const senders = new Set();
+
+    async function onPiece({ rows, rejected, bytesRead }) {
+      if (rows.length > 0) await insertRows(sql, seq, rows);
+      if (rejected.length > 0) await insertRejections(sql, seq, rejected);
+      for (const row of rows) senders.add(row[AT.SurveyorName]);
+      counts.rowCount += rows.length;
+      counts.rejected += rejected.length;
+      await report(bytesRead);
+    }
+    const { cutShort } = await readSurveyFile(
+      { size, open: () => files.openReader(uri) },
+      { onPiece, today: todayOf(clock), utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()) },
+    );
+
+    await finishImport(sql, seq, { ...counts, cutShort, senders: sendersText(senders) });
+    await unsettleImport(sql, seq);
+    await afterRowsChanged(sql, () => report(size));
+    return seq;
+  }
+
+  /** Whole or not at all. A refusal is kept too, for the officer to see and pass on. */
+  const storeOrRefuse = (file, report) =>
+    db
+      .write((sql) => store(sql, file, report))
+      .catch((error) => {
+        if (error.code !== "file_refused") throw error;
+        return db.write((sql) =>
+          insertImport(sql, {
+            fileName: file.name,
+            importedAt: timestampOf(clock),
+            refusal: error.message,
+          }),
+        );
+      });
+
+  /** Takes `[{ name, uri, size }]`, and gives each file's `seq` in the order that they went in. */
+  async function addFiles(picked, progress) {
+    const checkpoint = createCheckpoint(clock, progress);
+    const total = picked.reduce((sum, { size }) => sum + size, 0);
+    const added = [];
+    let done = 0;
+    for (const file of newestFirst(picked)) {
+      const detail = `File ${added.length + 1} of ${picked.length}`;
+      added.push(
+        await storeOrRefuse(file, (bytesRead) => checkpoint(done + bytesRead, total, detail)),
+      );
+      done += file.size;
+    }
+    return added;
+  }
+
+  return {
+    addFiles,
+    pick: () => filePicker.pick({ multiple: true }),
+
+    /** The picker's copies are plain text, so they go whatever happens. */
+    addPicked: (picked, progress) =>
+      addFiles(picked, progress).finally(async () => {
+        for (const { uri } of picked) await files.remove(uri);
+      }),
+
+    undo: (seq, progress) =>
+      db.write(async (sql) => {
+        const checkpoint = createCheckpoint(clock, progress);
+        await checkpoint(0);
+        await removeImport(sql, seq, checkpoint);
+        await afterRowsChanged(sql, () => checkpoint(1, 1));
+      }),
+
+    list: (page, fromSeq) => db.read((sql) => listImports(sql, page, fromSeq ?? 0)),
+    rejections: (page, ofReason) => db.read((sql) => listRejections(sql, page, ofReason)),
+
+    get: (seq) =>
+      db.read(async (sql) => {
+        const file = await findImport(sql, seq);
+        return file && { ...file, reasons: await listReasons(sql, seq) };
+      }),
+
+    /** A file's result as a text file, to send back to its surveyor. */
+    writeResult: (seq, progress) =>
+      db.read(async (sql) => {
+        const checkpoint = createCheckpoint(clock, progress);
+        const fileName = fileNameOf("result", await findProfile(sql), timestampOf(clock), "txt");
+        return outbox.write(fileName, async (append) => {
+          await append(reportOpening(await findImport(sql, seq)));
+          for (const group of await listReasons(sql, seq)) {
+            await append(reasonHeading(group));
+            for (let offset = 0; offset < group.count; offset += REPORT_PAGE) {
+              await checkpoint(offset, group.count);
+              const page = await listRejections(
+                sql,
+                { offset, limit: REPORT_PAGE },
+                { seq, ...group },
+              );
+              await append(page.map((rejection) => `${rejectionLine(rejection)}\r\n`).join(""));
+            }
+          }
+        });
+      }),
+  };
+}

@@ -1,0 +1,34 @@
+import { filterSelection } from "../db/childFilter.js";
+import { countRows, findRow, listNames, listRows, WALKING_ORDER } from "../db/childRows.js";
+import { sourceOf } from "../db/rowSource.js";
+import { FOLLOW_UP_COLUMNS } from "../formats/columns.js";
+
+/** Lists of the user's own children, by the filters of src/db/childFilter.js. */
+export function createListService({ db, rowFiles }) {
+  const over = (filter, read) =>
+    db.read(async (sql) => read(sql, await filterSelection(sql, filter)));
+
+  return {
+    page: (page, filter) => over(filter, (sql, selection) => listRows(sql, page, selection)),
+    count: (filter) => over(filter, countRows),
+    villages: (filter) => over(filter, (sql, selection) => listNames(sql, selection, "village")),
+    surveyors: (filter) =>
+      over(filter, (sql, selection) => listNames(sql, selection, "surveyor_name")),
+    child: (childId) => db.read(async (sql) => findRow(sql, await sourceOf(sql), childId)),
+
+    /** Logs nothing and locks nothing. */
+    writeFile: (filter, format, progress) =>
+      over(filter, (sql, selection) =>
+        rowFiles.write(
+          sql,
+          {
+            kind: "list",
+            format,
+            columns: FOLLOW_UP_COLUMNS,
+            selection: { ...selection, order: WALKING_ORDER },
+          },
+          progress,
+        ),
+      ),
+  };
+}

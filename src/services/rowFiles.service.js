@@ -1,0 +1,68 @@
+import { LOW_STORAGE_BYTES, WORKSHEET_ROWS } from "../config/limits.js";
+import { findProfile } from "../db/profile.js";
+import { joinRows, selectKeys, totalsByBlock } from "../db/selection.js";
+import { createCsv } from "../formats/export/csv.js";
+import { fileNameOf } from "../formats/fileNames.js";
+import { timestampOf } from "../utils/dates.js";
+import { AppError } from "../utils/errors.js";
+import { createCheckpoint } from "../utils/progress.js";
+import { countOfChildren } from "../utils/text.js";
+
+const PAGE_ROWS = 500;
+
+export const nothingToExport = () => new AppError("nothing_to_export", "Nothing to export.");
+
+/** Why this many children cannot go into a worksheet, whose first row is the header. */
+export const worksheetProblem = (childCount) =>
+  childCount >= WORKSHEET_ROWS &&
+  `A worksheet holds ${WORKSHEET_ROWS.toLocaleString("en-US")} rows, too few for ${countOfChildren(childCount)}. Choose CSV.`;
+
+const FORMATS = {
+  csv: (_sql, { columns }) => createCsv({ columns }),
+
+  async xlsx(sql, { selection, columns }, rowCount) {
+    if (worksheetProblem(rowCount)) throw new AppError("too_many_rows", worksheetProblem(rowCount));
+    // SheetJS is large, and most days nobody needs it.
+    const { createXlsx } = await import("../formats/export/xlsx.js");
+    return createXlsx({ columns, rowCount, blocks: await totalsByBlock(sql, selection) });
+  },
+};
+
+/** The one way from selected children to a CSV or xlsx file, a page at a time. */
+export function createRowFileService({ device: { clock, files }, outbox }) {
+  return {
+    /** The free bytes when they are few, or else null. */
+    async lowStorage() {
+      const free = await files.freeSpace();
+      return free < LOW_STORAGE_BYTES ? free : null;
+    },
+
+    /** The caller holds the database, so the rows cannot change while the file is written. */
+    async write(sql, request, progress) {
+      const { kind, format, selection, columns } = request;
+      const checkpoint = createCheckpoint(clock, progress);
+      await checkpoint(0);
+      const keys = await selectKeys(sql, selection);
+      if (keys.length === 0) throw nothingToExport();
+      const spelling = await FORMATS[format](sql, request, keys.length);
+
+      return outbox.write(
+        fileNameOf(kind, await findProfile(sql), timestampOf(clock), format),
+        async (append) => {
+          await append(...spelling.start());
+          for (let done = 0; done < keys.length;) {
+            const page = keys.slice(done, done + PAGE_ROWS);
+            await append(
+              ...spelling.page(
+                await joinRows(sql, selection.source, page, columns, spelling.lineSql),
+              ),
+            );
+            done += page.length;
+            await checkpoint(done, keys.length);
+          }
+          await append(...spelling.end());
+        },
+      );
+    },
+  };
+}
