@@ -1,0 +1,23 @@
+import { YStack } from "@tamagui/stacks";
+import { Wrap } from "./Layout.js";
+import { Text } from "./Text.js";
+
+/** `rows` are `[label, value]`. One with no value is left out. */
+export const Details = ({ rows }) => (
+  <YStack gap={8}>
+    {rows
+      .filter(([, value]) => value != null && value !== "")
+      .map(([label, value]) => (
+        <Wrap
+          key={label}
+          justifyContent="space-between"
+          alignItems="center"
+          columnGap={16}
+          rowGap={0}
+        >
+          <Text kind="note">{label}</Text>
+          <Text kind="label">{value}</Text>
+        </Wrap>
+      ))}
+  </YStack>
+);

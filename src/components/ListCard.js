@@ -1,0 +1,65 @@
+import { styled, View } from "@tamagui/core";
+import { byHue } from "../theme/index.js";
+import { Badge } from "./Badge.js";
+import { Icon, IconSquare } from "./Icon.js";
+import { Fill, Row, Wrap } from "./Layout.js";
+import { Tappable } from "./Tappable.js";
+import { Text } from "./Text.js";
+
+const Frame = styled(Row, {
+  padding: 12,
+  borderRadius: "$card",
+  borderWidth: 1,
+  borderLeftWidth: 3,
+  borderColor: "$hairline",
+  variants: {
+    hue: byHue((hue) => ({ backgroundColor: `$${hue}Tint`, borderLeftColor: `$${hue}Edge` })),
+  },
+});
+
+const Round = styled(View, {
+  width: 40,
+  height: 40,
+  borderRadius: "$round",
+  alignItems: "center",
+  justifyContent: "center",
+  variants: { hue: byHue((hue) => ({ backgroundColor: `$${hue}Fill` })) },
+});
+
+const Initial = ({ of: [first = ""], hue }) => (
+  <Round hue={hue} aria-hidden>
+    <Text kind="heading" color="$surface" maxFontSizeMultiplier={1.3}>
+      {first.toUpperCase()}
+    </Text>
+  </Round>
+);
+
+/** A row of any list. It leads with `icon`, or else with the title's initial. */
+export function ListCard({ title, lines = [], badges = [], hue, icon, onPress, ...tappable }) {
+  const details = lines.filter(Boolean);
+  const tags = badges.filter(Boolean);
+  const card = (
+    <Frame hue={hue}>
+      {icon ? <IconSquare name={icon} hue={hue} /> : <Initial of={title} hue={hue} />}
+      <Fill>
+        <Text kind="name">{title}</Text>
+        {details.length > 0 && <Text kind="meta">{details.join("\n")}</Text>}
+        {tags.length > 0 && (
+          <Wrap marginTop={4} columnGap={4} rowGap={4}>
+            {tags.map((tag) => (
+              <Badge key={tag.label} label={tag.label} hue={tag.hue} />
+            ))}
+          </Wrap>
+        )}
+      </Fill>
+      {onPress && <Icon name="chevron-forward" size={18} />}
+    </Frame>
+  );
+  if (!onPress) return card;
+  const label = [title, ...details, ...tags.map((tag) => tag.label)].join(", ");
+  return (
+    <Tappable label={label} onPress={onPress} {...tappable}>
+      {card}
+    </Tappable>
+  );
+}

@@ -1,0 +1,47 @@
+import { styled } from "@tamagui/core";
+import { useWindowDimensions } from "react-native";
+import { byHue } from "../theme/index.js";
+import { formatCount } from "../utils/text.js";
+import { CardFrame } from "./Card.js";
+import { IconSquare } from "./Icon.js";
+import { Wrap } from "./Layout.js";
+import { Tappable } from "./Tappable.js";
+import { Text } from "./Text.js";
+
+const Face = styled(CardFrame, {
+  flexGrow: 1,
+  gap: 4,
+  variants: { tint: byHue((hue) => ({ backgroundColor: `$${hue}Tint` })) },
+});
+
+function Tile({ label, hue, across, onPress, ...face }) {
+  const { fontScale } = useWindowDimensions();
+  const share = Math.min(100, (80 / across) * Math.max(1, fontScale));
+  return (
+    <Tappable label={label} onPress={onPress} style={{ flexGrow: 1, flexBasis: `${share}%` }}>
+      <Face hue={hue} tint={hue} paddingHorizontal={across > 2 ? 8 : 14} {...face} />
+    </Tappable>
+  );
+}
+
+/** A figure that opens the list it counts. `across` of them fill a row, fewer in large text. */
+export const CountTile = ({ label, count, icon, hue, across = 2, onPress }) => (
+  <Tile label={`${label}: ${formatCount(count)}`} hue={hue} across={across} onPress={onPress}>
+    <Wrap rowGap={4} flexDirection={across > 2 ? "column" : "row"}>
+      <IconSquare name={icon} hue={hue} />
+      <Text kind="figure" hue={hue}>
+        {formatCount(count)}
+      </Text>
+    </Wrap>
+    <Text kind="meta">{label}</Text>
+  </Tile>
+);
+
+export const ShortcutTile = ({ label, icon, hue, onPress }) => (
+  <Tile label={label} hue={hue} across={3} onPress={onPress} minHeight={92} alignItems="center">
+    <IconSquare name={icon} hue={hue} />
+    <Text kind="tag" color="$text" textAlign="center">
+      {label}
+    </Text>
+  </Tile>
+);

@@ -1,0 +1,13 @@
+import { createContext, use } from "react";
+import { useStore } from "zustand";
+
+export const AppContext = createContext(null);
+
+export const useServices = () => use(AppContext).services;
+export const useSession = (select) => useStore(use(AppContext).session, select);
+export const useDialogs = (select) => useStore(use(AppContext).dialogs, select);
+export const useJobs = (select) => useStore(use(AppContext).jobs, select);
+
+export const useProfile = () => useSession((session) => session.profile);
+export const useAsk = () => useDialogs((dialogs) => dialogs.ask);
+export const useRunJob = () => useJobs((jobs) => jobs.run);

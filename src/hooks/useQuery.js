@@ -1,0 +1,36 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
+import { useServices } from "./useApp.js";
+
+/**
+ * Calls a service's `read` with `args`, again when the screen comes back into view, and again
+ * after each write while it is in view. The last data stays until the next has come.
+ */
+export function useQuery(read, ...args) {
+  const { db } = useServices();
+  const key = JSON.stringify(args);
+  const [state, setState] = useState({});
+  const latest = useRef({ request: 0, shown: null });
+
+  const load = useCallback(async () => {
+    const request = ++latest.current.request;
+    const next = await read(...JSON.parse(key)).then(
+      (data) => ({ data }),
+      (error) => ({ error }),
+    );
+    const shown = next.error ?? JSON.stringify(next.data);
+    // A draft saves itself every few seconds, which should draw nothing that has not changed.
+    if (request !== latest.current.request || shown === latest.current.shown) return;
+    latest.current.shown = shown;
+    setState(next);
+  }, [read, key]);
+
+  useFocusEffect(
+    useCallback(() => {
+      load();
+      return db.onWrite(load);
+    }, [db, load]),
+  );
+
+  return { ...state, retry: load };
+}

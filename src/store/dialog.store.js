@@ -1,0 +1,28 @@
+import { createStore } from "zustand";
+import { messageOf } from "../utils/errors.js";
+
+export const createDialogStore = ({ haptics }) =>
+  createStore((set, get) => ({
+    open: [],
+
+    /** Resolves true for `yes`, false for `no`, and null when the dialog is only closed. */
+    ask: ({ no = "Cancel", ...question }) =>
+      new Promise((resolve) => {
+        const dialog = {
+          ...question,
+          no,
+          answer(value) {
+            set({ open: get().open.filter((other) => other !== dialog) });
+            resolve(value);
+          },
+        };
+        set({ open: [...get().open, dialog] });
+      }),
+
+    showFailure(error) {
+      haptics.error();
+      get().ask({ title: "That did not work", message: messageOf(error), yes: "OK", no: null });
+    },
+
+    closeAll: () => get().open.forEach(({ answer }) => answer(null)),
+  }));

@@ -1,0 +1,17 @@
+// One import a weight: the package's index would bundle all eighteen.
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { isWeb } from "@tamagui/core";
+
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+
+// Inter has no Indian scripts. A phone falls back by itself; a browser would choose a serif.
+const family = (name) => (isWeb ? `${name}, sans-serif` : name);
+
+export const FONT_FAMILIES = {
+  body: family("Inter_400Regular"),
+  semibold: family("Inter_600SemiBold"),
+  bold: family("Inter_700Bold"),
+};
