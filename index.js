@@ -1,4 +1,3 @@
-import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { Appearance } from "react-native";
 import { App } from "./App.js";

@@ -1,4 +1,3 @@
-import "../stand-ins/native/hermes.js";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { CONTRACT } from "../contract/index.js";

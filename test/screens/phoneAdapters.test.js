@@ -1,4 +1,3 @@
-import "../stand-ins/native/hermes.js";
 import { AppState, Platform } from "react-native";
 import { CONTRACT } from "../contract/index.js";
 import { installNativeModules } from "../stand-ins/native/index.js";

@@ -58,12 +58,10 @@ class FileSystemDirectory extends NativePath {
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
   }
   listAsRecords() {
-    return fs
-      .readdirSync(this.path, { withFileTypes: true })
-      .map((entry) => ({
-        isDirectory: entry.isDirectory(),
-        uri: this.uri + encodeURI(entry.name),
-      }));
+    return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => ({
+      isDirectory: entry.isDirectory(),
+      uri: this.uri + encodeURI(entry.name),
+    }));
   }
 }
 
