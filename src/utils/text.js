@@ -26,6 +26,10 @@ export const countOf = (count, one, many = `${one}s`) =>
 
 export const countOfChildren = (count) => countOf(count, "child", "children");
 
+/** "12.5%". A rate of nobody is a dash. */
+export const formatRate = (part, whole) =>
+  whole ? `${(Math.round((part * 1000) / whole) / 10).toFixed(1)}%` : "–";
+
 export function formatBytes(bytes) {
   const megabytes = bytes / 1024 / 1024;
   if (megabytes < 1) return `${Math.ceil(bytes / 1024)} KB`;
