@@ -17,7 +17,10 @@ function presentText(cell) {
 
 const readId = (cell) => (OUR_ID.test(cell) ? cell : presentText(cell).toLowerCase() || null);
 
-const readName = (cell) => (cell.includes(LOST_SCRIPT) ? null : typedText(cell));
+function readName(cell) {
+  const name = typedText(cell);
+  return name.includes(LOST_SCRIPT) ? null : name;
+}
 
 function findInteger(cell) {
   const number = numberOf(valueText(cell));

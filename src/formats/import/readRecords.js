@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { MAX_IMPORT_CELL_LENGTH, MAX_TEXT_LENGTH } from "../../config/limits.js";
 import { AT, HEADER, OTHER_PREFIX } from "../columns.js";
-import { typedText, visibleText } from "./cellText.js";
+import { isBlank, typedText, visibleText } from "./cellText.js";
 import { readText } from "./readText.js";
 import { refuse } from "./refusals.js";
 import { createRowCutter } from "./rowCutter.js";
@@ -10,7 +10,6 @@ const DEVICE_TAG_LENGTH = 6;
 const LONGEST_TYPED_CELL = OTHER_PREFIX.length + MAX_TEXT_LENGTH;
 const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
 
-const isBlank = (cell) => cell === "" || visibleText(cell) === "";
 const isTooLong = (cell) => Array.from(typedText(cell)).length > MAX_IMPORT_CELL_LENGTH;
 
 /** Rows without quotes are parsed apart, since one quote turns papaparse's fast mode off. */
@@ -29,11 +28,8 @@ function addCells(rows) {
   }
 }
 
-function holdsValues({ cells, text, hasOpenQuote }) {
-  // An ID's first character spares nearly every row the search.
-  if (cells.length >= HEADER.length && text[0] >= "0" && text[0] <= "f" && cells[0]) return true;
-  return hasOpenQuote || !(cells.every(isBlank) || SEPARATOR_LINE.test(text));
-}
+const holdsValues = ({ cells, text, hasOpenQuote }) =>
+  hasOpenQuote || !(cells.every(isBlank) || (cells.length <= 2 && SEPARATOR_LINE.test(text)));
 
 /** A stray quote that a later one happens to close makes one cell of the rows between them. */
 const hasSwallowedRows = ({ cells, separator }) =>
@@ -44,7 +40,7 @@ const hasSwallowedRows = ({ cells, separator }) =>
       cell.split(separator).length >= HEADER.length,
   );
 
-function finish(row) {
+function checkShape(row) {
   const { cells, text, line } = row;
   if (row.spansLines && hasSwallowedRows(row)) throw refuse.unclosedQuote(line);
   if (text.length > MAX_IMPORT_CELL_LENGTH && cells.some(isTooLong)) throw refuse.cellTooLong(line);
@@ -55,6 +51,9 @@ function finish(row) {
     row.isCut = row.hasOpenQuote || deviceTag.length < DEVICE_TAG_LENGTH;
   }
 }
+
+/** A transfer that stops may leave the rest of the file as zero bytes. */
+const showsCut = ({ isCut, hasLineEnd, text }) => isCut || (!hasLineEnd && text.endsWith("\0\0"));
 
 /**
  * Awaits `onRecords(records, bytesRead)` for each piece of the file. A record is a row that is not
@@ -67,8 +66,8 @@ export async function readRecords(file, pieceBytes, onRecords) {
     const rows = cutRows(text, isLast);
     addCells(rows);
     const records = rows.filter(holdsValues);
-    records.forEach(finish);
-    cutShort ||= endsInsideLetter || records.some((record) => record.isCut);
+    records.forEach(checkShape);
+    cutShort ||= endsInsideLetter || rows.some(showsCut);
     return onRecords(records, bytesRead);
   });
   return { cutShort };

@@ -32,6 +32,11 @@ test("the row that was cut is rejected with its line and child", async () => {
   ]);
 });
 
+test.each([0, 50])("a file that is zeros from %i letters into a row is cut short", async (kept) => {
+  const text = csvOf(WHOLE_ROWS) + lineOf(LAST_ROW).slice(0, kept) + "\0".repeat(500);
+  expect(await read(text)).toMatchObject({ rows: WHOLE_ROWS, cutShort: true });
+});
+
 test("a file cut at any letter of its header is refused as cut short", async () => {
   for (let length = 1; length < HEADER_LINE.length; length++) {
     expect(await read(`\uFEFF${HEADER_LINE.slice(0, length)}`)).toEqual(refusedFor(/cut short/));

@@ -7,7 +7,8 @@ const ID = "63ca828d-d5f4-43b2-a4b0-6ce60741c7a8";
 
 test.each([
   ["ChildID", ID, [ID.toUpperCase(), ` ${ID}\u200B`]],
-  ["Block", "Hura", ["\u200EHura\u00A0"]],
+  ["Block", "Hura", ["\u200EHura\u00A0", "Ｈｕｒａ"]],
+  ["District", "Purulia", ["Purulia\u200B", "Ｐｕｒｕｌｉａ"]],
   ["DeviceTag", "CWVGNM", ["cwvgnm "]],
   [
     "Status",
