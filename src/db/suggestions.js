@@ -1,4 +1,4 @@
-import { firstColumn } from "./sql.js";
+import { firstColumn, foldSql } from "./sql.js";
 
 // About all that one surveyor holds. The bound keeps a form as quick to open on a fuller phone.
 const HOUSEHOLDS = "households WHERE seq > (SELECT max(seq) FROM households) - 1000";
@@ -12,7 +12,8 @@ const mostUsed = (sql, column, recent) =>
 
 export const householdSuggestions = async (sql) => ({
   places: await sql.all(
-    `SELECT village, habitation FROM ${HOUSEHOLDS} GROUP BY 1, 2 ORDER BY max(seq) DESC`,
+    `SELECT village, habitation FROM ${HOUSEHOLDS} AND village <> ''
+    GROUP BY ${foldSql("village")}, ${foldSql("habitation")} ORDER BY max(seq) DESC`,
   ),
   motherTongues: await mostUsed(sql, "mother_tongue", HOUSEHOLDS),
 });
@@ -21,7 +22,7 @@ export const childSuggestions = async (sql) => ({
   // Beside max(), SQLite takes the other columns from the row that holds it: the latest type.
   schools: await sql.all(`
     SELECT school_name AS name, school_type AS type, max(seq) AS lastUse
-    FROM ${CHILDREN} AND school_name IS NOT NULL GROUP BY 1 ORDER BY lastUse DESC`),
+    FROM ${CHILDREN} AND school_name IS NOT NULL GROUP BY ${foldSql("school_name")} ORDER BY lastUse DESC`),
   reasons: await mostUsed(sql, "reason", CHILDREN),
   disabilityTypes: await mostUsed(sql, "disability_type", CHILDREN),
 });

@@ -10,10 +10,9 @@ const WHOLE_DATE = /^(\d\d?)\/(\d\d?)\/(\d{4})$/;
 export function withSlashes(typed) {
   const parts = toAsciiDigits(typed)
     .replace(/^[^\d/]+/, "")
-    .split(/\D/);
-  while (parts.length < 3 && parts.at(-1).length > 2) {
-    const last = parts.pop();
-    parts.push(last.slice(0, 2), last.slice(2));
+    .split(/\s*\D\s*/);
+  for (let at = 0; at < parts.length && parts.length < 3; at++) {
+    if (parts[at].length > 2) parts.splice(at, 1, parts[at].slice(0, 2), parts[at].slice(2));
   }
   return parts
     .slice(0, 3)

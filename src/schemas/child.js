@@ -162,8 +162,10 @@ export const typedChild = (child) =>
 
 /** Whether two fillings of the form differ in anything that is in view. */
 export function differ(...forms) {
-  const [one, other] = forms.map((typed) =>
-    JSON.stringify({ ...fields.parse(typed), ...hiddenBy(typed) }),
-  );
+  const [one, other] = forms.map((typed) => {
+    const values = fields.parse(typed);
+    const dob = readTypedDate(values.dob) ?? values.dob;
+    return JSON.stringify({ ...values, ...hiddenBy(values), dob });
+  });
   return one !== other;
 }

@@ -62,9 +62,11 @@ function memberCountProblem(count, childCount) {
   if (count === "") return missing("Enter the number of members");
   if (count === "0") return partial(range);
   if (!/^\d+$/.test(count) || count < min || count > max) return invalid(range);
+  // A 1 may be on its way to 12.
+  const tooFew = count * 10 <= max ? partial : invalid;
   return (
     count < childCount &&
-    invalid(`At least ${childCount}, since ${countOfChildren(childCount)} are recorded`)
+    tooFew(`At least ${childCount}, since ${countOfChildren(childCount)} are recorded`)
   );
 }
 

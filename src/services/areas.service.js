@@ -1,13 +1,13 @@
 import { areaNameSchema } from "../schemas/area.js";
 import { parseOrRefuse } from "../schemas/rules.js";
-import { foldName } from "../utils/text.js";
+import { foldName, toAsciiDigits } from "../utils/text.js";
 
 const TYPED_CODE_DIGITS = 10;
 
 // Thousands of names that most starts never need.
 const loadList = () => import("../config/areaList.js");
 
-const spellingOf = (name) => foldName(name).replace(/[^\p{L}\p{M}\p{N}]/gu, "");
+const spellingOf = (name) => foldName(toAsciiDigits(name)).replace(/[^\p{L}\p{M}\p{N}]/gu, "");
 
 export function createAreaService({ device: { crypto } }) {
   /** The blocks of a district, or the districts when none is given. */

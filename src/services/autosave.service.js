@@ -4,6 +4,9 @@ const AFTER_TYPING_MS = 1000;
 const AT_LEAST_EVERY_MS = 10_000;
 const RETRY_MS = 5000;
 
+// No retry can mend these, and one left waiting would hold up every other form.
+const isFinal = ({ code }) => code === "not_found" || code === "read_only";
+
 /**
  * Saves what is being typed. It lives outside the screens, so a save that fails is still tried again
  * after the form has closed or the app has locked.
@@ -11,13 +14,14 @@ const RETRY_MS = 5000;
 export function createAutosaveService() {
   const inTurn = pLimit(1);
   const pending = new Map();
+  const retired = new Set();
   const listeners = new Set();
   let state = { status: "idle" };
   let soon = null;
   let latest = null;
 
   function report(status, error) {
-    if (status === state.status) return;
+    if (status === state.status && error?.message === state.error?.message) return;
     state = { status, error };
     listeners.forEach((listener) => listener());
   }
@@ -33,22 +37,33 @@ export function createAutosaveService() {
     soon = setTimeout(flushAndRetry, milliseconds);
   }
 
+  const isRetrying = () => state.status === "failed" && !isFinal(state.error);
+
+  /** Gives the errors of the saves that were still wanted. One failure holds no other save back. */
+  async function savePending() {
+    const errors = [];
+    for (const [id, entry] of pending) {
+      try {
+        await entry.save();
+      } catch (error) {
+        if (pending.has(id)) errors.push(error);
+        if (!isFinal(error)) continue;
+      }
+      if (pending.get(id) === entry) pending.delete(id);
+    }
+    return errors;
+  }
+
   /** A failure goes into the state, which the screens show. */
   const flushAndRetry = () =>
     inTurn(async () => {
       stopTimers();
-      if (pending.size === 0) return;
-      try {
-        for (const [id, entry] of pending) {
-          await entry.save();
-          if (pending.get(id) === entry) pending.delete(id);
-        }
-        report(pending.size === 0 ? "saved" : "waiting");
-      } catch (error) {
-        if (pending.size === 0) return;
-        report("failed", error);
-        saveIn(RETRY_MS);
-      }
+      if (pending.size === 0) return state.status === "failed" ? report("idle") : undefined;
+      const errors = await savePending();
+      const passing = errors.find((error) => !isFinal(error));
+      if (passing) saveIn(RETRY_MS);
+      if (errors.length > 0) return report("failed", passing ?? errors[0]);
+      return report(pending.size === 0 ? "saved" : "waiting");
     });
 
   function dropWhere(isDropped) {
@@ -58,26 +73,40 @@ export function createAutosaveService() {
     report("idle");
   }
 
+  /** Forgets what is waiting for a child, or for a household and its children. */
+  const drop = (dropped) =>
+    dropWhere((id, { householdId }) => dropped === id || dropped === householdId);
+
   return {
     flushAndRetry,
 
     /** `save` replaces any that is waiting for the same household or child. */
     schedule({ id, householdId = id }, save) {
+      if (retired.has(id) || retired.has(householdId)) return;
       pending.set(id, { householdId, save });
-      if (state.status !== "failed") report("waiting");
+      if (!isRetrying()) report("waiting");
       saveIn(AFTER_TYPING_MS);
       latest ??= setTimeout(flushAndRetry, AT_LEAST_EVERY_MS);
     },
 
     async flush() {
       await flushAndRetry();
-      if (state.status === "failed") throw state.error;
+      if (isRetrying()) throw state.error;
     },
 
-    /** Forgets what is waiting for a child, or for a household and its children. */
-    drop: (dropped) =>
-      dropWhere((id, { householdId }) => dropped === id || dropped === householdId),
-    dropAll: () => dropWhere(() => true),
+    drop,
+    dropAll() {
+      retired.clear();
+      dropWhere(() => true);
+    },
+
+    /** Takes no more saves for a deleted child or household, such as one from its closing form. */
+    retire(id) {
+      retired.add(id);
+      drop(id);
+    },
+
+    isWaiting: (id) => pending.has(id),
 
     /** `status` is "idle", "waiting", "saved" or "failed". */
     state: () => state,

@@ -33,11 +33,16 @@ function requireRoom({ household, children }) {
 export function createChildService({ device: { clock, crypto }, db, autosave }) {
   const keepUnfinished = (child, typed) =>
     db.write(async (sql) => {
-      const { untouched } = await findInFamily(sql, child);
+      const { household, untouched } = await findInFamily(sql, child);
       if (!differ(typed, untouched)) return deleteUnfinished(sql, child.id);
       await putUnfinished(sql, child.householdId, child.id, typed);
       // Or an export could lock the household with this child left out for good.
-      return applyEdit(sql, clock, child.householdId);
+      return applyEdit(
+        sql,
+        clock,
+        child.householdId,
+        household.visitOutcome === "no_children" ? NO_VISIT_OUTCOME : {},
+      );
     });
 
   return {
@@ -99,14 +104,15 @@ export function createChildService({ device: { clock, crypto }, db, autosave }) 
       return db.write((sql) => deleteUnfinished(sql, id));
     },
 
-    remove(child) {
+    async remove(child) {
       autosave.drop(child.id);
-      return db.write(async (sql) => {
+      await db.write(async (sql) => {
         await findEditable(sql, child.householdId);
         await deleteUnfinished(sql, child.id);
         const { changes } = await deleteChild(sql, child.id);
         if (changes > 0) await applyEdit(sql, clock, child.householdId);
       });
+      autosave.retire(child.id);
     },
   };
 }

@@ -17,6 +17,9 @@ import { numbersBeside } from "../utils/householdNumbers.js";
 
 export const NO_VISIT_OUTCOME = { visitOutcome: null, visitNote: "" };
 
+export const inSameBlock = (one, other) =>
+  one.districtCode === other.districtCode && one.blockCode === other.blockCode;
+
 export async function findEditable(sql, id) {
   const household = await findHousehold(sql, id);
   if (!household) throw new AppError("not_found", "This household has been deleted.");
@@ -48,6 +51,12 @@ export async function findNumberClash(sql, household, number) {
   return { freeNumber, message: `Number ${holder.householdNo} belongs to ${whose}. ${advice}` };
 }
 
+export async function requireNoneUnfinished(sql, id) {
+  if ((await listUnfinished(sql, id)).length > 0) {
+    throw new AppError("invalid", "Finish or discard the unfinished child first.");
+  }
+}
+
 export async function complete(sql, clock, id) {
   const household = await findEditable(sql, id);
   if (household.state === "completed") return;
@@ -56,9 +65,7 @@ export async function complete(sql, clock, id) {
   parseOrRefuse(householdSchema(children.length), typedHousehold(household));
   const clash = await findNumberClash(sql, household, household.householdNo);
   if (clash) throw new AppError("number_taken", clash.message);
-  if ((await listUnfinished(sql, id)).length > 0) {
-    throw new AppError("invalid", "Finish or discard the unfinished child first.");
-  }
+  await requireNoneUnfinished(sql, id);
   if (children.length === 0) throw new AppError("invalid", "Add at least one child first.");
   const schema = childSchema(todayOf(clock));
   for (const child of children) parseOrRefuse(schema, typedChild(child), `${child.name}: `);

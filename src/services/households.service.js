@@ -23,7 +23,9 @@ import {
   complete,
   findEditable,
   findNumberClash,
+  inSameBlock,
   NO_VISIT_OUTCOME,
+  requireNoneUnfinished,
 } from "./householdRules.js";
 
 const holds = (household, values) =>
@@ -58,7 +60,7 @@ async function findWithChildren(sql, id) {
 
 async function carriedFrom(sql, previousId, area) {
   const previous = previousId && (await findHousehold(sql, previousId));
-  if (!previous) return {};
+  if (!previous || !inSameBlock(previous, area)) return {};
   const householdNo = await firstFreeNumber(sql, area, numbersAfter(previous.householdNo));
   return {
     village: previous.village,
@@ -67,8 +69,18 @@ async function carriedFrom(sql, previousId, area) {
   };
 }
 
+async function requireNoChildren(sql, id) {
+  if ((await listChildren(sql, id)).length > 0) {
+    throw new AppError("invalid", "This household has children recorded. Delete them first.");
+  }
+  await requireNoneUnfinished(sql, id);
+}
+
 /** One household. A form makes up the id before there is a record, so a double tap cannot make two. */
 export function createHouseholdService({ device: { clock }, db, autosave }) {
+  // These look untouched, but a reset household stays as a draft.
+  const resetIds = new Set();
+
   /** What is still waiting to be saved is saved before `work` runs. */
   const onceSaved =
     (work) =>
@@ -77,21 +89,23 @@ export function createHouseholdService({ device: { clock }, db, autosave }) {
       return work(...args);
     };
 
-  const saveDraft = (id, typed) =>
-    db.write(async (sql) => {
-      const values = storedHousehold(typed);
-      if (await findHousehold(sql, id)) {
-        if (!holds(await findEditable(sql, id), values)) await applyEdit(sql, clock, id, values);
-        return;
-      }
-      const now = timestampOf(clock);
-      await insertHousehold(sql, {
-        ...(await newHousehold(sql, id)),
-        ...values,
-        createdAt: now,
-        updatedAt: now,
-      });
+  async function storeDraft(sql, id, typed) {
+    const values = storedHousehold(typed);
+    if (await findHousehold(sql, id)) return editIfChanged(sql, id, values);
+    const now = timestampOf(clock);
+    await insertHousehold(sql, {
+      ...(await newHousehold(sql, id)),
+      ...values,
+      createdAt: now,
+      updatedAt: now,
     });
+  }
+
+  async function editIfChanged(sql, id, values) {
+    if (!holds(await findEditable(sql, id), values)) await applyEdit(sql, clock, id, values);
+  }
+
+  const saveDraft = (id, typed) => db.write((sql) => storeDraft(sql, id, typed));
 
   return {
     saveDraft,
@@ -125,38 +139,39 @@ export function createHouseholdService({ device: { clock }, db, autosave }) {
     /** Notes why a draft could not be filled in. Null takes the note back. */
     markVisit: onceSaved((id, answers) =>
       db.write(async (sql) => {
-        await findEditable(sql, id);
         const visit = answers ? parseOrRefuse(visitSchema, answers) : NO_VISIT_OUTCOME;
-        if (visit.visitOutcome === "no_children" && (await listChildren(sql, id)).length > 0) {
-          throw new AppError("invalid", "This household has children recorded. Delete them first.");
-        }
-        await applyEdit(sql, clock, id, visit);
+        if (visit.visitOutcome === "no_children") await requireNoChildren(sql, id);
+        await editIfChanged(sql, id, visit);
       }),
     ),
 
     reset(id) {
+      const wasTypedIn = autosave.isWaiting(id);
       autosave.drop(id);
       return db.write(async (sql) => {
-        if (!(await findHousehold(sql, id))) return;
-        await findEditable(sql, id);
+        if (!wasTypedIn && !(await findHousehold(sql, id))) return;
+        await storeDraft(sql, id, BLANK_HOUSEHOLD);
         await deleteChildren(sql, id);
         await deleteAllUnfinished(sql, id);
-        await applyEdit(sql, clock, id, {
-          ...storedHousehold(BLANK_HOUSEHOLD),
-          ...NO_VISIT_OUTCOME,
-        });
+        await applyEdit(sql, clock, id, NO_VISIT_OUTCOME);
+        resetIds.add(id);
       });
     },
 
-    remove(id) {
+    async remove(id) {
       autosave.drop(id);
-      return db.write(async (sql) => deleteHousehold(sql, (await findEditable(sql, id)).id));
+      await db.write(async (sql) => {
+        if (!(await findHousehold(sql, id))) return;
+        await findEditable(sql, id);
+        await deleteHousehold(sql, id);
+      });
+      autosave.retire(id);
     },
 
     /** Leaves no record of a new household that still holds only what its form started with. */
     dropIfUntouched: onceSaved((id, startedWith) =>
       db.write(async (sql) => {
-        const household = await findWithChildren(sql, id);
+        const household = !resetIds.has(id) && (await findWithChildren(sql, id));
         if (!household || household.children.length + household.unfinished.length > 0) return;
         if (holds(household, { ...storedHousehold(startedWith), ...NO_VISIT_OUTCOME }))
           await deleteHousehold(sql, id);

@@ -1,5 +1,11 @@
 import { AppError } from "../utils/errors.js";
-import { applyEdit, complete, findEditable, findNumberClash } from "./householdRules.js";
+import {
+  applyEdit,
+  complete,
+  findEditable,
+  findNumberClash,
+  inSameBlock,
+} from "./householdRules.js";
 
 const RULE_BREACHES = ["invalid", "number_taken"];
 
@@ -12,8 +18,7 @@ export function createMoveService({ device: { clock }, db }) {
         const moved = [];
         for (const id of ids) {
           const household = await findEditable(sql, id);
-          if (household.districtCode === districtCode && household.blockCode === blockCode)
-            continue;
+          if (inSameBlock(household, { districtCode, blockCode })) continue;
           const clash = await findNumberClash(
             sql,
             { id, districtCode, blockCode },

@@ -12,8 +12,12 @@ const SCRIPT_DIGIT = new RegExp(`[${[...DIGIT_VALUES.keys()].join("")}]`, "g");
 export const toAsciiDigits = (text) =>
   text.replace(SCRIPT_DIGIT, (digit) => DIGIT_VALUES.get(digit));
 
+// Pasted text often has a zero-width space or a direction mark at an end. A joiner there is spelling.
+const VISIBLE_PART = /[^\s\u200B\u200E\u200F\u2060](?:[^]*[^\s\u200B\u200E\u200F\u2060])?/;
+
 // SQLite's text functions stop at a NUL.
-export const cleanText = (text) => text.replaceAll("\0", "").trim().normalize("NFC");
+export const cleanText = (text) =>
+  VISIBLE_PART.exec(text.replaceAll("\0", ""))?.[0].normalize("NFC") ?? "";
 
 /** The same for two names that differ only in case or spacing. */
 export const foldName = (name) => name.normalize("NFC").toLowerCase().replace(/\s+/g, "");
