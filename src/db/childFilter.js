@@ -1,8 +1,16 @@
 import { GENDERS } from "../config/answers.js";
-import { AGE_BANDS, READY_LISTS } from "../config/childLists.js";
+import { READY_LISTS } from "../config/childLists.js";
 import { REASONS } from "../config/reasons.js";
 import { cleanText } from "../utils/text.js";
-import { AGE, HAS_SPECIAL_NEEDS, hasStatus, OUT_OF_SCHOOL, sourceOf, YES } from "./rowSource.js";
+import {
+  AGE,
+  AGE_BAND,
+  HAS_SPECIAL_NEEDS,
+  hasStatus,
+  OUT_OF_SCHOOL,
+  sourceOf,
+  YES,
+} from "./rowSource.js";
 import { allOf, containing, containsSql, foldSql, literal } from "./sql.js";
 
 const aged = ([from, to]) => `${AGE} BETWEEN ${from} AND ${to}`;
@@ -30,7 +38,7 @@ const CONDITIONS = {
   status: (code) => [hasStatus(code)],
   specialNeeds: () => [HAS_SPECIAL_NEEDS],
   gender: (code) => [`gender = ${literal(GENDERS.labelOf(code))}`],
-  ageBand: (code) => [aged(AGE_BANDS.withCode(code).ages)],
+  ageBand: (code) => [`${AGE_BAND} = ${literal(code)}`],
   reason: (code) => [`reason = ${literal(REASONS.labelOf(code))}`],
   village: (name) => named("village", "$village", name),
   block: (key) => ["block_key = $block", { $block: key }],
@@ -38,11 +46,20 @@ const CONDITIONS = {
   device: (tag) => ["device_tag = $device", { $device: tag }],
 };
 
+const IN_TALLIES = ["status", "specialNeeds", "ageBand", "reason", "outOfSchool", "notEnrolled"];
+
+const isInTallies = (name, value) =>
+  IN_TALLIES.includes(name === "list" ? READY_LISTS.withCode(value).kind : name);
+
 /** The selection of the user's own children that pass `filter`, whose keys are those above. */
 export async function filterSelection(sql, filter) {
-  const given = Object.keys(CONDITIONS).filter((name) => filter[name] != null);
+  const given = Object.keys(CONDITIONS).filter(
+    (name) => filter[name] != null && filter[name] !== false,
+  );
+  const conditions = given.map((name) => CONDITIONS[name](filter[name]));
   return {
     source: await sourceOf(sql),
-    ...allOf(given.map((name) => CONDITIONS[name](filter[name]))),
+    isCounted: given.every((name, at) => !conditions[at] || isInTallies(name, filter[name])),
+    ...allOf(conditions),
   };
 }

@@ -1,12 +1,14 @@
 import { NUMBER_ORDER } from "./migrations/002-survey.js";
+import { rememberedRows } from "./remembered.js";
 import { ROW_FIELDS } from "./rowSource.js";
 import { selectedSql } from "./selection.js";
-import { fieldsSql, firstColumn, firstRow, firstValue, foldSql, pageSql } from "./sql.js";
+import { fieldsSql, firstRow, firstValue, foldSql, pageSql } from "./sql.js";
 
 const FIELDS = `${ROW_FIELDS}, ${fieldsSql(["memberCount", "motherName", "fatherName", "schoolType"])}`;
 
 /** The order in which someone would walk from door to door. */
-export const WALKING_ORDER = `block_key, ${foldSql("village")}, ${foldSql("habitation")}, ${NUMBER_ORDER}, household_id, dob`;
+export const DOOR_ORDER = `block_key, ${foldSql("village")}, ${foldSql("habitation")}, ${NUMBER_ORDER}, household_id`;
+export const WALKING_ORDER = `${DOOR_ORDER}, dob, row_key`;
 
 export const listRows = (sql, page, { order = "row_key", ...selection }) =>
   sql.all(
@@ -14,16 +16,22 @@ export const listRows = (sql, page, { order = "row_key", ...selection }) =>
     selection.params,
   );
 
-export const countRows = (sql, selection) =>
-  firstValue(sql, `SELECT count(*) FROM ${selectedSql(selection)}`, selection.params);
+/** A selection that says `isCounted` chooses by nothing that its source's tallies lack. */
+export function countRows(sql, { source, where, params, isCounted }) {
+  const from = isCounted ? source.tallies : source.rows;
+  return firstValue(sql, `SELECT ifnull(sum(n), 0) FROM (${from}) WHERE ${where}`, params);
+}
 
 export const findRow = (sql, source, childId) =>
   firstRow(sql, `SELECT ${FIELDS} FROM (${source.rows}) WHERE child_id = ?`, [childId]);
 
 /** The different names in `column`, apart from case and spacing. */
-export const listNames = (sql, selection, column) =>
-  firstColumn(
+export async function listNames(sql, selection, column) {
+  const spellings = `SELECT DISTINCT ${column} AS spelling FROM ${selectedSql(selection)}`;
+  const rows = await rememberedRows(
     sql,
-    `SELECT min(name) FROM (SELECT DISTINCT ${column} AS name FROM ${selectedSql(selection)}) GROUP BY ${foldSql("name")}`,
+    `SELECT min(spelling) AS name FROM (${spellings}) WHERE spelling <> '' GROUP BY ${foldSql("spelling")}`,
     selection.params,
   );
+  return rows.map(({ name }) => name);
+}

@@ -1,5 +1,7 @@
 import { EDUCATION_STATUSES, SPECIAL_NEEDS, YES_NO } from "../config/answers.js";
+import { AGE_BANDS } from "../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../config/limits.js";
+import { OVER_AGE } from "../config/overAge.js";
 import { REASONS } from "../config/reasons.js";
 import { COLUMNS } from "../formats/columns.js";
 import { COMPILED_ROWS } from "./compile/compiledRows.js";
@@ -27,6 +29,9 @@ export async function sourceOf(sql) {
 export const ROW_FIELDS = COLUMNS.map(({ column, name }) => `${column} AS ${name}`).join(", ");
 
 export const AGE = "CAST(age AS INTEGER)";
+export const AGE_BAND = `CASE ${AGE_BANDS.options
+  .map(({ code, ages: [, to] }) => `WHEN ${AGE} <= ${to} THEN ${literal(code)}`)
+  .join(" ")} ELSE ${literal(OVER_AGE.code)} END`;
 export const YES = literal(YES_NO.labelOf(true));
 export const HAS_SPECIAL_NEEDS = `cwsn = ${YES}`;
 export const hasStatus = (code) => `status = ${literal(EDUCATION_STATUSES.labelOf(code))}`;

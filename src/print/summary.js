@@ -1,6 +1,7 @@
 import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../config/answers.js";
 import { AGE_BANDS } from "../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../config/limits.js";
+import { OVER_AGE } from "../config/overAge.js";
 import { countOf, formatCount, formatRate } from "../utils/text.js";
 import { markup } from "./markup.js";
 import { sheetsOf } from "./sheets.js";
@@ -47,7 +48,7 @@ function figuresOf([heading, share], figures, rows, totals) {
 }
 
 export function officerSummary({ totals, blocks, ages, reasons }, about) {
-  const byEach = (heading, { options }, isIn) =>
+  const byEach = (heading, options, isIn) =>
     figuresOf(
       [heading, 13],
       [CHILDREN, OF_SCHOOL_AGE, OUT_OF_SCHOOL, RATE],
@@ -60,8 +61,13 @@ export function officerSummary({ totals, blocks, ages, reasons }, about) {
       ),
       totals,
     );
-  const byAge = byEach("Age", AGE_BANDS, ({ name }, { code }) => name === code);
-  const byGender = byEach("Gender", GENDERS, ({ within }, { label }) => within === label);
+  const overAge = ages.some(({ name }) => name === OVER_AGE.code) ? [OVER_AGE] : [];
+  const byAge = byEach(
+    "Age",
+    [...AGE_BANDS.options, ...overAge],
+    ({ name }, { code }) => name === code,
+  );
+  const byGender = byEach("Gender", GENDERS.options, ({ within }, { label }) => within === label);
   const byBlock = figuresOf(
     ["Block, highest rate first", 26],
     [...BY_STATUS, OF_SCHOOL_AGE, OUT_OF_SCHOOL, RATE],

@@ -1,22 +1,21 @@
 import { MAX_PRINTED_CHILDREN } from "../config/limits.js";
 import { breakDown } from "../db/breakdowns.js";
 import { filterSelection } from "../db/childFilter.js";
-import { listChildless } from "../db/childlessHouseholds.js";
 import { countRows, listRows, WALKING_ORDER } from "../db/childRows.js";
-import { COMPILED_ROWS } from "../db/compile/compiledRows.js";
 import { findProfile } from "../db/profile.js";
+import { listSurveyedHouseholds, listSurveyedVillages } from "../db/registers.js";
+import { sourceOf } from "../db/rowSource.js";
 import { grandTotals } from "../db/selection.js";
 import { fileNameOf } from "../formats/fileNames.js";
 import { timestampOf } from "../utils/dates.js";
 import { AppError } from "../utils/errors.js";
+import { groupBy } from "../utils/groupBy.js";
 import { createCheckpoint } from "../utils/progress.js";
-import { countOfChildren, formatCount } from "../utils/text.js";
+import { countOfChildren, foldName, formatCount } from "../utils/text.js";
 import { nothingToExport } from "./rowFiles.service.js";
 
-async function printableRows(sql, filter) {
-  const selection = await filterSelection(sql, filter);
+async function printableRows(sql, selection) {
   const count = await countRows(sql, selection);
-  if (count === 0) throw nothingToExport();
   if (count > MAX_PRINTED_CHILDREN) {
     throw new AppError(
       "too_long",
@@ -26,22 +25,55 @@ async function printableRows(sql, filter) {
   return listRows(sql, { offset: 0, limit: count }, { ...selection, order: WALKING_ORDER });
 }
 
+function orRefuse(items) {
+  if (items.length === 0) throw nothingToExport();
+  return items;
+}
+
 /** What each kind of printed page shows. */
 const CONTENTS = {
-  list: async (sql, { filter, title }) => ({ title, rows: await printableRows(sql, filter) }),
-
-  register: async (sql, { village, block }, { role }) => ({
-    rows: await printableRows(sql, { village, block }),
-    childless: role === "surveyor" ? await listChildless(sql, { village, block }) : [],
+  list: async (sql, { filter, title }) => ({
+    title,
+    rows: orRefuse(await printableRows(sql, await filterSelection(sql, filter))),
   }),
 
-  summary: async (sql) => ({
-    totals: await grandTotals(sql, COMPILED_ROWS),
-    blocks: await breakDown(sql, COMPILED_ROWS, "block"),
-    ages: await breakDown(sql, COMPILED_ROWS, "ageAndGender"),
-    reasons: await breakDown(sql, COMPILED_ROWS, "reason"),
-  }),
+  async register(sql, { village, block }, { role }) {
+    const selection = await filterSelection(sql, { village, block });
+    const families = groupBy(await printableRows(sql, selection), (row) => row.HouseholdID);
+    const households =
+      role === "surveyor"
+        ? await listSurveyedHouseholds(sql, selection)
+        : [...families.values()].map(([eldest]) => eldest);
+    return {
+      households: orRefuse(households).map((household) => ({
+        ...household,
+        children: families.get(household.HouseholdID) ?? [],
+      })),
+    };
+  },
+
+  async summary(sql) {
+    const source = await sourceOf(sql);
+    return {
+      totals: await grandTotals(sql, source),
+      blocks: orRefuse(await breakDown(sql, source, "block")),
+      ages: await breakDown(sql, source, "ageAndGender"),
+      reasons: await breakDown(sql, source, "reason"),
+    };
+  },
 };
+
+async function listRegisters(sql) {
+  const { role } = await findProfile(sql);
+  const villages =
+    role === "surveyor"
+      ? await listSurveyedVillages(sql)
+      : await breakDown(sql, await sourceOf(sql), "village");
+  return villages
+    .filter(({ name }) => name !== "")
+    .map(({ name, within, block }) => ({ village: name, block: within, blockName: block }))
+    .sort((a, b) => (foldName(a.village) < foldName(b.village) ? -1 : 1));
+}
 
 /** Printed pages. A request is `{ kind }`, with what that kind takes above. */
 export function createPageService({ device: { clock, files, printer }, db, outbox }) {
@@ -57,6 +89,9 @@ export function createPageService({ device: { clock, files, printer }, db, outbo
   }
 
   return {
+    /** Each village that has a register, children or none, as `{ village, block, blockName }`. */
+    villages: () => db.read(listRegisters),
+
     async print(request) {
       const { html, landscape } = await compose(request);
       await printer.print(html, { landscape });
