@@ -9,14 +9,21 @@ const SETTINGS = `
   PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;
   PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY`;
 
-async function migrate(connection) {
+/** How many migrations a database that Dehleez made has had. */
+export async function versionOf(connection) {
   const { user_version: version } = await firstRow(connection, "PRAGMA user_version");
+  // A file cut to nothing opens as a new database.
+  if (version < 1) throw new AppError("unreadable", "This data is damaged.");
   if (version > MIGRATIONS.length) {
     throw new AppError(
       "newer_database",
       "A newer release of Dehleez wrote this data. Update the app to open it.",
     );
   }
+  return version;
+}
+
+async function migrate(connection, version) {
   for (let next = version; next < MIGRATIONS.length; next++) {
     await inTransaction(connection, (sql) =>
       sql.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
@@ -25,11 +32,11 @@ async function migrate(connection) {
 }
 
 /** Opens a database file and brings it up to this release's schema. */
-export async function openConnection(device, uri, key) {
+export async function openConnection(device, uri, key, { isNew = false } = {}) {
   const connection = await device.database.open(uri, key);
   try {
     await connection.exec(SETTINGS);
-    await migrate(connection);
+    await migrate(connection, isNew ? 0 : await versionOf(connection));
     return connection;
   } catch (error) {
     await connection.close();

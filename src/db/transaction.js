@@ -1,3 +1,8 @@
+/** SQLite has already rolled back after some failures, a full disk among them. */
+export async function rollBack(sql) {
+  if (await sql.isInTransaction()) await sql.exec("ROLLBACK");
+}
+
 // expo-sqlite's own transactions either open a second, unkeyed connection or hide a full disk.
 export async function inTransaction(sql, work) {
   try {
@@ -6,8 +11,7 @@ export async function inTransaction(sql, work) {
     await sql.exec("COMMIT");
     return result;
   } catch (error) {
-    // SQLite has already rolled back after some failures, a full disk among them.
-    if (await sql.isInTransaction()) await sql.exec("ROLLBACK");
+    await rollBack(sql);
     throw error;
   }
 }

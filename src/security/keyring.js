@@ -1,23 +1,32 @@
 import { toHex } from "@exodus/bytes/hex.js";
+import { diskFullError } from "../utils/errors.js";
 import { createTwinSecrets } from "./twinSecrets.js";
 
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
+const ROOM_FOR_A_SECRET = 1024 * 1024;
 
 /** Each database's key and PIN, under its own id, so a new database never writes over an old key. */
-export function createKeyring({ device: { secrets, crypto } }) {
+export function createKeyring({ device: { secrets, crypto, files } }) {
   const twins = createTwinSecrets(secrets);
   const randomHex = async (count) => toHex(await crypto.randomBytes(count));
+
+  // With a full disk Android accepts a secret, and then loses it when the app closes.
+  async function keep(name, value) {
+    if ((await files.freeSpace()) < ROOM_FOR_A_SECRET) throw diskFullError();
+    await twins.set(name, value);
+  }
+
   return {
     newKey: () => randomHex(KEY_BYTES),
     keyOf: (id) => twins.get(`key-${id}`),
-    setKey: (id, key) => twins.set(`key-${id}`, key),
+    setKey: (id, key) => keep(`key-${id}`, key),
 
     hasPin: async (id) => (await twins.get(`pin-${id}`)) !== null,
 
     async setPin(id, pin) {
       const pinSalt = await randomHex(SALT_BYTES);
-      await twins.set(
+      await keep(
         `pin-${id}`,
         JSON.stringify({ pinSalt, pinHash: await crypto.sha256(pinSalt + pin) }),
       );

@@ -3,7 +3,7 @@ import { ATTEMPTS_BEFORE_LOCKOUT, LOCKOUT_MS } from "../config/limits.js";
 import { AppError } from "../utils/errors.js";
 import { countOf } from "../utils/text.js";
 
-const WRONG_ATTEMPTS = "wrong-attempts";
+const counterOf = (id) => `wrong-attempts-${id}`;
 
 const lockedOut = (waitMs) =>
   new AppError(
@@ -11,32 +11,35 @@ const lockedOut = (waitMs) =>
     `Too many wrong attempts. Try again in ${Math.ceil(waitMs / 1000)} s.`,
   );
 
-/** One count for every place that asks for a PIN or the recovery code. */
+/**
+ * One count for every place that asks for a database's PIN or recovery code. Each database has its
+ * own, or someone who starts empty could clear the count with a PIN of their own between guesses.
+ */
 export function createLockout({ device: { secrets, clock } }) {
   const inTurn = pLimit(1);
   // The wall clock plays no part, so a restart starts the wait again.
   let waitingSince = clock.monotonic();
 
-  const wrongAttempts = async () => Number(await secrets.get(WRONG_ATTEMPTS));
+  const wrongAttempts = async (id) => Number(await secrets.get(counterOf(id)));
   const waitAfter = (attempts) =>
     attempts < ATTEMPTS_BEFORE_LOCKOUT
       ? 0
       : Math.max(0, LOCKOUT_MS - (clock.monotonic() - waitingSince));
-  const clear = () => secrets.remove(WRONG_ATTEMPTS);
+  const clear = (id) => secrets.remove(counterOf(id));
 
   return {
     clear,
-    waitMs: async () => waitAfter(await wrongAttempts()),
+    waitMs: async (id) => waitAfter(await wrongAttempts(id)),
 
     /** Resolves if `isRight()` does. `wrong` is the code and the words of the refusal. */
-    attempt: (isRight, wrong) =>
+    attempt: (id, isRight, wrong) =>
       inTurn(async () => {
-        const before = await wrongAttempts();
+        const before = await wrongAttempts(id);
         if (waitAfter(before) > 0) throw lockedOut(waitAfter(before));
         const isAccepted = await isRight();
         // Counted even when right, so a phone that cannot count tells nothing about the guess.
-        await secrets.set(WRONG_ATTEMPTS, String(before + 1));
-        if (isAccepted) return clear();
+        await secrets.set(counterOf(id), String(before + 1));
+        if (isAccepted) return clear(id);
         waitingSince = clock.monotonic();
         const left = ATTEMPTS_BEFORE_LOCKOUT - before - 1;
         if (left <= 0) throw lockedOut(LOCKOUT_MS);

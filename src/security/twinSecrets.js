@@ -20,7 +20,10 @@ export const createTwinSecrets = (secrets) => ({
   /** The copy goes first, so the old value stands until both are written. */
   async set(name, value) {
     await secrets.set(copyOf(name), value);
-    await secrets.set(name, value);
+    await secrets.set(name, value).catch(async (error) => {
+      // A user who is told that a new PIN failed goes on using the old one.
+      if ((await secrets.get(name)) !== value) throw error;
+    });
   },
 
   async remove(name) {

@@ -8,11 +8,14 @@ import { AppError } from "../utils/errors.js";
  * is a single rename, and an interruption leaves either the old state or the new.
  */
 const FILE_NAME = /^(building|wiping|\d+)_([0-9a-f-]+)\.db$/;
-const SIDE_FILES = ["-journal", "-wal", "-shm"];
+
+const numbered = (found) =>
+  found.filter(({ stage }) => Number(stage)).sort((a, b) => b.stage - a.stage);
+const inStage = (found, wanted) => found.filter(({ stage }) => stage === wanted);
 
 /** The database files on this phone. */
-export function createVault({ device, keyring }) {
-  const { files, crypto } = device;
+export function createVault({ device, keyring, lockout }) {
+  const { crypto, database, files } = device;
   const uriOf = (stage, id) => `${files.documentsDir}${stage}_${id}.db`;
 
   async function everyFile() {
@@ -21,34 +24,53 @@ export function createVault({ device, keyring }) {
       return id ? [{ stage, id, uri: uriOf(stage, id), modifiedAt }] : [];
     });
   }
-  const inStage = async (wanted) => (await everyFile()).filter(({ stage }) => stage === wanted);
 
-  /** The one in use first. */
-  const list = async () =>
-    (await everyFile()).filter(({ stage }) => Number(stage)).sort((a, b) => b.stage - a.stage);
-
-  async function destroy({ id, uri }) {
-    await keyring.forget(id);
-    for (const ending of [...SIDE_FILES, ""]) await files.remove(uri + ending);
+  /** The one in use first. None counts once a wipe has begun. */
+  async function list() {
+    const found = await everyFile();
+    return inStage(found, "wiping").length > 0 ? [] : numbered(found);
   }
 
-  async function putInUse({ id, uri }) {
-    const [inUse] = await list();
-    await files.move(uri, uriOf(Number(inUse?.stage ?? 0) + 1, id));
+  async function restage({ id, uri }, stage) {
+    await files.move(uri, uriOf(stage, id)).catch(async (error) => {
+      // To the caller, a failure must mean that nothing has changed.
+      if (!(await files.exists(uriOf(stage, id))) || (await files.exists(uri))) throw error;
+    });
+  }
+
+  /** The file goes last, since its name is the only record of the rest. */
+  async function destroy({ id, uri }) {
+    await keyring.forget(id);
+    await lockout.clear(id);
+    // A journal that a killed app left keeps the name that the file had then.
+    for (const entry of await files.list(files.documentsDir))
+      if (entry.name.includes(`_${id}.db-`)) await files.remove(entry.uri);
+    await files.remove(uri);
   }
 
   return {
     list,
-    putInUse,
+    inUse: async () => (await list())[0],
+    putInUse: async (file) => restage(file, Number((await list())[0]?.stage ?? 0) + 1),
+    beginWipe: (file) => restage(file, "wiping"),
+
+    /** Throws `no_cipher` in a build that cannot encrypt. */
+    async requireCipher() {
+      const uri = uriOf("building", crypto.uuid());
+      try {
+        await (await database.open(uri, await keyring.newKey())).close();
+      } finally {
+        await files.remove(uri);
+      }
+    },
 
     async open({ id, uri }) {
       const key = await keyring.keyOf(id);
       if (!key) throw new AppError("lost_key", "The key to this data is no longer on this phone.");
       const connection = await openConnection(device, uri, key);
       try {
-        // A file cut to nothing opens as a new database.
         if (!(await findProfile(connection)))
-          throw new AppError("unreadable", "This data is damaged.");
+          throw new AppError("unreadable", "This data has no profile. It is damaged.");
         return connection;
       } catch (error) {
         await connection.close();
@@ -56,36 +78,35 @@ export function createVault({ device, keyring }) {
       }
     },
 
-    /** Makes a database and puts it in use: `copyFrom` another, if given, and then `fill(sql)`. */
-    async add({ pin, copyFrom, fill }) {
+    /** Makes a database, ready to put in use: by `copy(uri, key)`, if given, and then `fill(sql)`. */
+    async build({ pin, copy, fill }) {
       const id = crypto.uuid();
-      const building = { id, uri: uriOf("building", id) };
+      const uri = uriOf("building", id);
       try {
         const key = await keyring.newKey();
-        await copyFrom?.copyTo(building.uri, key);
-        const connection = await openConnection(device, building.uri, key);
+        await copy?.(uri, key);
+        const connection = await openConnection(device, uri, key, { isNew: !copy });
         await fill(connection).finally(() => connection.close());
         await keyring.setKey(id, key);
         await keyring.setPin(id, pin);
-        await putInUse(building);
+        return { id, uri };
       } catch (error) {
-        await destroy(building);
+        await destroy({ id, uri });
         throw error;
       }
     },
 
     async dropHalfBuilt() {
-      for (const file of await inStage("building")) await destroy(file);
+      for (const file of inStage(await everyFile(), "building")) await destroy(file);
     },
-
-    beginWipe: ({ id, uri }) => files.move(uri, uriOf("wiping", id)),
 
     /** The marked file goes last, so that the next start finishes a wipe that was cut short. */
     async finishWipe(eraseTheRest) {
-      const [marked] = await inStage("wiping");
+      const found = await everyFile();
+      const [marked] = inStage(found, "wiping");
       if (!marked) return;
       await keyring.forget(marked.id);
-      for (const file of await list()) await destroy(file);
+      for (const file of found) if (file !== marked) await destroy(file);
       await eraseTheRest();
       await destroy(marked);
     },

@@ -1,6 +1,7 @@
+import { databaseClosed } from "../db/database.js";
 import { findRecoveryKey, updateProfile } from "../db/profile.js";
 import { accessSchema } from "../schemas/access.js";
-import { parseOrRefuse } from "../schemas/rules.js";
+import { digitText, parseOrRefuse } from "../schemas/rules.js";
 import { newRecoveryCode, plainCode, recoveryKeyOf } from "../security/recoveryCode.js";
 import { AppError } from "../utils/errors.js";
 
@@ -9,15 +10,27 @@ const WRONG_CODE = { code: "wrong_code", message: "That is not the recovery code
 
 /** The PIN and the recovery code. */
 export function createAccessService({ device: { crypto }, db, keyring, lockout, vault }) {
-  const idInUse = async () => (await vault.list())[0].id;
   const newPinOf = (answers) => parseOrRefuse(accessSchema("newPin"), answers).pin;
 
-  const checkPin = (pin, id) =>
-    lockout.attempt(async () => keyring.isPin(id ?? (await idInUse()), pin), WRONG_PIN);
+  async function idInUse() {
+    const inUse = await vault.inUse();
+    if (!inUse) throw databaseClosed();
+    return inUse.id;
+  }
+
+  async function checkPin(pin, setAsideId) {
+    const id = setAsideId ?? (await idInUse());
+    await lockout.attempt(id, () => keyring.isPin(id, digitText.parse(pin)), WRONG_PIN);
+  }
 
   return {
     checkPin,
-    waitMs: lockout.waitMs,
+
+    /** How long until the next try at the data in use, or at data that was set aside. */
+    async waitMs(setAsideId) {
+      const id = setAsideId ?? (await vault.inUse())?.id;
+      return id ? lockout.waitMs(id) : 0;
+    },
 
     async changePin(answers) {
       const pin = newPinOf(answers);
@@ -29,8 +42,9 @@ export function createAccessService({ device: { crypto }, db, keyring, lockout, 
       const pin = newPinOf(answers);
       const isRight = async () =>
         (await recoveryKeyOf(crypto, answers.code)) === (await db.read(findRecoveryKey));
-      await lockout.attempt(isRight, WRONG_CODE);
-      await keyring.setPin(await idInUse(), pin);
+      const id = await idInUse();
+      await lockout.attempt(id, isRight, WRONG_CODE);
+      await keyring.setPin(id, pin);
     },
 
     hasRecoveryCode: async () => (await db.read(findRecoveryKey)) !== null,

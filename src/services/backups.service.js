@@ -1,4 +1,4 @@
-import { isWhole } from "../db/connection.js";
+import { isWhole, versionOf } from "../db/connection.js";
 import { findProfile, findRecoveryKey, updateProfile } from "../db/profile.js";
 import { fileNameOf } from "../formats/fileNames.js";
 import { accessSchema } from "../schemas/access.js";
@@ -30,6 +30,16 @@ const explainUnreadable = (explain) => (error) => {
   throw error.code === "unreadable" ? explain(error) : error;
 };
 
+// The user has typed no code and picked no file, so neither refusal above would make sense.
+function explainBadCopy(error) {
+  if (error.code !== "wrong_code" && error.code !== "bad_backup") throw error;
+  throw new AppError(
+    "bad_backup",
+    "The backup did not come out whole, so it was not kept. Free some space, then try again.",
+    { cause: error },
+  );
+}
+
 /** A backup is the whole database as a SQLCipher file, keyed from the recovery code. */
 export function createBackupService({ device, db, session, outbox }) {
   const { clock, crypto, database, files } = device;
@@ -39,6 +49,7 @@ export function createBackupService({ device, db, session, outbox }) {
     if (size === 0 || size % PAGE_BYTES !== 0) throw notWhole();
     const backup = await database.open(uri, key).catch(explainUnreadable(notOpened));
     try {
+      await versionOf(backup).catch(explainUnreadable(notWhole));
       if (!(await isWhole(backup).catch(explainUnreadable(notWhole)))) throw notWhole();
       await work?.(backup);
     } finally {
@@ -61,7 +72,7 @@ export function createBackupService({ device, db, session, outbox }) {
         await checkpoint(0, 2, "Copying");
         await db.read((sql) => sql.copyTo(uri, key));
         await checkpoint(1, 2, "Checking the copy");
-        await withChecked(uri, key);
+        await withChecked(uri, key).catch(explainBadCopy);
         await checkpoint(2, 2);
       });
       await db.write((sql) => updateProfile(sql, { lastBackupAt: now }));
@@ -72,16 +83,22 @@ export function createBackupService({ device, db, session, outbox }) {
       const checkpoint = createCheckpoint(clock, progress);
       const { code, pin } = parseOrRefuse(accessSchema("code", "newPin"), answers);
       const deviceTag = await newDeviceTag(crypto);
+      const backupKey = await recoveryKeyOf(crypto, code);
       await checkpoint(0, 2, "Checking the backup");
-      await withChecked(picked.uri, await recoveryKeyOf(crypto, code), async (backup) => {
-        await checkpoint(1, 2, "Copying");
-        async function fill(sql) {
+      await session.begin({
+        pin,
+        copy: (uri, key) =>
+          withChecked(picked.uri, backupKey, async (backup) => {
+            await checkpoint(1, 2, "Copying");
+            await backup.copyTo(uri, key);
+          }),
+        async fill(sql) {
           await updateProfile(sql, { deviceTag });
           await checkpoint(2, 2);
-        }
-        await session.begin({ pin, copyFrom: backup, fill });
+        },
       });
-      await files.remove(picked.uri);
+      // The restore stands even if the picker's copy will not go. The sweep then takes it.
+      await Promise.allSettled([files.remove(picked.uri)]);
     },
   };
 }

@@ -10,26 +10,29 @@ export function createPresenceService({ device: { appState, clock, settings }, a
   function leave() {
     away ??= {
       since: clock.monotonic(),
+      leftAt: clock.now(),
       noted: settings.set(LAST_BACKGROUND_AT, String(clock.now())),
     };
     return Promise.all([autosave.flushAndRetry(), away.noted]);
   }
 
   // The monotonic timer stops while a phone sleeps and the wall clock can be changed, so both count.
-  async function wasAwayBriefly({ since, noted }) {
-    if (clock.monotonic() - since >= LOCK_AFTER_BACKGROUND_MS) return false;
-    await noted;
-    const elapsed = clock.now() - Number(await settings.get(LAST_BACKGROUND_AT));
-    return elapsed >= 0 && elapsed < LOCK_AFTER_BACKGROUND_MS;
-  }
+  const wasBrief = (since, leftAt) =>
+    [clock.monotonic() - since, clock.now() - leftAt].every(
+      (elapsed) => elapsed >= 0 && elapsed < LOCK_AFTER_BACKGROUND_MS,
+    );
 
   async function comeBack(onLock) {
-    const absence = away;
+    if (!away) return;
+    const { since, leftAt, noted } = away;
     away = null;
-    if (!absence) return;
     let staysOpen = false;
     try {
-      staysOpen = await wasAwayBriefly(absence);
+      // From memory first: while storage answered, the last screen would be in view.
+      if (wasBrief(since, leftAt)) {
+        await noted;
+        staysOpen = wasBrief(since, Number(await settings.get(LAST_BACKGROUND_AT)));
+      }
     } finally {
       if (!staysOpen) onLock();
     }
