@@ -1,0 +1,75 @@
+import { findRecoveryKey } from "../../src/db/profile.js";
+import { recoveryKeyOf } from "../../src/security/recoveryCode.js";
+
+export const EVERYTHING = { offset: 0, limit: 10_000 };
+
+const orNullFor = (code) => (error) => {
+  if (error.code !== code) throw error;
+  return null;
+};
+
+export const profileOf = (services) => services.profile.get().catch(orNullFor("database_closed"));
+
+/** As a user would: waits if told to, and tries each PIN that it could be. */
+async function workingPin({ device, services: { access } }, pins) {
+  for (const pin of new Set(pins)) {
+    device.clock.advance(await access.waitMs());
+    if (await access.checkPin(pin).then(() => true, orNullFor("wrong_pin"))) return pin;
+  }
+  return "none that the user knows";
+}
+
+async function workingCode({ device, services }, codes) {
+  const key = await services.db.read(findRecoveryKey);
+  for (const code of codes.filter(Boolean))
+    if ((await recoveryKeyOf(device.crypto, code)) === key) return code;
+  return key && "none that the user knows";
+}
+
+async function householdsOf({ round, households }) {
+  const found = {};
+  for (const { id } of await round.list(EVERYTHING)) {
+    const { headName, state, children, unfinished } = await households.get(id);
+    found[id] = {
+      headName,
+      state,
+      children: Object.fromEntries(children.map((child) => [child.id, child.name])),
+      unfinished: Object.fromEntries(unfinished.map((child) => [child.id, child.typed.name])),
+    };
+  }
+  return found;
+}
+
+/** What the services show, or null with no profile. `known` is the data that it could be. */
+export async function observe(phone, known) {
+  const { services } = phone;
+  const profile = await profileOf(services);
+  if (!profile) return null;
+  const { name, role, activeBlockName: block } = profile;
+  return {
+    name,
+    role,
+    block,
+    pin: await workingPin(
+      phone,
+      known.map(({ pin }) => pin),
+    ),
+    code: await workingCode(
+      phone,
+      known.map(({ code }) => code),
+    ),
+    households: await householdsOf(services),
+    exports: (await services.exports.history(EVERYTHING))
+      .map(({ childCount, finalised }) => ({ role, childCount, finalised: Boolean(finalised) }))
+      .reverse(),
+    imports: (await services.imports.list(EVERYTHING))
+      .map(({ fileName, accepted, duplicates }) => ({ fileName, accepted, duplicates }))
+      .reverse(),
+    surveyedCount: (await services.round.overview()).totals.children,
+    compiledCount: (await services.compile.blocks()).reduce(
+      (sum, { children }) => sum + children,
+      0,
+    ),
+    setAsideCount: (await services.session.storage()).setAside.length,
+  };
+}
