@@ -1,7 +1,14 @@
 import { countOfChildren, formatCount } from "../utils/text.js";
 import { pagedTable } from "./pagedTable.js";
 import { sheetsOf } from "./sheets.js";
-import { areaHolding, educationLines, joined, labelled, specialNeedsLines } from "./wording.js";
+import {
+  areaHolding,
+  educationLines,
+  joined,
+  labelled,
+  parentLines,
+  specialNeedsLines,
+} from "./wording.js";
 
 const PAPER = { landscape: true };
 
@@ -22,11 +29,7 @@ export function followUpList({ title, rows }, about) {
   const cellsOf = (row, at) => [
     formatCount(at + 1),
     [row.ChildName, `${row.Gender}, age ${row.Age}`],
-    [
-      labelled("Head:", row.HeadName),
-      labelled("Mother:", row.motherName),
-      labelled("Father:", row.fatherName),
-    ],
+    [labelled("Head:", row.HeadName), ...parentLines(row)],
     [
       labelled("House", row.HouseholdNo),
       joined([row.Habitation, row.Village]),

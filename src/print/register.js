@@ -3,14 +3,21 @@ import { formatDate } from "../utils/dates.js";
 import { countOf, countOfChildren } from "../utils/text.js";
 import { pagedTable } from "./pagedTable.js";
 import { sheetsOf } from "./sheets.js";
-import { areaHolding, educationLines, joined, labelled, specialNeedsLines } from "./wording.js";
+import {
+  areaHolding,
+  educationLines,
+  joined,
+  labelled,
+  parentLines,
+  specialNeedsLines,
+} from "./wording.js";
 
 const PAPER = { landscape: true };
 
 const HOUSEHOLD_COLUMNS = [
   {
     heading: "House and habitation",
-    share: 10,
+    share: 9.5,
     style: "name",
     cell: (home) => [home.HouseholdNo, home.Habitation],
   },
@@ -22,12 +29,12 @@ const HOUSEHOLD_COLUMNS = [
   },
   {
     heading: "Religion, community, mother tongue",
-    share: 12.5,
+    share: 14.5,
     cell: (home) => [joined([home.Religion, home.Community]), home.MotherTongue],
   },
   {
     heading: "Surveyed",
-    share: 8.2,
+    share: 8.6,
     cell: ({ SurveyedAt }) =>
       SurveyedAt ? formatDate(SurveyedAt) : HOUSEHOLD_STATES.labelOf("draft"),
   },
@@ -37,17 +44,17 @@ const HOUSEHOLD_COLUMNS = [
 const CHILD_COLUMNS = [
   {
     heading: "Child, gender, age, date of birth",
-    share: 16,
+    share: 17.6,
     style: "name",
-    cell: (row) => [row.ChildName, `${row.Gender}, ${row.Age}, ${formatDate(row.DOB)}`],
+    cell: (row) => [row.ChildName, `${row.Gender}, ${row.Age} · ${formatDate(row.DOB)}`],
   },
   {
-    heading: "Mother (M), father (F)",
-    share: 16,
+    heading: "Parents",
+    share: 18,
     onlyFor: "surveyor",
-    cell: (row) => [labelled("M:", row.motherName), labelled("F:", row.fatherName)],
+    cell: parentLines,
   },
-  { heading: "Education", share: 24, cell: educationLines },
+  { heading: "Education", share: 25, cell: educationLines },
   { heading: "Special needs", share: 12, cell: specialNeedsLines },
 ];
 

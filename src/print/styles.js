@@ -25,7 +25,7 @@ export function stylesFor(paper) {
 @page { size: A4 ${paper.landscape ? "landscape" : "portrait"}; margin: 0 }
 * { margin: 0; padding: 0 }
 html { -webkit-text-size-adjust: none; color-scheme: only light }
-body { color: black; font: ${TEXT.size}px/${TEXT.line}px Roboto, "Helvetica Neue", "Noto Sans", Arial, sans-serif }
+body { color: black; font: ${TEXT.size}px/${TEXT.line}px Roboto, "Helvetica Neue", "Noto Sans", "Noto Sans Tamil", Arial, sans-serif }
 .sheet { width: ${width}px; padding: ${MARGIN}px ${MARGIN}px 0 }
 .sheet + .sheet { page-break-before: always }
 main { min-height: ${height}px; display: flex; flex-direction: column }
@@ -37,7 +37,7 @@ header .made { flex: none; max-width: 38%; margin-left: 16px; text-align: right 
 header p { line-height: 20px }
 header .made p:first-child, h1 { line-height: 26px }
 h1 { font-size: 18px }
-.note { margin-top: 6px; font-size: 10px; line-height: 13px }
+.note { margin-top: 8px; font-size: 10px; line-height: 13px }
 header p, h1, .figures td { white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
 footer { height: ${FOOTER}px; padding-top: 6px; font-size: 10px }
 table { width: 100%; table-layout: fixed; border-collapse: collapse }
@@ -45,7 +45,7 @@ tr { page-break-inside: avoid }
 th, td { padding: ${CELL_PADDING.y}px ${CELL_PADDING.x}px; border: ${RULE}px solid gray; text-align: left; vertical-align: top; word-wrap: break-word }
 th { vertical-align: bottom; border-bottom-color: currentColor }
 .number { text-align: right; font-variant-numeric: tabular-nums }
-td.name p:first-child { font-weight: bold }
+td.name:not([colspan]) p:first-child { font-weight: bold }
 .tiles { display: flex; border: ${RULE}px solid; border-radius: 6px }
 .tiles div { flex: auto; padding: 4px 10px }
 .tiles div + div { border-left: ${RULE}px solid gray }
@@ -55,7 +55,7 @@ td.name p:first-child { font-weight: bold }
 .figures td { border-color: silver }
 .figures p { display: inline }
 .figures tbody:last-child td { font-weight: bold; border-top: 2px solid; border-bottom: 0 }
-.crowded .figures { margin-top: 3px }
+.crowded .figures { margin-top: 9px }
 .crowded th, .crowded td { padding: 0 4px; font-size: 10px; line-height: 13px }
 .pair { display: flex; justify-content: space-between }
 .pair > div { width: 48.5% }

@@ -2,14 +2,14 @@ import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../config/answers.js
 import { AGE_BANDS } from "../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../config/limits.js";
 import { OVER_AGE } from "../config/overAge.js";
-import { countOf, formatCount, formatRate } from "../utils/text.js";
+import { countOf, foldName, formatCount, formatRate } from "../utils/text.js";
 import { markup } from "./markup.js";
 import { sheetsOf } from "./sheets.js";
 import { tableOf } from "./table.js";
 import { profileArea } from "./wording.js";
 
 // No row wraps, so these counts hold the summary to one page.
-const MOST_ROWS = { blocks: 40, blocksAtEase: 16, reasons: 11 };
+const MOST_ROWS = { blocks: 40, blocksAtEase: 16, reasons: 11, blocksAndReasons: 28 };
 
 const SCHOOL_AGES = `${SCHOOL_AGE}–${MAX_CHILD_AGE}`;
 
@@ -68,21 +68,32 @@ export function officerSummary({ totals, blocks, ages, reasons }, about) {
     ({ name }, { code }) => name === code,
   );
   const byGender = byEach("Gender", GENDERS.options, ({ within }, { label }) => within === label);
+  const withOtherDistrict = (block) =>
+    block.district && foldName(block.district) !== foldName(about.profile.activeDistrictName)
+      ? { ...block, name: `${block.name} (${block.district})` }
+      : block;
   const byBlock = figuresOf(
     ["Block, highest rate first", 26],
     [...BY_STATUS, OF_SCHOOL_AGE, OUT_OF_SCHOOL, RATE],
-    atMost(MOST_ROWS.blocks, blocks, "block", totals),
+    atMost(MOST_ROWS.blocks, blocks.map(withOtherDistrict), "block", totals),
     totals,
   );
   const byReason = figuresOf(
     ["Why children are out of school", 48],
     [{ ...OUT_OF_SCHOOL, heading: "Children" }],
-    atMost(MOST_ROWS.reasons, reasons, "reason", totals),
+    atMost(
+      Math.max(MOST_ROWS.reasons, MOST_ROWS.blocksAndReasons - blocks.length),
+      reasons,
+      "reason",
+      totals,
+    ),
     totals,
   );
-  const tiles = [...BY_STATUS, OUT_OF_SCHOOL, RATE].map(
-    ({ heading, cell }) => markup`<div><b>${cell(totals)}</b>${heading}</div>`,
-  );
+  const tiles = [
+    ...BY_STATUS,
+    OUT_OF_SCHOOL,
+    { ...RATE, heading: `Of those aged ${SCHOOL_AGES}` },
+  ].map(({ heading, cell }) => markup`<div><b>${cell(totals)}</b>${heading}</div>`);
 
   const body = markup`<main class="${blocks.length > MOST_ROWS.blocksAtEase ? "crowded" : ""}">
 <div class="tiles">${tiles}</div>

@@ -1,10 +1,20 @@
 import { TEXT } from "./styles.js";
 
+const asciiEms = (character) =>
+  [
+    [/[mwMW@%]/, 0.97],
+    [/[ijlI.,:;'()]/, 0.32],
+    [/[frt-]/, 0.43],
+    [/[A-Z&]/, 0.74],
+  ].find(([kind]) => kind.test(character))?.[1] ?? 0.6;
+
+const ASCII_EMS = Array.from({ length: 0x80 }, (_, code) => asciiEms(String.fromCharCode(code)));
+
 // Generous widths in ems, for bold type and whatever font the phone has.
 function emsOf(code) {
-  if (code < 0x80) return code >= 0x41 && code <= 0x5a ? 0.72 : 0.57;
+  if (code < 0x600) return ASCII_EMS[code] ?? 0.6;
   // Arabic, and Devanagari to Odia, whose vowel signs and half letters take little room.
-  if (code >= 0x600 && code < 0xb80) return 0.56;
+  if (code < 0xb80) return 0.56;
   return code < 0xd80 ? 0.85 : 1;
 }
 

@@ -43,9 +43,12 @@ export const specialNeedsLines = (row) =>
   row.CWSN === YES_NO.labelOf(true)
     ? [
         row.DisabilityType || SPECIAL_NEEDS.label,
-        joined(
-          [labelled("Certificate:", row.Certificate), labelled("Support:", row.Support)],
-          " · ",
-        ),
+        labelled("Certificate:", row.Certificate),
+        labelled("Support:", row.Support),
       ]
     : [];
+
+export const parentLines = (row) => [
+  labelled("Mother:", row.motherName),
+  labelled("Father:", row.fatherName),
+];

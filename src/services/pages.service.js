@@ -71,8 +71,8 @@ async function listRegisters(sql) {
       : await breakDown(sql, await sourceOf(sql), "village");
   return villages
     .filter(({ name }) => name !== "")
-    .map(({ name, within, block }) => ({ village: name, block: within, blockName: block }))
-    .sort((a, b) => (foldName(a.village) < foldName(b.village) ? -1 : 1));
+    .map(({ name, within, block }) => ({ name, within, block }))
+    .sort((a, b) => (foldName(a.name) < foldName(b.name) ? -1 : 1));
 }
 
 /** Printed pages. A request is `{ kind }`, with what that kind takes above. */
@@ -89,7 +89,7 @@ export function createPageService({ device: { clock, files, printer }, db, outbo
   }
 
   return {
-    /** Each village that has a register, children or none, as `{ village, block, blockName }`. */
+    /** Each village that has a register, children or none, as `{ name, within, block }`. */
     villages: () => db.read(listRegisters),
 
     async print(request) {

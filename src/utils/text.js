@@ -19,8 +19,12 @@ const VISIBLE_PART = /[^\s\u200B\u200E\u200F\u2060](?:[^]*[^\s\u200B\u200E\u200F
 export const cleanText = (text) =>
   VISIBLE_PART.exec(text.replaceAll("\0", ""))?.[0].normalize("NFC") ?? "";
 
-/** The same for two names that differ only in case or spacing. */
-export const foldName = (name) => name.normalize("NFC").toLowerCase().replace(/\s+/g, "");
+/** The same for two names that differ only in case, spacing, full stops or commas. */
+export const foldName = (name) =>
+  name
+    .normalize("NFC")
+    .toLowerCase()
+    .replace(/[\s.,]+/g, "");
 
 /** Groups digits as India does: 3,00,000. */
 export const formatCount = (count) => String(count).replace(/\B(?=(\d\d)*\d{3}$)/g, ",");
