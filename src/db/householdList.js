@@ -32,8 +32,8 @@ const GROUPS = {
   exported: "state = 'exported'",
   editable: "state <> 'exported'",
   toFinish: "state = 'draft' AND ifnull(visit_outcome, '') = ''",
-  toRevisit: "visit_outcome IN ('nobody_home', 'refused')",
-  noChildren: "visit_outcome = 'no_children'",
+  toRevisit: "state = 'draft' AND visit_outcome IN ('nobody_home', 'refused')",
+  noChildren: "state = 'draft' AND visit_outcome = 'no_children'",
 };
 
 const CHILD_KINDS = {
@@ -99,5 +99,5 @@ export const countUnexportedSince = (sql, instant) =>
 export const listVillages = (sql) =>
   firstColumn(
     sql,
-    `SELECT min(village) FROM households WHERE village <> '' GROUP BY ${foldSql("village")}`,
+    `SELECT min(village) FROM village_tallies WHERE n > 0 AND village <> '' GROUP BY ${foldSql("village")}`,
   );

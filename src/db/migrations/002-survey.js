@@ -7,6 +7,8 @@ export const NUMBER_ORDER = `
   substr(lower(household_no), 1, length(household_no) - length(${AFTER_LETTERS})),
   CAST(${AFTER_LETTERS} AS INTEGER), lower(household_no)`;
 
+const FOLDED_VILLAGE = "replace(lower(village), ' ', '')";
+
 const REFUSE = "BEGIN SELECT RAISE(ABORT, 'An exported household is read-only'); END";
 
 const guardSql = (table, event, ids) => `
@@ -82,6 +84,10 @@ CREATE TABLE unfinished_children (
 CREATE INDEX households_by_save
   ON households (save_order, seq, state, visit_outcome, village, household_no, head_name);
 CREATE INDEX households_by_number ON households (${NUMBER_ORDER});
+CREATE INDEX drafts_by_save ON households (save_order, seq, visit_outcome) WHERE state = 'draft';
+CREATE INDEX drafts_by_number ON households (${NUMBER_ORDER}) WHERE state = 'draft';
+CREATE INDEX village_by_save ON households (${FOLDED_VILLAGE}, save_order);
+CREATE INDEX village_by_number ON households (${FOLDED_VILLAGE}, ${NUMBER_ORDER});
 CREATE INDEX households_in_block
   ON households (district_code, block_code, household_no COLLATE NOCASE);
 CREATE INDEX households_by_completion ON households (completed_at);
@@ -89,6 +95,7 @@ CREATE INDEX children_by_household ON children (household_id, education_status, 
 CREATE INDEX unfinished_by_household ON unfinished_children (household_id);
 
 ${tallySql("household_tallies", "households", ["state", "visit_outcome", "exported_since_completion"])};
+${tallySql("village_tallies", "households", ["village"])};
 ${tallySql("child_tallies", "children", ["education_status", "is_cwsn", "age_years", "reason"])};
 
 ${guardSql("households", "update", "OLD.id")};
