@@ -14,7 +14,8 @@ export function fileNameOf(kind, profile, timestamp, extension) {
   return `${kind}_${profile.activeBlockCode ?? profile.activeDistrictCode}_${profile.deviceTag}_${time}.${extension}`;
 }
 
-const timeIn = ({ name }) => /_(\d{8})_(\d{4})(?!\d)/.exec(name)?.slice(1).join("") ?? 0;
+// Some apps respell the underscores of a name that they pass on.
+const timeIn = ({ name }) => /[ _-](\d{8})[ _-](\d{4})(?!\d)/.exec(name)?.slice(1).join("") ?? 0;
 
 /** Files whose names carry no time come last, in the order given. */
 export const newestFirst = (files) =>

@@ -1,11 +1,6 @@
 import { refreshBlocks } from "../db/compile/blocks.js";
 import { leaveOut, listLeftOut, takeBack } from "../db/compile/leftOut.js";
-import {
-  deleteVerdict,
-  forgetPairSearch,
-  insertVerdict,
-  releaseOrphanedVerdicts,
-} from "../db/compile/pairs.js";
+import { deleteVerdict, forgetPairSearch, insertVerdict } from "../db/compile/pairs.js";
 import {
   countQuestions,
   decideChanges,
@@ -14,22 +9,17 @@ import {
   listGone,
 } from "../db/compile/questions.js";
 import { settle } from "../db/compile/settle.js";
+import { createCheckpoint } from "../utils/progress.js";
 
 /** What the officer decides about children. Without a `seq`, a verdict is for everything open. */
-export function createDecisionService({ db }) {
-  const decide = (change) =>
+export function createDecisionService({ device: { clock }, db }) {
+  const decide = (change, progress) =>
     db.write(async (sql) => {
+      const checkpoint = createCheckpoint(clock, progress);
       await change(sql);
-      await releaseOrphanedVerdicts(sql);
-      await settle(sql);
+      await settle(sql, () => checkpoint(0));
       await refreshBlocks(sql);
     });
-
-  // A child is asked about one version at a time, the newest first.
-  async function keepAllTheRest(sql) {
-    do await settle(sql);
-    while ((await decideChanges(sql, "keep", null)) > 0);
-  }
 
   return {
     openCounts: () => db.read(countQuestions),
@@ -38,15 +28,15 @@ export function createDecisionService({ db }) {
     leftOut: (page) => db.read((sql) => listLeftOut(sql, page)),
 
     /** `verdict` is "keep" or "replace". */
-    decideChange: (verdict, seq = null) =>
+    decideChange: (verdict, seq = null, progress) =>
       decide(async (sql) => {
         await decideChanges(sql, verdict, seq);
-        if (seq === null) await keepAllTheRest(sql);
         if (verdict === "replace") await forgetPairSearch(sql);
-      }),
+      }, progress),
 
     /** `verdict` is "keep" or "leave_out". */
-    decideGone: (verdict, seq = null) => decide((sql) => decideGone(sql, verdict === "keep", seq)),
+    decideGone: (verdict, seq = null, progress) =>
+      decide((sql) => decideGone(sql, verdict === "keep", seq), progress),
 
     leaveOut: (subject) => decide((sql) => leaveOut(sql, subject)),
     takeBack: (subject) => decide((sql) => takeBack(sql, subject)),

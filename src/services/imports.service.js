@@ -4,14 +4,14 @@ import {
   finishImport,
   insertImport,
   insertRejections,
-  insertRows,
   listImports,
   listReasons,
   listRejections,
 } from "../db/compile/imports.js";
 import { forgetPairSearch } from "../db/compile/pairs.js";
-import { settle, unsettleImport } from "../db/compile/settle.js";
-import { removeImport } from "../db/compile/undo.js";
+import { settle } from "../db/compile/settle.js";
+import { storeRows } from "../db/compile/storeRows.js";
+import { dropSpentDecisions, removeImport } from "../db/compile/undo.js";
 import { findProfile } from "../db/profile.js";
 import { AT } from "../formats/columns.js";
 import { fileNameOf, newestFirst } from "../formats/fileNames.js";
@@ -46,7 +46,7 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     const senders = new Set();
 
     async function onPiece({ rows, rejected, bytesRead }) {
-      if (rows.length > 0) await insertRows(sql, seq, rows);
+      if (rows.length > 0) await storeRows(sql, seq, rows);
       if (rejected.length > 0) await insertRejections(sql, seq, rejected);
       for (const row of rows) senders.add(row[AT.SurveyorName]);
       counts.rowCount += rows.length;
@@ -59,7 +59,6 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     );
 
     await finishImport(sql, seq, { ...counts, cutShort, senders: sendersText(senders) });
-    await unsettleImport(sql, seq);
     await afterRowsChanged(sql, () => report(size));
     return seq;
   }
@@ -111,6 +110,7 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
         await checkpoint(0);
         await removeImport(sql, seq, checkpoint);
         await afterRowsChanged(sql, () => checkpoint(1, 1));
+        await dropSpentDecisions(sql, seq);
       }),
 
     list: (page, fromSeq) => db.read((sql) => listImports(sql, page, fromSeq ?? 0)),

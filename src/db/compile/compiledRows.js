@@ -9,7 +9,7 @@ const SHOWN_AS = { district: spelling("shown_district"), block: spelling("shown_
 export const importedRowsWhere = (condition) => `
   SELECT seq AS row_key, ${spelling("block_key")} AS block_key, 1 AS n,
     ${COLUMNS.map(({ column }) => `${SHOWN_AS[column] ?? column} AS ${column}`).join(", ")},
-    (import_seq << 32) + line AS entry_order,
+    seq AS entry_order,
     NULL AS member_count, NULL AS mother_name, NULL AS father_name, NULL AS school_type
   FROM imported_rows i WHERE ${condition}`;
 

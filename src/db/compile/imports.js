@@ -1,14 +1,16 @@
-import { COLUMNS } from "../../formats/columns.js";
 import { groupBy } from "../../utils/groupBy.js";
 import { fieldsSql, firstRow, insertRecord, pageSql } from "../sql.js";
+import { inImport } from "./places.js";
 
-const arrived = (how) =>
-  `(SELECT count(*) FROM imported_rows WHERE import_seq = imports.seq AND arrival = '${how}')`;
+const OWN = inImport("imports.seq");
+const LATER_VERSIONS = `SELECT count(*) FROM imported_rows INDEXED BY later_versions WHERE ${OWN} AND arrival <> 'new'`;
+const DUPLICATES = `((SELECT count(*) FROM repeated_rows WHERE ${OWN}) + (${LATER_VERSIONS}))`;
 
 // Counted from the rows, since undoing one file changes what the others have added.
 const FILES = `
   SELECT ${fieldsSql(["seq", "fileName", "importedAt", "senders", "rejected", "cutShort", "refusal"])},
-    ${arrived("new")} AS accepted, row_count - ${arrived("new")} AS duplicates, ${arrived("change")} AS changed
+    row_count - ${DUPLICATES} AS accepted, ${DUPLICATES} AS duplicates,
+    (${LATER_VERSIONS} AND arrival <> 'same') AS changed
   FROM imports`;
 
 export const findImport = (sql, seq) => firstRow(sql, `${FILES} WHERE seq = ?`, [seq]);
@@ -27,17 +29,6 @@ export const finishImport = (sql, seq, { senders, rowCount, rejected, cutShort }
     "UPDATE imports SET senders = ?, row_count = ?, rejected = ?, cut_short = ? WHERE seq = ?",
     [senders, rowCount, rejected, Number(cutShort), seq],
   );
-
-const ROW_COLUMNS = [...COLUMNS.map(({ column }) => column), "line"];
-
-// The OFFSET keeps the inner query whole, so that each row is parsed once and not once a cell.
-const INSERT_ROWS = `
-  INSERT INTO imported_rows (import_seq, ${ROW_COLUMNS.join(", ")})
-  SELECT ?, ${ROW_COLUMNS.map((_, place) => `cells ->> '$[${place}]'`).join(", ")}
-  FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
-
-/** The trigger known_child takes care of those whose ChildID has come before. */
-export const insertRows = (sql, seq, rows) => sql.run(INSERT_ROWS, [seq, JSON.stringify(rows)]);
 
 export function insertRejections(sql, seq, rejections) {
   const byReason = [...groupBy(rejections, ({ reason }) => reason)].map(([reason, group]) => [

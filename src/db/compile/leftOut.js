@@ -1,16 +1,28 @@
 import { ROW_FIELDS } from "../rowSource.js";
 import { firstValue, pageSql } from "../sql.js";
-import { unsettle } from "./settle.js";
+import { inHousehold } from "./places.js";
+import { unsettleRows } from "./settle.js";
+import { unsettleHouseholds } from "./visits.js";
 
-const LEFT_OUT = "kind <> 'gone_kept'";
+// A decision on a child who had gone rests while the child is back.
+const LEFT_OUT = `decisions WHERE kind IN ('child', 'household')
+  OR kind = 'gone' AND EXISTS (SELECT 1 FROM imported_rows WHERE child_id = id AND is_gone)`;
 
 const unsettleSubject = (sql, { kind, id }) =>
-  unsettle(sql, `${kind === "household" ? "household_id" : "child_id"} = ?`, [id]);
+  kind === "household"
+    ? unsettleHouseholds(sql, `SELECT $id FROM imported_rows WHERE ${inHousehold("$id")}`, {
+        $id: id,
+      })
+    : unsettleRows(sql, "child_id = ?", [id]);
 
-/** `subject` is `{ kind: "child" | "household", id }`. */
+/** `subject` is `{ kind: "child" | "household", id }`. One that no file holds is ignored. */
 export async function leaveOut(sql, subject) {
-  await unsettleSubject(sql, subject);
-  await sql.run("INSERT OR IGNORE INTO decisions VALUES (?, ?)", [subject.kind, subject.id]);
+  const { changes } = await unsettleSubject(sql, subject);
+  if (changes > 0)
+    await sql.run("INSERT OR IGNORE INTO decisions (kind, id) VALUES (?, ?)", [
+      subject.kind,
+      subject.id,
+    ]);
 }
 
 export async function takeBack(sql, subject) {
@@ -20,12 +32,13 @@ export async function takeBack(sql, subject) {
   await sql.run(`${change} WHERE kind = ? AND id = ?`, [subject.kind, subject.id]);
 }
 
-export const countLeftOut = (sql) =>
-  firstValue(sql, `SELECT count(*) FROM decisions WHERE ${LEFT_OUT}`);
+export const countLeftOut = (sql) => firstValue(sql, `SELECT count(*) FROM ${LEFT_OUT}`);
 
 export const listLeftOut = (sql, page) =>
   sql.all(`
-    SELECT kind, id, ${ROW_FIELDS} FROM decisions JOIN imported_rows ON seq = iif(kind = 'household',
-      (SELECT seq FROM imported_rows WHERE household_id = id ORDER BY is_held DESC),
+    SELECT kind, id, ${ROW_FIELDS}
+    FROM (SELECT rowid AS place, kind, id FROM ${LEFT_OUT} ORDER BY rowid DESC ${pageSql(page)})
+    CROSS JOIN imported_rows ON seq = iif(kind = 'household',
+      (SELECT seq FROM imported_rows WHERE ${inHousehold("id")} ORDER BY is_held DESC, seq),
       (SELECT seq FROM imported_rows WHERE child_id = id AND is_held))
-    WHERE ${LEFT_OUT} ORDER BY decisions.rowid DESC ${pageSql(page)}`);
+    ORDER BY place DESC`);

@@ -2,12 +2,12 @@ import { groupBy } from "../../utils/groupBy.js";
 import { fieldsSql, firstValue, foldSql, pageSql } from "../sql.js";
 import { importedRowsWhere } from "./compiledRows.js";
 import { findHeld } from "./questions.js";
-import { IS_LEFT_OUT, unsettle } from "./settle.js";
+import { unsettleRows } from "./settle.js";
 
 const counts = (id) => `EXISTS (SELECT 1 FROM imported_rows WHERE child_id = ${id} AND is_counted)`;
 
-const OPEN = `likely_pairs WHERE ${counts("child_a")} AND ${counts("child_b")}
-  AND (child_a, child_b) NOT IN (SELECT child_a, child_b FROM pair_verdicts)`;
+const OPEN = `likely_pairs p WHERE ${counts("child_a")} AND ${counts("child_b")}
+  AND NOT EXISTS (SELECT 1 FROM pair_verdicts WHERE child_a = p.child_a AND child_b = p.child_b)`;
 
 export const forgetPairSearch = (sql) =>
   sql.exec("DELETE FROM likely_pairs; DELETE FROM pair_search");
@@ -50,32 +50,35 @@ export async function listPairs(sql, page, isDecided) {
       ? `SELECT * FROM pair_verdicts ORDER BY rowid DESC ${pageSql(page)}`
       : `SELECT * FROM ${OPEN} ORDER BY child_a, child_b ${pageSql(page)}`,
   );
-  const pairs = [];
-  for (const { child_a: a, child_b: b, dropped_child: droppedId = null } of ids) {
-    pairs.push({
-      first: await findHeld(sql, a),
-      second: await findHeld(sql, b),
-      isDecided,
-      droppedId,
-    });
-  }
-  return pairs;
+  const held = await findHeld(
+    sql,
+    ids.flatMap((pair) => [pair.child_a, pair.child_b]),
+  );
+  return ids.map(({ child_a: a, child_b: b, dropped_child: droppedId = null }) => ({
+    first: held.get(a),
+    second: held.get(b),
+    isDecided,
+    droppedId,
+  }));
 }
 
-export async function insertVerdict(sql, ids, droppedId) {
-  await unsettle(sql, "child_id IN (?, ?)", ids);
-  await sql.run("INSERT OR REPLACE INTO pair_verdicts VALUES (?, ?, ?)", [...ids, droppedId]);
+const THIS_PAIR = "min($a, $b), max($a, $b)";
+
+export async function insertVerdict(sql, [$a, $b], droppedId) {
+  await unsettleRows(sql, "child_id IN (?, ?)", [$a, $b]);
+  // The record that is kept gives way to no other, or three could each give way to the next.
+  if (droppedId)
+    await sql.run("DELETE FROM pair_verdicts WHERE dropped_child = ?", [
+      droppedId === $a ? $b : $a,
+    ]);
+  await sql.run(`INSERT OR REPLACE INTO pair_verdicts VALUES (${THIS_PAIR}, $dropped)`, {
+    $a,
+    $b,
+    $dropped: droppedId,
+  });
 }
 
-export async function deleteVerdict(sql, ids) {
-  await unsettle(sql, "child_id IN (?, ?)", ids);
-  await sql.run("DELETE FROM pair_verdicts WHERE child_a = ? AND child_b = ?", ids);
-}
-
-/** When the record that was counted is left out too, the other counts again, or the child would be lost. */
-export async function releaseOrphanedVerdicts(sql) {
-  const orphaned = `pair_verdicts WHERE dropped_child IS NOT NULL AND EXISTS (
-    SELECT 1 FROM imported_rows WHERE child_id = iif(dropped_child = child_a, child_b, child_a) AND is_held AND ${IS_LEFT_OUT})`;
-  await unsettle(sql, `child_id IN (SELECT dropped_child FROM ${orphaned})`);
-  await sql.exec(`DELETE FROM ${orphaned}`);
+export async function deleteVerdict(sql, [$a, $b]) {
+  await unsettleRows(sql, "child_id IN (?, ?)", [$a, $b]);
+  await sql.run(`DELETE FROM pair_verdicts WHERE (child_a, child_b) = (${THIS_PAIR})`, { $a, $b });
 }

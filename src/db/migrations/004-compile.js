@@ -6,6 +6,9 @@ const CELLS = `household_id child_id district block village habitation household
   last_class left_year reason cwsn disability_type certificate support surveyed_at
   surveyor_name device_tag`.split(/\s+/);
 
+/** A UUID as 16 bytes, which lets a district's indexes fit in the page cache. */
+export const packedId = (id) => `ifnull(unhex(${id}, '-'), ${id})`;
+
 export const COMPILE = `
 CREATE TABLE imports (
   seq INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -27,52 +30,49 @@ CREATE TABLE import_rejections (
 );
 CREATE INDEX rejections_by_import ON import_rejections (import_seq, reason);
 
--- Each distinct version of a child, under the import that brought it first. The defaults are right
--- for a child seen once; src/db/compile/settle.js works out the rest.
+-- The versions of each child. seq is the import and line that brought one first (see places.js).
+-- The defaults are right for a child seen once; src/db/compile/settle.js works out the rest.
 CREATE TABLE imported_rows (
   seq INTEGER PRIMARY KEY,
-  import_seq INTEGER NOT NULL,
-  line INTEGER NOT NULL,
   arrival TEXT NOT NULL DEFAULT 'new',
+  question TEXT,
   verdict TEXT,
   verdict_order INTEGER,
   is_held INTEGER NOT NULL DEFAULT 1,
-  is_change INTEGER NOT NULL DEFAULT 0,
   is_gone INTEGER NOT NULL DEFAULT 0,
   is_counted INTEGER NOT NULL DEFAULT 1,
   ${CELLS.map((cell) => `${cell} TEXT NOT NULL`).join(", ")}
 );
 CREATE INDEX rows_by_child ON imported_rows (child_id);
-CREATE INDEX rows_by_household ON imported_rows (household_id);
-CREATE INDEX rows_by_import ON imported_rows (import_seq, arrival);
-CREATE INDEX rows_changed ON imported_rows (seq) WHERE is_change;
+CREATE INDEX rows_by_household ON imported_rows (${packedId("household_id")});
+CREATE INDEX later_versions ON imported_rows (seq, arrival) WHERE arrival <> 'new';
+CREATE INDEX rows_in_question ON imported_rows (question) WHERE question IS NOT NULL;
+CREATE INDEX rows_decided ON imported_rows (verdict_order) WHERE verdict_order IS NOT NULL;
 CREATE INDEX rows_gone ON imported_rows (seq) WHERE is_gone;
 
 -- A row that came again, cell for cell. Undo hands the stored version on to it.
-CREATE TABLE repeated_rows (
-  import_seq INTEGER NOT NULL REFERENCES imports (seq) ON DELETE CASCADE,
-  line INTEGER NOT NULL,
-  row_seq INTEGER NOT NULL,
-  PRIMARY KEY (import_seq, line)
-) WITHOUT ROWID;
+CREATE TABLE repeated_rows (seq INTEGER PRIMARY KEY, row_seq INTEGER NOT NULL);
 CREATE INDEX repeats_by_row ON repeated_rows (row_seq);
 
--- Empty between transactions.
-CREATE TABLE unsettled_households (household_id TEXT PRIMARY KEY) WITHOUT ROWID;
+-- A household's last survey and the imports that held it. One that has a single survey time and
+-- was never left out needs no row here.
+CREATE TABLE latest_visits (
+  id TEXT PRIMARY KEY,
+  visited_at TEXT NOT NULL,
+  imports TEXT NOT NULL
+) WITHOUT ROWID;
 
-CREATE TRIGGER known_child BEFORE INSERT ON imported_rows
-WHEN EXISTS (SELECT 1 FROM imported_rows WHERE child_id = NEW.child_id)
-BEGIN
-  INSERT INTO repeated_rows SELECT NEW.import_seq, NEW.line, seq
-  FROM imported_rows INDEXED BY rows_by_child
-  WHERE ${CELLS.map((cell) => `${cell} = NEW.${cell}`).join(" AND ")};
-  SELECT RAISE(IGNORE) WHERE changes() > 0;
-  INSERT OR IGNORE INTO unsettled_households
-  SELECT NEW.household_id UNION ALL SELECT household_id FROM imported_rows WHERE child_id = NEW.child_id;
-END;
+-- Both are empty between transactions.
+CREATE TABLE unsettled_households (id TEXT NOT NULL UNIQUE);
+CREATE TABLE unsettled_rows (seq INTEGER PRIMARY KEY);
 
 -- kind is child or household (left out), or gone or gone_kept (a child missing from a later file).
-CREATE TABLE decisions (kind TEXT NOT NULL, id TEXT NOT NULL, UNIQUE (kind, id));
+CREATE TABLE decisions (
+  kind TEXT NOT NULL,
+  id TEXT NOT NULL,
+  after_import INTEGER,
+  UNIQUE (kind, id)
+);
 
 CREATE TABLE block_merges (from_key TEXT PRIMARY KEY, to_key TEXT NOT NULL) WITHOUT ROWID;
 
@@ -88,7 +88,7 @@ CREATE TABLE block_spellings (
 ) WITHOUT ROWID;
 
 -- The last search for children recorded twice. pair_search has a row for as long as that holds.
-CREATE TABLE likely_pairs (child_a TEXT NOT NULL, child_b TEXT NOT NULL);
+CREATE TABLE likely_pairs (child_a TEXT, child_b TEXT, PRIMARY KEY (child_a, child_b)) WITHOUT ROWID;
 CREATE TABLE pair_search (is_current INTEGER NOT NULL);
 
 -- dropped_child is the one of the two that is not counted, or NULL for different children.
