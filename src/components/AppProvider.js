@@ -1,5 +1,4 @@
 import { TamaguiProvider } from "@tamagui/core";
-import { useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppContext } from "../hooks/useApp.js";
 import { createServices } from "../services/index.js";
@@ -15,10 +14,17 @@ function createApp(device) {
   return { services, dialogs, session, jobs: createJobStore(session) };
 }
 
+// Android can mount the app again in a living process, which must not open the database twice.
+const apps = new WeakMap();
+
+function appOn(device) {
+  if (!apps.has(device)) apps.set(device, createApp(device));
+  return apps.get(device);
+}
+
 export function AppProvider({ device, children }) {
-  const [app] = useState(() => createApp(device));
   return (
-    <AppContext value={app}>
+    <AppContext value={appOn(device)}>
       <TamaguiProvider config={theme} defaultTheme="light">
         <GestureHandlerRootView>{children}</GestureHandlerRootView>
       </TamaguiProvider>

@@ -7,7 +7,8 @@ import { IconSquare } from "./Icon.js";
 import { Column, Fill } from "./Layout.js";
 import { Text } from "./Text.js";
 
-const Bar = styled(YStack, {
+/** The white band at the top of a screen, which a list's filters continue. */
+export const TopBar = styled(YStack, {
   backgroundColor: "$surface",
   borderBottomWidth: 1,
   borderColor: "$hairline",
@@ -15,7 +16,7 @@ const Bar = styled(YStack, {
 
 export function HeaderBar({ children }) {
   return (
-    <Bar paddingTop={useSafeAreaInsets().top}>
+    <TopBar paddingTop={useSafeAreaInsets().top}>
       <Column
         flexDirection="row"
         alignItems="center"
@@ -25,18 +26,19 @@ export function HeaderBar({ children }) {
       >
         {children}
       </Column>
-    </Bar>
+    </TopBar>
   );
 }
 
 // The header never scrolls away, so in the largest text it would leave a form no room.
 export const HEADER_TEXT_GROWTH = 1.3;
 
+const BackButton = () => <IconButton icon="arrow-back" label="Back" onPress={useGo().back} />;
+
 export function Header({ title, subtitle, icon, hue = "blue", back = true, action }) {
-  const go = useGo();
   return (
     <HeaderBar>
-      {back && <IconButton icon="arrow-back" label="Back" onPress={go.back} />}
+      {back && <BackButton />}
       <IconSquare name={icon} hue={hue} />
       <Fill>
         <Text

@@ -34,8 +34,17 @@ const Initial = ({ of: [first = ""], hue }) => (
   </Round>
 );
 
-/** A row of any list. It leads with `icon`, or else with the title's initial. */
-export function ListCard({ title, lines = [], badges = [], hue, icon, onPress, ...tappable }) {
+/** A row of any list. It leads with `icon`, or else with the title's initial. `children` are buttons. */
+export function ListCard({
+  title,
+  lines = [],
+  badges = [],
+  hue,
+  icon,
+  onPress,
+  children,
+  ...tappable
+}) {
   const details = lines.filter(Boolean);
   const tags = badges.filter(Boolean);
   const card = (
@@ -51,6 +60,7 @@ export function ListCard({ title, lines = [], badges = [], hue, icon, onPress, .
             ))}
           </Wrap>
         )}
+        {children && <Wrap marginTop={8}>{children}</Wrap>}
       </Fill>
       {onPress && <Icon name="chevron-forward" size={18} />}
     </Frame>
@@ -63,3 +73,6 @@ export function ListCard({ title, lines = [], badges = [], hue, icon, onPress, .
     </Tappable>
   );
 }
+
+/** "No. 12 · Dubra", from the parts that are given. */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

@@ -74,7 +74,7 @@ export function OptionSheet({
     <Sheet title={title} tall={searchable} footer={footer} onClose={onClose}>
       {searchable ? (
         <>
-          <SearchBox label="Search" value={search} onChange={setSearch} />
+          <SearchBox label="Search" onChange={setSearch} />
           <FlashList
             data={matching(options, search)}
             renderItem={({ item }) => draw(item)}

@@ -6,7 +6,7 @@ import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
 
 const Face = styled(Text, {
-  paddingHorizontal: 14,
+  paddingHorizontal: 11,
   paddingVertical: 9,
   borderRadius: "$round",
   borderWidth: 1.5,
@@ -54,7 +54,7 @@ export const Chip = ({ label, spokenAs = label, onPress }) => (
 );
 
 export const PillGroup = ({ label, options, value, onChange }) => (
-  <Wrap role="radiogroup" aria-label={label} rowGap={0}>
+  <Wrap role="radiogroup" aria-label={label} columnGap={6} rowGap={0}>
     {options.map(({ code, label: text }) => (
       <Pill key={code} label={text} chosen={code === value} onPress={() => onChange(code)} />
     ))}

@@ -24,9 +24,9 @@ export const Footer = ({ children }) => (
   </FooterBar>
 );
 
-export const Scroll = ({ contentRef, children, ...rest }) => (
+export const Scroll = ({ children, ...rest }) => (
   <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} {...rest}>
-    <Column ref={contentRef} collapsable={false} padding="$gutter" gap={12}>
+    <Column padding="$gutter" gap={12}>
       {children}
     </Column>
   </ScrollView>

@@ -3,13 +3,12 @@ import { MAX_TEXT_LENGTH } from "../config/limits.js";
 import { Icon } from "./Icon.js";
 import { Input } from "./Input.js";
 
-export const SearchBox = ({ label, value, onChange }) => (
+export const SearchBox = ({ label, onChange }) => (
   <View marginHorizontal="$gutter" marginVertical={4} justifyContent="center">
     <Input
       look="search"
       label={label}
       placeholder={label}
-      value={value}
       onChangeText={onChange}
       maxLength={MAX_TEXT_LENGTH}
       autoCapitalize="none"

@@ -7,6 +7,7 @@ const sized = (fontSize) => ({ fontSize, lineHeight: Math.ceil(fontSize * 1.5) }
 export const Text = styled(TamaguiText, {
   fontFamily: "$body",
   color: "$text",
+  textAlign: "left",
   flexShrink: 1,
   minWidth: 0,
   ...sized(15),

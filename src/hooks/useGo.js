@@ -1,6 +1,8 @@
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useRef } from "react";
 
+const home = () => router.dismissTo("/");
+
 /** Navigation that a double tap cannot run twice. */
 export function useGo() {
   const hasLeft = useRef(false);
@@ -18,7 +20,8 @@ export function useGo() {
     return {
       to: once(router.push),
       insteadTo: once(router.replace),
-      back: () => (router.canGoBack() ? router.back() : router.replace("/")),
+      back: () => (router.canGoBack() ? router.back() : home()),
+      home,
     };
   }, []);
 }

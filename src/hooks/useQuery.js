@@ -1,18 +1,13 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useServices } from "./useApp.js";
 
-/**
- * Calls a service's `read` with `args`, again when the screen comes back into view, and again
- * after each write while it is in view. The last data stays until the next has come.
- */
-export function useQuery(read, ...args) {
-  const { db } = useServices();
+function useReading(read, args) {
   const key = JSON.stringify(args);
   const [state, setState] = useState({});
   const latest = useRef({ request: 0, shown: null });
 
-  const load = useCallback(async () => {
+  const retry = useCallback(async () => {
     const request = ++latest.current.request;
     const next = await read(...JSON.parse(key)).then(
       (data) => ({ data }),
@@ -25,12 +20,32 @@ export function useQuery(read, ...args) {
     setState(next);
   }, [read, key]);
 
+  return { ...state, retry };
+}
+
+/**
+ * Calls a service's `read` with `args`, again when the screen comes back into view, and again
+ * after each write while it is in view. The last data stays until the next has come.
+ */
+export function useQuery(read, ...args) {
+  const { db } = useServices();
+  const query = useReading(read, args);
+  const { retry } = query;
   useFocusEffect(
     useCallback(() => {
-      load();
-      return db.onWrite(load);
-    }, [db, load]),
+      retry();
+      return db.onWrite(retry);
+    }, [db, retry]),
   );
+  return query;
+}
 
-  return { ...state, retry: load };
+/** Reads once, for what a form starts with. */
+export function useFirstRead(read, ...args) {
+  const query = useReading(read, args);
+  const { retry } = query;
+  useEffect(() => {
+    retry();
+  }, [retry]);
+  return query;
 }

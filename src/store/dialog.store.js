@@ -19,9 +19,11 @@ export const createDialogStore = ({ haptics }) =>
         set({ open: [...get().open, dialog] });
       }),
 
+    tell: (title, message) => get().ask({ title, message, yes: "OK", no: null }),
+
     showFailure(error) {
       haptics.error();
-      get().ask({ title: "That did not work", message: messageOf(error), yes: "OK", no: null });
+      get().tell("That did not work", messageOf(error));
     },
 
     closeAll: () => get().open.forEach(({ answer }) => answer(null)),

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { areaOf, AreaPicker } from "../../src/components/area/AreaPicker.js";
+import { Button } from "../../src/components/Button.js";
+import { Card } from "../../src/components/Card.js";
+import { Notice } from "../../src/components/Notice.js";
+import { Footer, Screen, Scroll } from "../../src/components/Screen.js";
+import { useAsk, useHome, useProfile, useServices, useSession } from "../../src/hooks/useApp.js";
+import { useGo } from "../../src/hooks/useGo.js";
+import { countOf } from "../../src/utils/text.js";
+
+export default function Area() {
+  const { round } = useServices();
+  const profile = useProfile();
+  const chooseArea = useSession((session) => session.chooseArea);
+  const ask = useAsk();
+  const go = useGo();
+  const [isFirstChoice] = useState(useHome() === "area");
+  const [area, setArea] = useState(areaOf(profile));
+  const isOfficer = profile.role === "officer";
+
+  async function agreesAboutDrafts() {
+    const isSame =
+      area.districtCode === profile.activeDistrictCode &&
+      area.blockCode === profile.activeBlockCode;
+    const { draft } = await round.counts();
+    if (isOfficer || isSame || draft === 0) return true;
+    return ask({
+      title: "Change the area?",
+      message: `You have ${countOf(draft, "draft household")}. Drafts keep their original area. Only new households will be in ${area.blockName}.`,
+      yes: "Change area",
+    });
+  }
+
+  async function save() {
+    if (!(await agreesAboutDrafts())) return;
+    await chooseArea(area);
+    if (isFirstChoice) go.home();
+    else go.back();
+  }
+
+  return (
+    <Screen
+      title="Your area"
+      subtitle="Where you are assigned"
+      icon="location"
+      back={!isFirstChoice}
+    >
+      <Scroll>
+        <Card>
+          <AreaPicker area={area} blockIsOptional={isOfficer} onChange={setArea} />
+        </Card>
+        <Notice
+          text={
+            isOfficer
+              ? "Compile points out any rows from outside this area."
+              : "Every new household takes this district and block. You can change them later in Settings."
+          }
+        />
+      </Scroll>
+      <Footer>
+        <Button
+          grow
+          label="Save area"
+          disabled={!(isOfficer ? area.districtCode : area.blockCode)}
+          onPress={save}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { AccessForm } from "../../src/components/access/AccessForm.js";
+import { BrandHeader } from "../../src/components/access/Brand.js";
+import { CurrentPinField } from "../../src/components/access/PinFields.js";
+import { Button } from "../../src/components/Button.js";
+import { Card } from "../../src/components/Card.js";
+import { EmptyState } from "../../src/components/EmptyState.js";
+import { Screen } from "../../src/components/Screen.js";
+import { ROUTES } from "../../src/config/routes.js";
+import { useSession } from "../../src/hooks/useApp.js";
+import { useGo } from "../../src/hooks/useGo.js";
+
+export default function Lock() {
+  const go = useGo();
+  const unlock = useSession((session) => session.unlock);
+  const submit = ({ currentPin }) => unlock(currentPin);
+  return (
+    <Screen header={<BrandHeader />}>
+      <AccessForm parts={["currentPin"]} button="Unlock" onValid={submit}>
+        <EmptyState
+          icon="lock-closed"
+          title="Enter your PIN"
+          text="The survey on this phone is locked."
+        />
+        <Card>
+          <CurrentPinField autoFocus onDone={submit} />
+        </Card>
+        <Button kind="quiet" label="Forgot PIN" onPress={() => go.to(ROUTES.forgotPin)} />
+      </AccessForm>
+    </Screen>
+  );
+}

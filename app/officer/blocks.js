@@ -1,0 +1,91 @@
+import { Button } from "../../src/components/Button.js";
+import { Card } from "../../src/components/Card.js";
+import { BlockTotals } from "../../src/components/compile/BlockTotals.js";
+import { EmptyState } from "../../src/components/EmptyState.js";
+import { ListCard } from "../../src/components/ListCard.js";
+import { Loaded } from "../../src/components/Loaded.js";
+import { OptionSheet } from "../../src/components/OptionSheet.js";
+import { blockOption } from "../../src/components/reports/ChildFilters.js";
+import { Screen } from "../../src/components/Screen.js";
+import { Text } from "../../src/components/Text.js";
+import { VirtualList } from "../../src/components/VirtualList.js";
+import { useServices } from "../../src/hooks/useApp.js";
+import { useQuery } from "../../src/hooks/useQuery.js";
+import { useSheet } from "../../src/hooks/useSheet.js";
+
+function Merges() {
+  const { compile } = useServices();
+  return (
+    <Loaded query={useQuery(compile.merges)}>
+      {(merges) =>
+        merges.map(({ ownKey, block, countsAs }) => (
+          <ListCard
+            key={ownKey}
+            icon="git-merge"
+            hue="blue"
+            title={`${block} counts as ${countsAs}`}
+          >
+            <Button
+              kind="outline"
+              label="Take back"
+              spokenAs={`Take back: ${block}`}
+              onPress={() => compile.unmergeBlock(ownKey)}
+            />
+          </ListCard>
+        ))
+      }
+    </Loaded>
+  );
+}
+
+export default function Blocks() {
+  const { compile } = useServices();
+  const query = useQuery(compile.blocks);
+  const { shown: misspelt, open, close } = useSheet();
+
+  const renderRow = (block) => (
+    <Card hue={block.isOutsideArea ? "amber" : "blue"}>
+      <BlockTotals block={block} />
+      {query.data.length > 1 && (
+        <Button
+          kind="outline"
+          label="Same as another block"
+          spokenAs={`Same as another block: ${block.block}`}
+          onPress={() => open(block)}
+        />
+      )}
+    </Card>
+  );
+
+  return (
+    <Screen title="Blocks" subtitle="One block, one row" icon="map">
+      <VirtualList
+        query={query}
+        keyOf={({ blockKey }) => blockKey}
+        renderRow={renderRow}
+        header={
+          <>
+            <Text kind="note">
+              Names that differ only in case or spacing already count together. Mark a misspelt
+              block as the same as the right one.
+            </Text>
+            <Merges />
+          </>
+        }
+        empty={
+          <EmptyState icon="map" title="No blocks yet" text="Go back and tap Import CSV files." />
+        }
+      />
+      {misspelt && (
+        <OptionSheet
+          title={`${misspelt.block} is the same as`}
+          options={query.data
+            .filter(({ blockKey }) => blockKey !== misspelt.blockKey)
+            .map(blockOption)}
+          onChoose={({ code }) => compile.mergeBlock(misspelt.blockKey, code)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,126 @@
+import { useLocalSearchParams } from "expo-router";
+import { Button } from "../../../src/components/Button.js";
+import { Card } from "../../../src/components/Card.js";
+import { Details } from "../../../src/components/Details.js";
+import { EmptyState } from "../../../src/components/EmptyState.js";
+import { Loaded } from "../../../src/components/Loaded.js";
+import { Notice } from "../../../src/components/Notice.js";
+import { Footer, Screen, Scroll } from "../../../src/components/Screen.js";
+import { Text } from "../../../src/components/Text.js";
+import { ROUTES } from "../../../src/config/routes.js";
+import { CUT_SHORT, rejectionLine } from "../../../src/formats/importReport.js";
+import { useAsk, useRunJob, useServices } from "../../../src/hooks/useApp.js";
+import { useGo } from "../../../src/hooks/useGo.js";
+import { useFirstRead, useQuery } from "../../../src/hooks/useQuery.js";
+import { useShare } from "../../../src/hooks/useShare.js";
+import { formatTimestamp } from "../../../src/utils/dates.js";
+import { countOf, formatCount } from "../../../src/utils/text.js";
+
+const FIRST_REJECTIONS = { offset: 0, limit: 5 };
+
+function ReasonCard({ seq, reason, count }) {
+  const query = useFirstRead(useServices().imports.rejections, FIRST_REJECTIONS, { seq, reason });
+  const go = useGo();
+  return (
+    <Card title={`${countOf(count, "row")} rejected`} note={reason} hue="red">
+      <Loaded query={query}>
+        {(rejections) => <Text>{rejections.map(rejectionLine).join("\n")}</Text>}
+      </Loaded>
+      {count > FIRST_REJECTIONS.limit && (
+        <Button
+          kind="quiet"
+          label={`All ${countOf(count, "row")}`}
+          onPress={() => go.to(ROUTES.rejectedRows, { seq, reason })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Result({ file }) {
+  const { imports } = useServices();
+  const ask = useAsk();
+  const go = useGo();
+  const run = useRunJob();
+  const share = useShare();
+
+  async function undo() {
+    const message =
+      "Everything will be as if this file had never been imported. A child that another file also brought stays.";
+    if (
+      !file.refusal &&
+      !(await ask({ title: "Undo this import?", message, yes: "Undo", danger: true }))
+    )
+      return;
+    const isUndone = await run("Undoing the import", (progress) =>
+      imports.undo(file.seq, progress).then(() => true),
+    );
+    if (isUndone) go.back();
+  }
+
+  const counts = [
+    ["Rows accepted", formatCount(file.accepted)],
+    ["Duplicates skipped", formatCount(file.duplicates)],
+    ["Rows rejected", formatCount(file.rejected)],
+  ];
+  return (
+    <>
+      <Scroll>
+        {Boolean(file.cutShort) && <Notice hue="amber" text={CUT_SHORT} />}
+        {file.refusal && <Notice hue="red" text={`Refused. ${file.refusal}`} />}
+        <Card title={file.fileName} hue="teal">
+          <Details
+            rows={[
+              ["From", file.senders],
+              ["Received", formatTimestamp(file.importedAt)],
+              ...(file.refusal ? [] : counts),
+            ]}
+          />
+        </Card>
+        {file.changed > 0 && (
+          <Notice
+            hue="amber"
+            text={`${formatCount(file.changed)} of the duplicates came with changed answers.`}
+            onPress={() => go.to(ROUTES.changes)}
+          />
+        )}
+        {file.reasons.map((group) => (
+          <ReasonCard key={group.reason} seq={file.seq} {...group} />
+        ))}
+      </Scroll>
+      <Footer>
+        <Button
+          grow
+          kind="outline"
+          label={file.refusal ? "Remove from list" : "Undo import"}
+          onPress={undo}
+        />
+        <Button
+          grow
+          label="Share result"
+          onPress={() =>
+            share("Writing the result", (progress) => imports.writeResult(file.seq, progress))
+          }
+        />
+      </Footer>
+    </>
+  );
+}
+
+export default function FileResult() {
+  const { seq } = useLocalSearchParams();
+  const query = useQuery(useServices().imports.get, Number(seq));
+  return (
+    <Screen title="Import result" icon="document-text" hue="teal">
+      <Loaded query={query}>
+        {(file) =>
+          file ? (
+            <Result file={file} />
+          ) : (
+            <EmptyState icon="arrow-undo" hue="teal" title="This import has been undone" />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { AccessForm } from "../../src/components/access/AccessForm.js";
+import { CurrentPinField, NewPinFields } from "../../src/components/access/PinFields.js";
+import { Card } from "../../src/components/Card.js";
+import { Screen } from "../../src/components/Screen.js";
+import { useServices, useTell } from "../../src/hooks/useApp.js";
+import { useGo } from "../../src/hooks/useGo.js";
+
+export default function ChangePin() {
+  const { access } = useServices();
+  const tell = useTell();
+  const go = useGo();
+
+  async function change(answers) {
+    await access.changePin(answers);
+    go.back();
+    await tell("PIN changed", "Use the new PIN from now on.");
+  }
+
+  return (
+    <Screen title="Change PIN" icon="keypad" hue="teal">
+      <AccessForm parts={["currentPin", "newPin", "pinAgain"]} button="Change PIN" onValid={change}>
+        <Card hue="teal">
+          <CurrentPinField label="Current PIN" />
+          <NewPinFields onDone={change} />
+        </Card>
+      </AccessForm>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { CurrentPinField } from "../../src/components/access/PinFields.js";
+import { ProfileFields } from "../../src/components/access/ProfileFields.js";
+import { Card } from "../../src/components/Card.js";
+import { Form, Submit } from "../../src/components/form/Form.js";
+import { Screen } from "../../src/components/Screen.js";
+import { useProfile, useSession } from "../../src/hooks/useApp.js";
+import { useForm } from "../../src/hooks/useForm.js";
+import { useGo } from "../../src/hooks/useGo.js";
+import { accessSchema } from "../../src/schemas/access.js";
+
+const SAME_ROLE = accessSchema("profile");
+const OTHER_ROLE = accessSchema("profile", "currentPin");
+
+export default function EditProfile() {
+  const { name, designation, role } = useProfile();
+  const editProfile = useSession((session) => session.editProfile);
+  const go = useGo();
+  const form = useForm(SAME_ROLE, { name, designation, role, currentPin: "" });
+  const changesRole = useStore(form, ({ values }) => values.role !== role);
+  useEffect(
+    () => form.getState().checkAgainst(changesRole ? OTHER_ROLE : SAME_ROLE),
+    [form, changesRole],
+  );
+
+  async function save(answers) {
+    await editProfile(answers);
+    if (changesRole) go.home();
+    else go.back();
+  }
+
+  return (
+    <Screen title="Edit profile" icon="person">
+      <Form form={form} buttons={<Submit label="Save" onValid={save} />}>
+        <Card>
+          <ProfileFields />
+        </Card>
+        {changesRole && (
+          <Card
+            title="Changing your role"
+            note="Nothing is deleted. Your present work shows again when you change back."
+            hue="amber"
+          >
+            <CurrentPinField onDone={save} />
+          </Card>
+        )}
+      </Form>
+    </Screen>
+  );
+}

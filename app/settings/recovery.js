@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { AccessForm } from "../../src/components/access/AccessForm.js";
+import { CodeField, CurrentPinField } from "../../src/components/access/PinFields.js";
+import { Button } from "../../src/components/Button.js";
+import { Card } from "../../src/components/Card.js";
+import { Notice } from "../../src/components/Notice.js";
+import { Footer, Screen, Scroll } from "../../src/components/Screen.js";
+import { Text } from "../../src/components/Text.js";
+import { useServices, useTell } from "../../src/hooks/useApp.js";
+import { useGo } from "../../src/hooks/useGo.js";
+import { useFirstRead } from "../../src/hooks/useQuery.js";
+
+function AskPin({ onOffer }) {
+  const { access } = useServices();
+  const hasCode = useFirstRead(access.hasRecoveryCode).data;
+  const submit = async ({ currentPin }) => onOffer(await access.offerRecoveryCode(currentPin));
+  return (
+    <AccessForm parts={["currentPin"]} button="Show the code" onValid={submit}>
+      <Notice
+        icon="key"
+        text="A recovery code resets a forgotten PIN, and opens your backups on a new phone. Have pen and paper ready."
+      />
+      {hasCode && (
+        <Notice
+          hue="amber"
+          text="The old code will no longer reset your PIN. Backups made before today still need the old code."
+        />
+      )}
+      <Card hue="teal">
+        <CurrentPinField onDone={submit} />
+      </Card>
+    </AccessForm>
+  );
+}
+
+const ShowCode = ({ code, onWritten }) => (
+  <>
+    <Scroll>
+      <Card
+        title="Write this down"
+        note="Once you have confirmed it, it is never shown again."
+        hue="teal"
+      >
+        <Text kind="figure" hue="teal" textAlign="center" letterSpacing={2}>
+          {code.replaceAll("-", " ")}
+        </Text>
+      </Card>
+      <Notice
+        hue="amber"
+        text="Keep it away from the phone. Anyone who has it can open your survey."
+      />
+    </Scroll>
+    <Footer>
+      <Button grow label="I have written it down" onPress={onWritten} />
+    </Footer>
+  </>
+);
+
+function TypeBack({ offer, onLookAgain }) {
+  const tell = useTell();
+  const go = useGo();
+  async function confirm({ code }) {
+    await offer.confirm(code);
+    go.back();
+    await tell("Your recovery code is ready", "You can now make a backup in Settings.");
+  }
+  return (
+    <AccessForm parts={["code"]} button="Confirm the code" onValid={confirm}>
+      <Card title="Type it back" note="From your paper, to be sure that it is right." hue="teal">
+        <CodeField autoFocus onDone={confirm} />
+      </Card>
+      <Button kind="quiet" label="Look at the code again" onPress={onLookAgain} />
+    </AccessForm>
+  );
+}
+
+export default function RecoveryCode() {
+  const [offer, setOffer] = useState(null);
+  const [isWritten, setIsWritten] = useState(false);
+  return (
+    <Screen title="Recovery code" icon="key" hue="teal">
+      {!offer && <AskPin onOffer={setOffer} />}
+      {offer && !isWritten && <ShowCode code={offer.code} onWritten={() => setIsWritten(true)} />}
+      {isWritten && <TypeBack offer={offer} onLookAgain={() => setIsWritten(false)} />}
+    </Screen>
+  );
+}

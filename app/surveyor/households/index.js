@@ -1,0 +1,78 @@
+import { useLocalSearchParams } from "expo-router";
+import { IconButton } from "../../../src/components/Button.js";
+import { EmptyState } from "../../../src/components/EmptyState.js";
+import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
+import { HouseholdFilters } from "../../../src/components/households/HouseholdFilters.js";
+import {
+  NewHouseholdButton,
+  NO_HOUSEHOLDS,
+} from "../../../src/components/households/NewHouseholdButton.js";
+import { SwipeToDelete } from "../../../src/components/households/SwipeToDelete.js";
+import { Footer, Screen } from "../../../src/components/Screen.js";
+import { VirtualList } from "../../../src/components/VirtualList.js";
+import { ROUTES } from "../../../src/config/routes.js";
+import { useServices } from "../../../src/hooks/useApp.js";
+import { useFilter } from "../../../src/hooks/useFilter.js";
+import { useGo } from "../../../src/hooks/useGo.js";
+import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
+import { useQuery } from "../../../src/hooks/useQuery.js";
+
+const ORDERS = {
+  saved: { text: "Last saved first", other: "number", switchLabel: "Sort by number" },
+  number: { text: "By number", other: "saved", switchLabel: "Sort by last saved" },
+};
+
+export default function Households() {
+  const { round } = useServices();
+  const go = useGo();
+  const { group = "all" } = useLocalSearchParams();
+  const [filter, narrow] = useFilter({ group, has: [], village: null, search: "", order: "saved" });
+  const query = usePagedQuery(round.list, filter);
+  const counts = useQuery(round.counts).data;
+  const order = ORDERS[filter.order];
+
+  function renderRow(household) {
+    const open = () => go.to(ROUTES.householdForm, { id: household.id });
+    return household.state === "exported" ? (
+      <HouseholdCard household={household} onPress={open} />
+    ) : (
+      <SwipeToDelete household={household} onPress={open} />
+    );
+  }
+
+  return (
+    <Screen
+      title="Households"
+      subtitle={order.text}
+      icon="home"
+      action={
+        <IconButton
+          icon="swap-vertical"
+          label={order.switchLabel}
+          onPress={() => narrow({ order: order.other })}
+        />
+      }
+    >
+      <HouseholdFilters filter={filter} counts={counts} onChange={narrow} />
+      <VirtualList
+        query={query}
+        keyOf={({ id }) => id}
+        renderRow={renderRow}
+        empty={
+          counts?.all ? (
+            <EmptyState
+              icon="search"
+              title="No household matches"
+              text="Take a filter off, or try another spelling."
+            />
+          ) : (
+            <EmptyState icon="home" title={NO_HOUSEHOLDS} />
+          )
+        }
+      />
+      <Footer>
+        <NewHouseholdButton />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { ChildCounts } from "../../src/components/home/ChildCounts.js";
+import { Dashboard } from "../../src/components/home/Dashboard.js";
+import { RoundAlerts } from "../../src/components/home/RoundAlerts.js";
+import {
+  NewHouseholdButton,
+  NO_HOUSEHOLDS,
+} from "../../src/components/households/NewHouseholdButton.js";
+import { Wrap } from "../../src/components/Layout.js";
+import { Loaded } from "../../src/components/Loaded.js";
+import { Notice } from "../../src/components/Notice.js";
+import { Heading, Text } from "../../src/components/Text.js";
+import { CountTile } from "../../src/components/Tiles.js";
+import { HOUSEHOLD_STATES } from "../../src/config/answers.js";
+import { ROUTES } from "../../src/config/routes.js";
+import { useServices, useSession } from "../../src/hooks/useApp.js";
+import { useGo } from "../../src/hooks/useGo.js";
+import { useQuery } from "../../src/hooks/useQuery.js";
+import { formatCount } from "../../src/utils/text.js";
+
+function Overview({ overview }) {
+  const go = useGo();
+  const { households, totals, completedToday } = overview;
+  return (
+    <>
+      <RoundAlerts overview={overview} />
+      {households.all === 0 && <Notice hue="slate" icon="home" text={NO_HOUSEHOLDS} />}
+      <Wrap justifyContent="space-between" alignItems="center" rowGap={0}>
+        <Heading>Households</Heading>
+        <Text kind="label" hue="green">
+          {formatCount(completedToday)} completed today
+        </Text>
+      </Wrap>
+      <Wrap>
+        {HOUSEHOLD_STATES.options.map(({ code, ...tile }) => (
+          <CountTile
+            key={code}
+            {...tile}
+            across={3}
+            count={households[code]}
+            onPress={() => go.to(ROUTES.households, { group: code })}
+          />
+        ))}
+      </Wrap>
+      <ChildCounts totals={totals} />
+    </>
+  );
+}
+
+export default function SurveyorHome() {
+  const openForm = useSession((session) => session.openForm);
+  const query = useQuery(useServices().round.overview, openForm);
+  return (
+    <Dashboard action={<NewHouseholdButton />}>
+      <Loaded query={query}>{(overview) => <Overview overview={overview} />}</Loaded>
+    </Dashboard>
+  );
+}

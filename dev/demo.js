@@ -1,0 +1,90 @@
+import { DAY_MS, timestampOf } from "../src/utils/dates.js";
+import { setUpLogin, TEST_LOGINS } from "./logins.js";
+import { sampleHouseholds } from "./sample/households.js";
+import { VILLAGES } from "./sample/names.js";
+import { csvOf, rowsOf } from "./sample/rows.js";
+import { storeHouseholds } from "./sample/store.js";
+
+const TEACHERS = [
+  ["Anima Roy", "CWVGNM"],
+  ["Biplab Gorai", "KQPTZD"],
+  ["Farida Khatun", "MRHWEA"],
+  ["Sunil Murmu", "TBNXLU"],
+  ["Papiya Sen", "YDFJOS"],
+];
+
+async function demoSurveyor(services, households = 48) {
+  const { clock } = services.device;
+  await setUpLogin(services, TEST_LOGINS.surveyor);
+  function vary(number) {
+    const fromEnd = households - number;
+    const savedAt = timestampOf(
+      clock,
+      clock.now() - Math.floor((6 * fromEnd) / households) * DAY_MS - (fromEnd % 8) * 9 * 60_000,
+    );
+    const state = fromEnd < 2 ? "draft" : fromEnd < 0.6 * households ? "completed" : "exported";
+    const visit = fromEnd === 1 && {
+      visitOutcome: "nobody_home",
+      visitNote: "Parents back after 5 pm",
+    };
+    return {
+      state,
+      village: VILLAGES[number % 3],
+      updatedAt: savedAt,
+      completedAt: state === "draft" ? null : savedAt,
+      ...visit,
+    };
+  }
+  await storeHouseholds(services.db, sampleHouseholds({ households, vary }));
+}
+
+/** A block's files as they really come: with a correction, a house visited twice and a few mishaps. */
+function blockFiles() {
+  const rounds = TEACHERS.map(([surveyorName, deviceTag], teacher) => [
+    ...sampleHouseholds({
+      seed: teacher + 1,
+      households: 60,
+      vary: (number) => ({
+        surveyorName,
+        deviceTag,
+        village: VILLAGES[2 * teacher + (number % 2)],
+        blockName: teacher === 4 ? "Hurra" : "Hura",
+      }),
+    }),
+  ]);
+  const [first, second, third] = rounds[0].filter(({ children }) => children.length > 1);
+  const completedAt = "2027-01-04T11:20:05+05:30";
+  const corrected = [
+    { ...first, completedAt, habitation: "Kumhar Para" },
+    { ...second, completedAt, children: second.children.slice(1) },
+  ];
+  const again = (id) => id.replace(/^.{4}/, "aaaa");
+  const [surveyorName, deviceTag] = TEACHERS[1];
+  rounds[1].push({
+    ...third,
+    id: again(third.id),
+    householdNo: "61",
+    surveyorName,
+    deviceTag,
+    children: third.children.map((child) => ({ ...child, id: again(child.id) })),
+  });
+  rounds[2][3].children[0].name = "???? ?????";
+
+  return [...rounds, corrected].map((households, day) => ({
+    name: `survey_demo-hura_${households[0].deviceTag}_2027010${day + 1}_1730.csv`,
+    text: csvOf(households.flatMap(rowsOf)),
+  }));
+}
+
+async function demoOfficer(services) {
+  await setUpLogin(services, { ...TEST_LOGINS.officer, area: TEST_LOGINS.surveyor.area });
+  for (const { name, text } of blockFiles()) {
+    const { uri } = await services.outbox.write(name, (append) => append(text));
+    await services.imports.addPicked([
+      { name, uri, size: await services.device.files.sizeOf(uri) },
+    ]);
+  }
+}
+
+/** Each fills a fresh install with invented data. */
+export const DEMOS = { surveyor: demoSurveyor, officer: demoOfficer };

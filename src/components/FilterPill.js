@@ -1,0 +1,41 @@
+import { useState } from "react";
+import { OptionSheet } from "./OptionSheet.js";
+import { Pill } from "./Pill.js";
+
+const ANY = { code: null, label: "All" };
+
+export const asOptions = (names) =>
+  names.map((name) => ({ code: name, label: name || "Not given" }));
+
+/** A pill that opens a sheet of `getOptions()`. `shown` is the chosen option's label, if not its code. */
+export function FilterPill({
+  label,
+  value = null,
+  shown = value || "Not given",
+  getOptions,
+  onChange,
+}) {
+  const [options, setOptions] = useState(null);
+  const isSet = value !== null;
+  return (
+    <>
+      <Pill
+        small
+        role="button"
+        label={`${isSet ? shown : label} ▾`}
+        spokenAs={`${label}: ${isSet ? shown : ANY.label}`}
+        chosen={isSet}
+        onPress={async () => setOptions(await getOptions())}
+      />
+      {options && (
+        <OptionSheet
+          title={label}
+          options={[ANY, ...options]}
+          value={value}
+          onChoose={({ code }) => onChange(code)}
+          onClose={() => setOptions(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { YStack } from "@tamagui/stacks";
+import { useState } from "react";
+import { useServices } from "../../hooks/useApp.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { areaNameSchema } from "../../schemas/area.js";
+import { Button } from "../Button.js";
+import { AskSheet } from "../form/AskSheet.js";
+import { Label } from "../form/Field.js";
+import { OptionSheet } from "../OptionSheet.js";
+import { Select } from "../Select.js";
+
+export const WHOLE_DISTRICT = "Whole district";
+
+const asOption = ({ code, name, state, wholeDistrict }) => ({
+  code,
+  name,
+  label: name,
+  hint: wholeDistrict ? WHOLE_DISTRICT : state,
+});
+
+function PlacePicker({
+  label,
+  districtCode,
+  code,
+  text,
+  disabled,
+  adjust = (options) => options,
+  onChoose,
+}) {
+  const { areas } = useServices();
+  const [options, setOptions] = useState(null);
+  const typing = useSheet();
+  const close = () => setOptions(null);
+
+  return (
+    <YStack gap={4}>
+      <Label text={label} required />
+      <Select
+        label={label}
+        text={text}
+        placeholder={disabled ? "Choose the district first" : undefined}
+        disabled={disabled}
+        onPress={async () => setOptions(adjust((await areas.list(districtCode)).map(asOption)))}
+      />
+      {options && (
+        <OptionSheet
+          searchable
+          title={label}
+          options={options}
+          value={code}
+          onChoose={onChoose}
+          onClose={close}
+          footer={
+            <Button
+              grow
+              kind="outline"
+              icon="create-outline"
+              label="Not listed? Type it"
+              onPress={() => {
+                close();
+                typing.open();
+              }}
+            />
+          }
+        />
+      )}
+      {typing.shown && (
+        <AskSheet
+          title={`${label} not listed`}
+          note="Spell it as your officer does, so that everyone's files count together."
+          schema={areaNameSchema}
+          field={{ name: "name", label: `${label} name` }}
+          button="Use this name"
+          onAnswer={async (answers) => onChoose(await areas.typed(answers, districtCode))}
+          onClose={typing.close}
+        />
+      )}
+    </YStack>
+  );
+}
+
+const withWholeDistrict = (blocks) => [
+  { code: null, name: null, label: WHOLE_DISTRICT },
+  ...blocks.filter(({ hint }) => hint !== WHOLE_DISTRICT),
+];
+
+/** A district, and then one of its blocks. With `blockIsOptional`, no block means the whole district. */
+export const AreaPicker = ({ area, blockIsOptional, onChange }) => (
+  <>
+    <PlacePicker
+      label="District"
+      code={area.districtCode}
+      text={area.districtName}
+      onChoose={({ code, name }) =>
+        code !== area.districtCode &&
+        onChange({ districtCode: code, districtName: name, blockCode: null, blockName: null })
+      }
+    />
+    <PlacePicker
+      label="Block"
+      districtCode={area.districtCode}
+      code={area.blockCode}
+      text={area.blockName ?? (blockIsOptional && area.districtCode ? WHOLE_DISTRICT : null)}
+      disabled={!area.districtCode}
+      adjust={blockIsOptional ? withWholeDistrict : undefined}
+      onChoose={({ code, name }) => onChange({ ...area, blockCode: code, blockName: name })}
+    />
+  </>
+);
+
+export const areaOf = (profile) => ({
+  districtCode: profile.activeDistrictCode,
+  districtName: profile.activeDistrictName,
+  blockCode: profile.activeBlockCode,
+  blockName: profile.activeBlockName,
+});

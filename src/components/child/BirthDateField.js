@@ -1,0 +1,82 @@
+import { Keyboard } from "react-native";
+import { MAX_CHILD_AGE } from "../../config/limits.js";
+import { useServices } from "../../hooks/useApp.js";
+import { useFormActions, useFormState } from "../../hooks/useForm.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { useToday } from "../../hooks/useToday.js";
+import {
+  ageSchema,
+  asTypedDate,
+  firstOfJanuaryAtAge,
+  validBirthDate,
+  withSlashes,
+} from "../../schemas/birthDate.js";
+import { ageOn } from "../../utils/dates.js";
+import { countOf } from "../../utils/text.js";
+import { IconButton } from "../Button.js";
+import { AskSheet } from "../form/AskSheet.js";
+import { Field } from "../form/Field.js";
+import { FieldInput } from "../form/TextField.js";
+import { Fill, Row, Wrap } from "../Layout.js";
+import { Chip } from "../Pill.js";
+import { Text } from "../Text.js";
+
+/** The date of birth and the age, both null until a valid date is typed. */
+export function useBirth() {
+  const today = useToday();
+  const dob = useFormState(({ values }) => validBirthDate(values.dob, today));
+  return { today, dob, age: dob && ageOn(dob, today) };
+}
+
+function PickButton() {
+  const { datePicker } = useServices().device;
+  const { change } = useFormActions();
+  const { dob, today } = useBirth();
+  async function pick() {
+    Keyboard.dismiss();
+    const min = firstOfJanuaryAtAge(MAX_CHILD_AGE + 1, today);
+    const date = await datePicker.pick({ value: dob ?? today, min, max: today, startOnYear: !dob });
+    if (date) change({ dob: asTypedDate(date) });
+  }
+  return <IconButton icon="calendar-outline" label="Pick from a calendar" onPress={pick} />;
+}
+
+function AgeLine() {
+  const { change } = useFormActions();
+  const { age, today } = useBirth();
+  const sheet = useSheet();
+  return (
+    <Wrap alignItems="center" justifyContent="space-between" rowGap={0}>
+      <Chip label="Date not known" onPress={sheet.open} />
+      <Text kind="name" hue="blue" aria-live="polite">
+        {age === null ? "" : `Age: ${countOf(age, "year")}`}
+      </Text>
+      {sheet.shown && (
+        <AskSheet
+          title="Date not known"
+          note="The date of birth becomes the 1 January that gives this age."
+          schema={ageSchema}
+          field={{ name: "age", label: "Age in years", keyboard: "digits" }}
+          button="Use this age"
+          onAnswer={(answer) =>
+            change({ dob: asTypedDate(firstOfJanuaryAtAge(Number(answer.age), today)) })
+          }
+          onClose={sheet.close}
+        />
+      )}
+    </Wrap>
+  );
+}
+
+const FIELD = { name: "dob", label: "Date of birth", required: true };
+
+export const BirthDateField = () => (
+  <Field {...FIELD} below={<AgeLine />}>
+    <Row>
+      <Fill>
+        <FieldInput {...FIELD} keyboard="digits" placeholder="DD/MM/YYYY" shape={withSlashes} />
+      </Fill>
+      <PickButton />
+    </Row>
+  </Field>
+);

@@ -1,0 +1,73 @@
+import { YStack } from "@tamagui/stacks";
+import { ScrollView } from "react-native";
+import { ROUTES } from "../../config/routes.js";
+import { COLUMNS } from "../../formats/columns.js";
+import { useProfile } from "../../hooks/useApp.js";
+import { useGo } from "../../hooks/useGo.js";
+import { countOf, formatCount } from "../../utils/text.js";
+import { Card } from "../Card.js";
+import { Notice } from "../Notice.js";
+import { addressOf } from "../reports/ChildCard.js";
+import { Text } from "../Text.js";
+
+const DOUBTS = {
+  twoHouseholds: (row) => `${row.ChildName} (${addressOf(row)}) is also in another household.`,
+  classTooHigh: (row) =>
+    `${row.ChildName}: last class ${row.LastClass} is too high for age ${row.Age}.`,
+  yearTooEarly: (row) =>
+    `${row.ChildName}: leaving in ${row.LeftYear} does not fit class ${row.LastClass}.`,
+};
+
+const FirstRows = ({ rows }) => (
+  <ScrollView
+    horizontal
+    role="group"
+    aria-label="First rows of the file"
+    tabIndex={0}
+    contentContainerStyle={{ gap: 16, paddingBottom: 8 }}
+  >
+    {COLUMNS.filter(({ kind }) => kind !== "id").map(({ name }) => (
+      <YStack key={name}>
+        <Text kind="tag">{name}</Text>
+        <Text kind="note" color="$text">
+          {rows.map((row) => row[name].replace(/\s+/g, " ") || "–").join("\n")}
+        </Text>
+      </YStack>
+    ))}
+  </ScrollView>
+);
+
+/** What deserves a second look. None of it holds the export back. */
+export function CheckBeforeSending({ preview: { draftsLeftOut, secondLooks, firstRows } }) {
+  const go = useGo();
+  const isOfficer = useProfile().role === "officer";
+  const open = (row) =>
+    isOfficer
+      ? go.to(ROUTES.childRecord, { id: row.ChildID })
+      : go.to(ROUTES.householdForm, { id: row.HouseholdID });
+  const unlisted = (secondLooks[0]?.total ?? 0) - secondLooks.length;
+  if (firstRows.length + draftsLeftOut === 0) return null;
+
+  return (
+    <Card title="Check before sending" hue="amber">
+      {firstRows.length > 0 && <FirstRows rows={firstRows} />}
+      {draftsLeftOut > 0 && (
+        <Notice
+          hue="amber"
+          text={`${countOf(draftsLeftOut, "unfinished draft")} left out.`}
+          onPress={() => go.to(ROUTES.households, { group: "toFinish" })}
+        />
+      )}
+      {secondLooks.map((row) => (
+        <Notice
+          key={row.ChildID}
+          hue="amber"
+          text={DOUBTS[row.doubt](row)}
+          onPress={() => open(row)}
+        />
+      ))}
+      {unlisted > 0 && <Text kind="note">And {formatCount(unlisted)} more like these.</Text>}
+      {draftsLeftOut + secondLooks.length === 0 && <Notice hue="green" text="Nothing looks odd." />}
+    </Card>
+  );
+}

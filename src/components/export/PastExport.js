@@ -1,0 +1,47 @@
+import { EXPORT_FORMATS, EXPORT_SCOPES } from "../../config/exportChoices.js";
+import { useServices } from "../../hooks/useApp.js";
+import { useExport } from "../../hooks/useExport.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { formatDate, formatTimestamp } from "../../utils/dates.js";
+import { countOf, countOfChildren } from "../../utils/text.js";
+import { Button } from "../Button.js";
+import { dotted, ListCard } from "../ListCard.js";
+import { OptionSheet } from "../OptionSheet.js";
+
+export const countsText = ({ householdCount, childCount }) =>
+  dotted(countOf(householdCount, "household"), countOfChildren(childCount));
+
+function scopeText({ scope, fromDate, toDate, blockKey }) {
+  if (blockKey) return "One block";
+  return scope === "range"
+    ? `${formatDate(fromDate)} to ${formatDate(toDate)}`
+    : EXPORT_SCOPES.labelOf(scope);
+}
+
+export function PastExport({ log }) {
+  const { exports } = useServices();
+  const share = useExport();
+  const sheet = useSheet();
+  return (
+    <ListCard
+      icon="document-text"
+      hue="teal"
+      title={formatTimestamp(log.createdAt)}
+      lines={[countsText(log), scopeText(log)]}
+      badges={[
+        { label: log.format.toUpperCase(), hue: "slate" },
+        log.finalised && { label: "Finalised", hue: "teal" },
+      ]}
+    >
+      <Button kind="outline" label="Export again" onPress={sheet.open} />
+      {sheet.shown && (
+        <OptionSheet
+          title="Export again"
+          options={EXPORT_FORMATS.options}
+          onChoose={({ code }) => share((progress) => exports.again(log.id, code, progress))}
+          onClose={sheet.close}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,40 @@
+import { useFormActions, useFormState } from "../../hooks/useForm.js";
+import { foldName } from "../../utils/text.js";
+import { Chip, PillStrip } from "../Pill.js";
+
+const MOST_OFFERS = 6;
+
+/** Chips that spare typing. `from(values)` gives `[{ label, fills }]`, where `fills` are field values. */
+export function Offers({ from }) {
+  const { change, stopTyping, getValues } = useFormActions();
+  const labelsOf = (values) =>
+    from(values)
+      .slice(0, MOST_OFFERS)
+      .map(({ label, spokenAs }) => [label, spokenAs ?? label]);
+  // As text, so that a key which leaves the same chips draws none of them again.
+  const chips = JSON.parse(useFormState(({ values }) => JSON.stringify(labelsOf(values))));
+
+  function take(place) {
+    change(from(getValues())[place].fills);
+    stopTyping();
+  }
+
+  return (
+    chips.length > 0 && (
+      <PillStrip>
+        {chips.map(([label, spokenAs], place) => (
+          <Chip key={label} label={label} spokenAs={spokenAs} onPress={() => take(place)} />
+        ))}
+      </PillStrip>
+    )
+  );
+}
+
+/** Offers for the field `name`, from `earlier` entries that hold what is typed so far. */
+export function completions(name, values, earlier) {
+  const typed = foldName(values[name]);
+  if (earlier.includes(values[name])) return [];
+  return [...new Set(earlier)]
+    .filter((entry) => entry !== "" && foldName(entry).includes(typed))
+    .map((entry) => ({ label: entry, fills: { [name]: entry } }));
+}

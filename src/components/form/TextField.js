@@ -1,0 +1,68 @@
+import { useMemo, useState } from "react";
+import { MAX_TEXT_LENGTH } from "../../config/limits.js";
+import { useAction } from "../../hooks/useAction.js";
+import { useError, useFormActions, useValue } from "../../hooks/useForm.js";
+import { Input } from "../Input.js";
+import { Field } from "./Field.js";
+
+const KEYBOARDS = {
+  words: { autoCapitalize: "words" },
+  sentence: { autoCapitalize: "sentences" },
+  capitals: { autoCapitalize: "characters" },
+  digits: { inputMode: "numeric" },
+  pin: { inputMode: "numeric", secureTextEntry: true, autoCapitalize: "none" },
+};
+
+// Past every rule's limit, so that too long a text gets its error and is not cut in silence.
+const LONGEST_INPUT = 2 * MAX_TEXT_LENGTH;
+
+const asTyped = (text) => text;
+
+/** With `onDone`, the keyboard's action key submits the form; without, it moves on. */
+export function FieldInput({
+  name,
+  required,
+  keyboard = "words",
+  shape = asTyped,
+  onDone,
+  ...input
+}) {
+  const { type, stopTyping, submit, walker } = useFormActions();
+  const value = useValue(name);
+  const isInvalid = useError(name) !== undefined;
+  const [isFocused, setIsFocused] = useState(false);
+  const keepInput = useMemo(() => walker.inputRef(name), [walker, name]);
+  const finish = useAction(() => (onDone ? submit(onDone) : walker.moveOnFrom(name)));
+
+  function setFocus(hasFocus) {
+    setIsFocused(hasFocus);
+    walker.setFocused(hasFocus ? name : null);
+    if (!hasFocus) stopTyping();
+  }
+
+  return (
+    <Input
+      ref={keepInput}
+      value={value}
+      look={isInvalid ? "invalid" : isFocused && "focused"}
+      aria-required={required}
+      maxLength={LONGEST_INPUT}
+      enterKeyHint={onDone ? "done" : "next"}
+      // The phone reads the first of these and the browser the second.
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      onChangeText={(text) => type(name, shape(text))}
+      onFocus={() => setFocus(true)}
+      onBlur={() => setFocus(false)}
+      onSubmitEditing={() => void finish()}
+      {...KEYBOARDS[keyboard]}
+      {...input}
+    />
+  );
+}
+
+export const TextField = ({ below, ...input }) => (
+  <Field name={input.name} label={input.label} required={input.required} below={below}>
+    <FieldInput {...input} />
+  </Field>
+);

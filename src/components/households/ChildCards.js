@@ -1,0 +1,75 @@
+import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../../config/answers.js";
+import { useAsk, useServices } from "../../hooks/useApp.js";
+import { countOf } from "../../utils/text.js";
+import { Button, IconButton } from "../Button.js";
+import { Fill, Row } from "../Layout.js";
+import { ListCard } from "../ListCard.js";
+import { Heading, Text } from "../Text.js";
+
+function SavedChild({ child, onPress }) {
+  const status = EDUCATION_STATUSES.withCode(child.educationStatus);
+  return (
+    <ListCard
+      title={child.name}
+      hue={status.hue}
+      lines={[`${GENDERS.labelOf(child.gender)} · ${countOf(child.ageYears, "year")}`]}
+      badges={[status, child.isCwsn && SPECIAL_NEEDS]}
+      onPress={onPress}
+    />
+  );
+}
+
+function UnfinishedChild({ child, isChange, onPress }) {
+  const { children } = useServices();
+  const ask = useAsk();
+  const name = child.typed.name.trim() || "No name yet";
+
+  async function discard() {
+    const message = isChange
+      ? "The child stays as last saved."
+      : "What was typed for this child will be lost.";
+    if (await ask({ title: "Discard what is unfinished?", message, yes: "Discard", danger: true }))
+      await children.discard(child);
+  }
+
+  return (
+    <Row gap={4}>
+      <Fill>
+        <ListCard
+          title={name}
+          icon="create"
+          hue="slate"
+          badges={[{ label: isChange ? "Unfinished change" : "Unfinished", hue: "amber" }]}
+          onPress={onPress}
+        />
+      </Fill>
+      <IconButton
+        kind="quietDanger"
+        icon="trash-outline"
+        label={`Discard ${name}`}
+        onPress={discard}
+      />
+    </Row>
+  );
+}
+
+export const ChildCards = ({ saved, unfinished, onOpen, onAdd }) => (
+  <>
+    <Heading>Children ({saved.length})</Heading>
+    {saved.length + unfinished.length === 0 && (
+      <Text kind="note">Add everyone aged 0 to 18 who lives here.</Text>
+    )}
+    {saved.map((child) => (
+      <SavedChild key={child.id} child={child} onPress={() => onOpen(child.id)} />
+    ))}
+    {unfinished.map((child) => (
+      <UnfinishedChild
+        key={child.id}
+        child={child}
+        isChange={saved.some(({ id }) => id === child.id)}
+        onPress={() => onOpen(child.id)}
+      />
+    ))}
+    <Button kind="outline" icon="person-add" label="Add child" onPress={onAdd} />
+  </>
+);

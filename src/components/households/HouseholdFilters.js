@@ -1,0 +1,60 @@
+import { useServices } from "../../hooks/useApp.js";
+import { formatCount } from "../../utils/text.js";
+import { toggled } from "../../utils/toggled.js";
+import { asOptions, FilterPill } from "../FilterPill.js";
+import { TopBar } from "../Header.js";
+import { Pill, PillStrip } from "../Pill.js";
+import { SearchBox } from "../SearchBox.js";
+
+const GROUPS = {
+  all: "All",
+  draft: "Draft",
+  completed: "Completed",
+  exported: "Exported",
+  toFinish: "To finish",
+  toRevisit: "To revisit",
+  noChildren: "No children",
+};
+
+const CHILD_KINDS = {
+  dropout: "Has dropout",
+  neverEnrolled: "Has never enrolled",
+  specialNeeds: "Has special needs",
+};
+
+export function HouseholdFilters({ filter, counts, onChange }) {
+  const { round } = useServices();
+  return (
+    <TopBar paddingVertical={4}>
+      <PillStrip inset={16}>
+        {Object.entries(GROUPS).map(([group, label]) => (
+          <Pill
+            key={group}
+            label={counts ? `${label} ${formatCount(counts[group])}` : label}
+            chosen={filter.group === group}
+            onPress={() => onChange({ group })}
+          />
+        ))}
+      </PillStrip>
+      <PillStrip inset={16}>
+        <FilterPill
+          label="Village"
+          value={filter.village}
+          getOptions={async () => asOptions(await round.villages())}
+          onChange={(village) => onChange({ village })}
+        />
+        {Object.entries(CHILD_KINDS).map(([kind, label]) => (
+          <Pill
+            key={kind}
+            small
+            role="checkbox"
+            label={label}
+            chosen={filter.has.includes(kind)}
+            onPress={() => onChange({ has: toggled(filter.has, kind) })}
+          />
+        ))}
+      </PillStrip>
+      <SearchBox label="Search by head or number" onChange={(search) => onChange({ search })} />
+    </TopBar>
+  );
+}

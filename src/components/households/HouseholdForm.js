@@ -1,0 +1,95 @@
+import { View } from "@tamagui/core";
+import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../../config/answers.js";
+import { ROUTES } from "../../config/routes.js";
+import { useServices } from "../../hooks/useApp.js";
+import { useGo } from "../../hooks/useGo.js";
+import { useDeleteHousehold, useHousehold } from "../../hooks/useHousehold.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { Button } from "../Button.js";
+import { Form } from "../form/Form.js";
+import { Wrap } from "../Layout.js";
+import { Notice } from "../Notice.js";
+import { Screen } from "../Screen.js";
+import { Text } from "../Text.js";
+import { ChildCards } from "./ChildCards.js";
+import { HouseholdFields } from "./HouseholdFields.js";
+import { SavedMark, SaveFailure } from "./SaveState.js";
+import { VisitSheet } from "./VisitSheet.js";
+
+function Buttons({ id, household: { standing, isReopened, complete } }) {
+  const { crypto } = useServices().device;
+  const go = useGo();
+  const isCompleted = standing.state === "completed";
+  const isDoneWith =
+    isCompleted || (standing.visitOutcome !== null && standing.children.length === 0);
+  const next = () => go.insteadTo(ROUTES.householdForm, { id: crypto.uuid(), after: id });
+  return (
+    <>
+      <SaveFailure />
+      {(isCompleted || isReopened) && (
+        <View width="100%" aria-live="polite">
+          <Text kind="label" hue={isCompleted ? "green" : "amber"}>
+            {isCompleted ? "✓ This household is complete." : "Changed, so it is a draft again."}
+          </Text>
+        </View>
+      )}
+      <Button grow kind="outline" label={isDoneWith ? "Done" : "Save draft"} onPress={go.back} />
+      {isDoneWith ? (
+        <Button key="next" grow label="Next household" onPress={next} />
+      ) : (
+        <Button key="complete" grow label="Mark complete" onPress={complete} />
+      )}
+    </>
+  );
+}
+
+export function HouseholdForm({ id, opened }) {
+  const household = useHousehold(id, opened);
+  const { form, standing } = household;
+  const go = useGo();
+  const deleteHousehold = useDeleteHousehold();
+  const visitSheet = useSheet();
+  const outcome = VISIT_OUTCOMES.withCode(standing.visitOutcome);
+
+  async function remove() {
+    if (await deleteHousehold({ id, headName: form.getState().values.headName })) go.back();
+  }
+
+  return (
+    <Screen
+      title="Household"
+      subtitle={`${HOUSEHOLD_STATES.labelOf(standing.state)} · ${opened.blockName}`}
+      icon="home"
+      action={<SavedMark />}
+    >
+      <Form form={form} buttons={<Buttons id={id} household={household} />}>
+        <Notice
+          hue={outcome?.hue ?? "slate"}
+          icon="walk"
+          text={
+            outcome
+              ? [outcome.label, standing.visitNote].filter(Boolean).join(": ")
+              : "Could not survey this house?"
+          }
+          onPress={visitSheet.open}
+        />
+        <HouseholdFields id={id} suggestions={opened.suggestions} />
+        <ChildCards
+          saved={standing.children}
+          unfinished={standing.unfinished}
+          onOpen={household.openChild}
+          onAdd={household.addChild}
+        />
+        <Wrap>
+          <Button grow kind="quietDanger" label="Reset form" onPress={household.reset} />
+          {opened.household && (
+            <Button grow kind="quietDanger" label="Delete household" onPress={remove} />
+          )}
+        </Wrap>
+      </Form>
+      {visitSheet.shown && (
+        <VisitSheet visit={standing} onMark={household.markVisit} onClose={visitSheet.close} />
+      )}
+    </Screen>
+  );
+}

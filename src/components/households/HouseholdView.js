@@ -1,0 +1,36 @@
+import { useServices } from "../../hooks/useApp.js";
+import { useFirstRead } from "../../hooks/useQuery.js";
+import { Loaded } from "../Loaded.js";
+import { Notice } from "../Notice.js";
+import { ChildDetails, HouseholdDetails } from "../reports/RecordCards.js";
+import { Screen, Scroll } from "../Screen.js";
+
+function Child({ id, isFirst }) {
+  return (
+    <Loaded query={useFirstRead(useServices().lists.child, id)}>
+      {(row) => (
+        <>
+          {isFirst && <HouseholdDetails row={row} />}
+          <ChildDetails row={row} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+/** An exported household, as its file has it. */
+export const HouseholdView = ({ household }) => (
+  <Screen
+    title="Household"
+    subtitle={`Exported · ${household.blockName}`}
+    icon="lock-closed"
+    hue="teal"
+  >
+    <Scroll>
+      <Notice hue="teal" icon="lock-closed" text="Exported and locked. This record is read-only." />
+      {household.children.map(({ id }, place) => (
+        <Child key={id} id={id} isFirst={place === 0} />
+      ))}
+    </Scroll>
+  </Screen>
+);

@@ -1,0 +1,19 @@
+import { ROUTES } from "../../config/routes.js";
+import { useServices } from "../../hooks/useApp.js";
+import { useGo } from "../../hooks/useGo.js";
+import { Button } from "../Button.js";
+
+export const NO_HOUSEHOLDS = "No households yet — tap New household.";
+
+export function NewHouseholdButton() {
+  const { crypto } = useServices().device;
+  const go = useGo();
+  return (
+    <Button
+      grow
+      icon="add"
+      label="New household"
+      onPress={() => go.to(ROUTES.householdForm, { id: crypto.uuid() })}
+    />
+  );
+}

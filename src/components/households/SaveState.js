@@ -1,0 +1,24 @@
+import { useState } from "react";
+import { useServices } from "../../hooks/useApp.js";
+import { useSaveState } from "../../hooks/useAutosave.js";
+import { messageOf } from "../../utils/errors.js";
+import { ErrorText } from "../ErrorText.js";
+import { Text } from "../Text.js";
+
+export function SavedMark({ word = "Saved" }) {
+  // A save from before this form opened says nothing about it.
+  const [before] = useState(useServices().autosave.state);
+  const isSaved = useSaveState((state) => state !== before && state.status === "saved");
+  return (
+    isSaved && (
+      <Text kind="tag" hue="green" maxFontSizeMultiplier={1.3}>
+        ✓ {word}
+      </Text>
+    )
+  );
+}
+
+export function SaveFailure() {
+  const error = useSaveState((state) => state.error);
+  return error ? <ErrorText message={`Not saved yet. ${messageOf(error)}`} /> : null;
+}

@@ -1,0 +1,43 @@
+import { VISIT_OUTCOMES } from "../../config/answers.js";
+import { useForm } from "../../hooks/useForm.js";
+import { visitSchema } from "../../schemas/household.js";
+import { Button } from "../Button.js";
+import { PillField } from "../form/ChoiceFields.js";
+import { Form, Submit } from "../form/Form.js";
+import { TextField } from "../form/TextField.js";
+import { Sheet } from "../Sheet.js";
+
+export function VisitSheet({ visit: { visitOutcome, visitNote }, onMark, onClose }) {
+  const form = useForm(visitSchema, { visitOutcome, visitNote });
+  function mark(visit) {
+    onClose();
+    return onMark(visit);
+  }
+  const buttons = (
+    <>
+      {visitOutcome && (
+        <Button grow kind="outline" label="Remove the mark" onPress={() => mark(null)} />
+      )}
+      <Submit label="Mark this house" onValid={mark} />
+    </>
+  );
+  return (
+    <Sheet title="Could not survey" onClose={onClose}>
+      <Form form={form} buttons={buttons}>
+        <PillField
+          name="visitOutcome"
+          label="What happened"
+          required
+          options={VISIT_OUTCOMES.options}
+        />
+        <TextField
+          name="visitNote"
+          label="Note"
+          keyboard="sentence"
+          placeholder="Such as: back after 5 pm"
+          onDone={mark}
+        />
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { EDUCATION_STATUSES, SPECIAL_NEEDS, YES_NO } from "../../config/answers.js";
+import { countOf } from "../../utils/text.js";
+import { dotted, ListCard } from "../ListCard.js";
+
+export const addressOf = (row) =>
+  dotted(row.Village, row.Habitation, row.HouseholdNo && `No. ${row.HouseholdNo}`);
+
+/** Who, how old, where and why, from a row of either source. */
+export function ChildCard({ row, note, onPress }) {
+  const status = EDUCATION_STATUSES.withLabel(row.Status);
+  return (
+    <ListCard
+      title={row.ChildName || "No name"}
+      hue={status.hue}
+      lines={[
+        dotted(row.Gender, countOf(Number(row.Age), "year"), row.Class && `Class ${row.Class}`),
+        addressOf(row),
+        note ?? dotted(row.Reason, row.DisabilityType),
+      ]}
+      badges={[
+        status,
+        YES_NO.withLabel(row.CWSN).code && SPECIAL_NEEDS,
+        !row.SurveyedAt && { label: "From a draft", hue: "slate" },
+      ]}
+      onPress={onPress}
+    />
+  );
+}

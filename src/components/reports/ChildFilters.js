@@ -1,0 +1,103 @@
+import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../../config/answers.js";
+import { AGE_BANDS, READY_LISTS } from "../../config/childLists.js";
+import { REASONS } from "../../config/reasons.js";
+import { useProfile, useServices } from "../../hooks/useApp.js";
+import { useFirstRead } from "../../hooks/useQuery.js";
+import { asOptions, FilterPill } from "../FilterPill.js";
+import { TopBar } from "../Header.js";
+import { dotted } from "../ListCard.js";
+import { Pill, PillStrip } from "../Pill.js";
+import { SearchBox } from "../SearchBox.js";
+
+/** The filters that open a sheet. Each has its `options` at hand, or can `load` its names. */
+function useChoices(filter) {
+  const { compile, lists } = useServices();
+  const isOfficer = useProfile().role === "officer";
+  const blocks = useFirstRead(compile.blocks).data ?? [];
+  const inBlock = { block: filter.block };
+  return [
+    { name: "status", label: "Status", options: EDUCATION_STATUSES.options },
+    { name: "ageBand", label: "Age", options: AGE_BANDS.options },
+    { name: "gender", label: "Gender", options: GENDERS.options },
+    { name: "reason", label: "Reason", options: REASONS.options },
+    { name: "village", label: "Village", load: () => lists.villages(inBlock) },
+    isOfficer && { name: "block", label: "Block", options: blocks.map(blockOption) },
+    isOfficer && { name: "surveyor", label: "Surveyor", load: () => lists.surveyors(inBlock) },
+  ]
+    .filter(Boolean)
+    .map((choice) => ({
+      ...choice,
+      shown: choice.options
+        ? choice.options.find(({ code }) => code === filter[choice.name])?.label
+        : filter[choice.name] || undefined,
+    }));
+}
+
+export const blockOption = ({ blockKey, block, district }) => ({
+  code: blockKey,
+  label: block,
+  hint: district,
+});
+
+/** What a filtered list is called, on the screen and on paper. */
+export function useListTitle(filter) {
+  const narrowing = useChoices(filter).map(({ shown }) => shown);
+  return (
+    dotted(
+      READY_LISTS.labelOf(filter.list),
+      filter.specialNeeds && SPECIAL_NEEDS.label,
+      ...narrowing,
+      filter.search && `"${filter.search}"`,
+    ) || "All children"
+  );
+}
+
+/** Those that the screen opened with come first, so that no filter is at work out of sight. */
+const openedFirst = (items, isOpenedWith) => [
+  ...items.filter(isOpenedWith),
+  ...items.filter((item) => !isOpenedWith(item)),
+];
+
+export function ChildFilters({ filter, openedWith, onChange }) {
+  const choices = openedFirst(useChoices(filter), ({ name }) => name in openedWith);
+  const toggle = (name, code) => onChange({ [name]: filter[name] === code ? null : code });
+  return (
+    <TopBar paddingVertical={4}>
+      <PillStrip inset={16}>
+        {openedFirst(READY_LISTS.options, ({ code }) => code === openedWith.list).map(
+          ({ code, label }) => (
+            <Pill
+              key={code}
+              role="checkbox"
+              label={label}
+              chosen={filter.list === code}
+              onPress={() => toggle("list", code)}
+            />
+          ),
+        )}
+      </PillStrip>
+      <PillStrip inset={16}>
+        <Pill
+          small
+          role="checkbox"
+          label={SPECIAL_NEEDS.label}
+          chosen={Boolean(filter.specialNeeds)}
+          onPress={() => toggle("specialNeeds", "yes")}
+        />
+        {choices.map(({ name, label, shown, options, load }) => (
+          <FilterPill
+            key={name}
+            label={label}
+            value={filter[name]}
+            shown={options ? (shown ?? label) : shown}
+            getOptions={async () => options ?? asOptions(await load())}
+            onChange={(code) =>
+              onChange({ [name]: code, ...(name === "surveyor" && { device: null }) })
+            }
+          />
+        ))}
+      </PillStrip>
+      <SearchBox label="Search by child's name" onChange={(search) => onChange({ search })} />
+    </TopBar>
+  );
+}

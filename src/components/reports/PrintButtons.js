@@ -1,0 +1,45 @@
+import { useProfile, useServices } from "../../hooks/useApp.js";
+import { useSheet } from "../../hooks/useSheet.js";
+import { Button } from "../Button.js";
+import { OptionSheet } from "../OptionSheet.js";
+import { Footer } from "../Screen.js";
+import { OutputSheet } from "./OutputSheet.js";
+
+const SUMMARY = { title: "One-page summary", page: { kind: "summary" } };
+
+const registerOption = ({ name, within, block }) => ({
+  code: `${name} ${within}`,
+  label: name || "Not given",
+  hint: block,
+  output: { title: "Village register", page: { kind: "register", village: name, block: within } },
+});
+
+export function PrintButtons() {
+  const { reports } = useServices();
+  const isOfficer = useProfile().role === "officer";
+  const villages = useSheet();
+  const output = useSheet();
+
+  async function chooseVillage() {
+    const options = (await reports.by("village")).map(registerOption);
+    villages.open(options.sort((a, b) => (a.label < b.label ? -1 : 1)));
+  }
+
+  return (
+    <Footer>
+      <Button grow kind="outline" icon="print" label="Village register" onPress={chooseVillage} />
+      {isOfficer && (
+        <Button grow icon="print" label="Summary" onPress={() => output.open(SUMMARY)} />
+      )}
+      {villages.shown && (
+        <OptionSheet
+          title="Which village?"
+          options={villages.shown}
+          onChoose={(village) => output.open(village.output)}
+          onClose={villages.close}
+        />
+      )}
+      {output.shown && <OutputSheet {...output.shown} onClose={output.close} />}
+    </Footer>
+  );
+}

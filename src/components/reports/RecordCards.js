@@ -1,0 +1,37 @@
+import { EDUCATION_STATUSES } from "../../config/answers.js";
+import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../formats/columns.js";
+import { formatDate, formatTimestamp } from "../../utils/dates.js";
+import { Card } from "../Card.js";
+import { Details } from "../Details.js";
+
+/** A cell as a person reads it. */
+export function shownCell(row, { name, kind }) {
+  if (kind === "timestamp") return row[name] ? formatTimestamp(row[name]) : "From a draft";
+  return kind === "date" ? formatDate(row[name]) : row[name];
+}
+
+const detailsOf = (row, columns) =>
+  columns
+    .filter(({ kind, name }) => kind !== "id" && name !== "ChildName")
+    .map((column) => [column.label, shownCell(row, column)]);
+
+export const ChildDetails = ({ row }) => (
+  <Card title={row.ChildName} hue={EDUCATION_STATUSES.withLabel(row.Status).hue}>
+    <Details
+      rows={[
+        ...detailsOf(row, CHILD_COLUMNS),
+        ["School type", row.schoolType],
+        ["Mother's name", row.motherName],
+        ["Father's name", row.fatherName],
+      ]}
+    />
+  </Card>
+);
+
+export const HouseholdDetails = ({ row }) => (
+  <Card title="Household details">
+    <Details
+      rows={[...detailsOf(row, HOUSEHOLD_COLUMNS), ["Number of members", row.memberCount]]}
+    />
+  </Card>
+);

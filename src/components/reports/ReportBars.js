@@ -1,0 +1,58 @@
+import { YStack } from "@tamagui/stacks";
+import { EDUCATION_STATUSES } from "../../config/answers.js";
+import { formatCount, formatRate } from "../../utils/text.js";
+import { Bar } from "../Bar.js";
+import { Row } from "../Layout.js";
+import { dotted } from "../ListCard.js";
+import { Text } from "../Text.js";
+
+const BarLine = ({ name, figure, parts, whole, note }) => (
+  <YStack gap={3} accessible>
+    <Row alignItems="flex-start">
+      <Text kind="note" color="$text" flex={1}>
+        {name}
+      </Text>
+      <Text kind="label">{figure}</Text>
+    </Row>
+    <Bar parts={parts} whole={whole} />
+    {note && <Text kind="meta">{note}</Text>}
+  </YStack>
+);
+
+const largest = (rows, valueOf) => rows.reduce((most, row) => Math.max(most, valueOf(row)), 0);
+const rateOf = (row) => (row.ofSchoolAge ? row.outOfSchool / row.ofSchoolAge : 0);
+
+// Each draws one `row` of a table of totals, whose other `rows` set the scale.
+
+export const CountBar = ({ name, row, rows, hue }) => (
+  <BarLine
+    name={name}
+    figure={formatCount(row.children)}
+    parts={[{ hue, value: row.children }]}
+    whole={largest(rows, ({ children }) => children)}
+  />
+);
+
+export const RateBar = ({ name, row, rows }) => (
+  <BarLine
+    name={name}
+    figure={formatRate(row.outOfSchool, row.ofSchoolAge)}
+    parts={[{ hue: "red", value: rateOf(row) }]}
+    whole={largest(rows, rateOf)}
+    note={`${formatCount(row.outOfSchool)} of ${formatCount(row.ofSchoolAge)} aged 6–18`}
+  />
+);
+
+export const StatusBar = ({ name, row }) => (
+  <BarLine
+    name={name}
+    figure={formatCount(row.children)}
+    parts={EDUCATION_STATUSES.options.map(({ hue, total }) => ({ hue, value: row[total] }))}
+    whole={row.children}
+    note={dotted(
+      ...EDUCATION_STATUSES.options.map(
+        ({ label, total }) => `${formatCount(row[total])} ${label.toLowerCase()}`,
+      ),
+    )}
+  />
+);

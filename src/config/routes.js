@@ -1,0 +1,38 @@
+export const ROUTES = {
+  setup: "/setup",
+  restore: "/setup/restore",
+  lock: "/lock",
+  forgotPin: "/lock/forgot",
+
+  surveyor: "/surveyor",
+  households: "/surveyor/households",
+  householdForm: "/surveyor/households/form",
+  childForm: "/surveyor/households/child",
+  move: "/surveyor/households/move",
+
+  officer: "/officer",
+  files: "/officer/files",
+  fileResult: "/officer/files/result",
+  rejectedRows: "/officer/files/rejected",
+  changes: "/officer/changes",
+  gone: "/officer/gone",
+  pairs: "/officer/pairs",
+  reporters: "/officer/reporters",
+  blocks: "/officer/blocks",
+  leftOut: "/officer/left-out",
+
+  area: "/area",
+  export: "/export",
+  pastExports: "/export/history",
+  children: "/children",
+  childRecord: "/children/record",
+  report: "/report",
+
+  settings: "/settings",
+  profile: "/settings/profile",
+  pin: "/settings/pin",
+  recovery: "/settings/recovery",
+  storage: "/settings/storage",
+  wipe: "/settings/wipe",
+  about: "/settings/about",
+};

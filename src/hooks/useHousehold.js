@@ -1,0 +1,114 @@
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { ROUTES } from "../config/routes.js";
+import { BLANK_HOUSEHOLD, householdSchema } from "../schemas/household.js";
+import { useAsk, useServices } from "./useApp.js";
+import { useSaveOnLeaving } from "./useAutosave.js";
+import { useForm } from "./useForm.js";
+import { useGo } from "./useGo.js";
+import { useQuery } from "./useQuery.js";
+
+/** What the form shows besides its fields, which a save of those fields leaves the same. */
+function standingOf(household) {
+  const {
+    state = "draft",
+    visitOutcome = null,
+    visitNote = "",
+    children = [],
+    unfinished = [],
+  } = household ?? {};
+  return { state, visitOutcome, visitNote, children, unfinished };
+}
+
+export function useDeleteHousehold() {
+  const { households } = useServices();
+  const ask = useAsk();
+  return async ({ id, headName }) => {
+    const whose = headName ? `The household of ${headName}` : "This draft";
+    const message = `${whose} and its children will be deleted. This cannot be undone.`;
+    const isAgreed = await ask({
+      title: "Delete this household?",
+      message,
+      yes: "Delete",
+      danger: true,
+    });
+    if (isAgreed) await households.remove(id);
+    return isAgreed;
+  };
+}
+
+/** The household form's state and actions. `opened` is from `households.open`. */
+export function useHousehold(id, opened) {
+  const { households, children, device } = useServices();
+  const go = useGo();
+  const ask = useAsk();
+
+  const readStanding = useCallback(
+    async () => standingOf(await households.get(id)),
+    [households, id],
+  );
+  const [atOpening] = useState(() => standingOf(opened.household));
+  const standing = useQuery(readStanding).data ?? atOpening;
+  const [wasCompleted, setWasCompleted] = useState(atOpening.state === "completed");
+
+  const childCount = standing.children.length;
+  const form = useForm(
+    useMemo(() => householdSchema(childCount), [childCount]),
+    opened.typed,
+  );
+  useEffect(
+    () => form.getState().onChange((typed) => households.saveSoon(id, typed)),
+    [form, households, id],
+  );
+
+  const saveNow = () => households.saveDraft(id, form.getState().values);
+
+  const complete = () =>
+    form.getState().submit(async () => {
+      await saveNow();
+      await households.complete(id);
+      device.haptics.success();
+      setWasCompleted(true);
+    });
+
+  useSaveOnLeaving({ householdId: id }, async () => {
+    if (!opened.household) await households.dropIfUntouched(id, opened.typed);
+    if (!wasCompleted || (await households.get(id))?.state !== "draft") return true;
+    const answer = await ask({
+      title: "Mark complete again?",
+      message:
+        "Your change made this household a draft. It is left out of new exports until it is complete.",
+      yes: "Mark complete",
+      no: "Leave as draft",
+    });
+    return answer ? complete() : answer === false;
+  });
+
+  const openChild = (childId) => go.to(ROUTES.childForm, { householdId: id, id: childId });
+
+  return {
+    form,
+    standing,
+    isReopened: wasCompleted && standing.state === "draft",
+    complete,
+    openChild,
+
+    async addChild() {
+      await saveNow();
+      openChild(await children.reserve(id));
+    },
+
+    async markVisit(visit) {
+      await saveNow();
+      await households.markVisit(id, visit);
+    },
+
+    async reset() {
+      const message =
+        "Every field and every child of this household will be cleared. It stays as an empty draft.";
+      if (!(await ask({ title: "Reset this form?", message, yes: "Reset", danger: true }))) return;
+      await households.reset(id);
+      form.getState().reset(BLANK_HOUSEHOLD);
+      setWasCompleted(false);
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { ROUTES } from "../config/routes.js";
+import { countOf, countOfChildren } from "../utils/text.js";
+import { useAsk, useServices } from "./useApp.js";
+import { useGo } from "./useGo.js";
+
+/** What is waiting for the officer's decision, as `[{ text, route }]`. */
+export const openQuestions = ({ changed, gone, pairs }) =>
+  [
+    changed > 0 && {
+      text: `${countOf(changed, "changed record")} to keep or replace.`,
+      route: ROUTES.changes,
+    },
+    gone > 0 && { text: `${countOfChildren(gone)} gone from a household.`, route: ROUTES.gone },
+    pairs > 0 && { text: `${countOfChildren(pairs)} may be counted twice.`, route: ROUTES.pairs },
+  ].filter(Boolean);
+
+/** Before a combined export, points at what is still open. Resolves true if the export goes on. */
+export function useOpenQuestionsCheck() {
+  const { decisions, pairs } = useServices();
+  const ask = useAsk();
+  const go = useGo();
+  return async () => {
+    const open = openQuestions({
+      ...(await decisions.openCounts()),
+      pairs: await pairs.openCount(),
+    });
+    if (open.length === 0) return true;
+    const decidesFirst = await ask({
+      title: "Some decisions are still open",
+      message: [
+        ...open.map(({ text }) => text),
+        "The file will hold them as they are counted now.",
+      ].join("\n"),
+      yes: "Decide first",
+      no: "Export anyway",
+    });
+    if (decidesFirst) go.to(open[0].route);
+    return decidesFirst === false;
+  };
+}
