@@ -1,7 +1,6 @@
 import { COMMUNITIES } from "../config/answers.js";
 import { OTHER } from "../config/codeList.js";
 import { COMPILED_ROWS } from "./compile/compiledRows.js";
-import { rememberedRows } from "./remembered.js";
 import { AGE, AGE_BAND, HAS_SPECIAL_NEEDS, hasStatus, OUT_OF_SCHOOL, TOTALS } from "./rowSource.js";
 import { foldSql, literal } from "./sql.js";
 
@@ -61,8 +60,7 @@ export function breakDown(sql, source, grouping) {
     from = ({ rows }) => rows,
   } = BREAKDOWNS[grouping];
   const placed = parent ? `min(${parent}) AS ${parent},` : "";
-  return rememberedRows(
-    sql,
+  return sql.all(
     `SELECT min(${name}) AS name, ${within} AS within, ${placed} ${TOTALS} FROM (${from(source)})
     WHERE ${only} GROUP BY ${sameWhen}, ${within} HAVING children > 0 ORDER BY ${order}`,
   );

@@ -59,7 +59,7 @@ export async function filterSelection(sql, filter) {
   const conditions = given.map((name) => CONDITIONS[name](filter[name]));
   return {
     source: await sourceOf(sql),
-    isCounted: given.every((name, at) => !conditions[at] || isInTallies(name, filter[name])),
+    fitsTallies: given.every((name, at) => !conditions[at] || isInTallies(name, filter[name])),
     ...allOf(conditions),
   };
 }

@@ -1,8 +1,7 @@
 import { NUMBER_ORDER } from "./migrations/002-survey.js";
-import { rememberedRows } from "./remembered.js";
 import { ROW_FIELDS } from "./rowSource.js";
 import { selectedSql } from "./selection.js";
-import { fieldsSql, firstRow, firstValue, foldSql, pageSql } from "./sql.js";
+import { fieldsSql, firstColumn, firstRow, firstValue, foldSql, pageSql } from "./sql.js";
 
 const FIELDS = `${ROW_FIELDS}, ${fieldsSql(["memberCount", "motherName", "fatherName", "schoolType"])}`;
 
@@ -16,9 +15,9 @@ export const listRows = (sql, page, { order = "row_key", ...selection }) =>
     selection.params,
   );
 
-/** A selection that says `isCounted` chooses by nothing that its source's tallies lack. */
-export function countRows(sql, { source, where, params, isCounted }) {
-  const from = isCounted ? source.tallies : source.rows;
+/** A selection that says `fitsTallies` chooses by nothing that its source's tallies lack. */
+export function countRows(sql, { source, where, params, fitsTallies }) {
+  const from = fitsTallies ? source.tallies : source.rows;
   return firstValue(sql, `SELECT ifnull(sum(n), 0) FROM (${from}) WHERE ${where}`, params);
 }
 
@@ -26,12 +25,11 @@ export const findRow = (sql, source, childId) =>
   firstRow(sql, `SELECT ${FIELDS} FROM (${source.rows}) WHERE child_id = ?`, [childId]);
 
 /** The different names in `column`, apart from case and spacing. */
-export async function listNames(sql, selection, column) {
+export function listNames(sql, selection, column) {
   const spellings = `SELECT DISTINCT ${column} AS spelling FROM ${selectedSql(selection)}`;
-  const rows = await rememberedRows(
+  return firstColumn(
     sql,
     `SELECT min(spelling) AS name FROM (${spellings}) WHERE spelling <> '' GROUP BY ${foldSql("spelling")}`,
     selection.params,
   );
-  return rows.map(({ name }) => name);
 }

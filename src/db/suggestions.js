@@ -1,7 +1,8 @@
 import { firstColumn, foldSql } from "./sql.js";
 
 // About all that one surveyor holds. The bound keeps a form as quick to open on a fuller phone.
-const HOUSEHOLDS = "households WHERE seq > (SELECT max(seq) FROM households) - 1000";
+// NOT INDEXED, or SQLite would walk the whole index of villages to save itself a sort.
+const HOUSEHOLDS = "households NOT INDEXED WHERE seq > (SELECT max(seq) FROM households) - 1000";
 const CHILDREN = "children WHERE seq > (SELECT max(seq) FROM children) - 2000";
 
 const mostUsed = (sql, column, recent) =>

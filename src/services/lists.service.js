@@ -1,5 +1,6 @@
 import { filterSelection } from "../db/childFilter.js";
 import { countRows, findRow, listNames, listRows, WALKING_ORDER } from "../db/childRows.js";
+import { rememberedRead } from "../db/remembered.js";
 import { sourceOf } from "../db/rowSource.js";
 import { FOLLOW_UP_COLUMNS } from "../formats/columns.js";
 
@@ -8,12 +9,16 @@ export function createListService({ db, rowFiles }) {
   const over = (filter, read) =>
     db.read(async (sql) => read(sql, await filterSelection(sql, filter)));
 
+  const namesIn = (column) => (filter) =>
+    rememberedRead(db, { column, filter }, async (sql) =>
+      listNames(sql, await filterSelection(sql, filter), column),
+    );
+
   return {
     page: (page, filter) => over(filter, (sql, selection) => listRows(sql, page, selection)),
     count: (filter) => over(filter, countRows),
-    villages: (filter) => over(filter, (sql, selection) => listNames(sql, selection, "village")),
-    surveyors: (filter) =>
-      over(filter, (sql, selection) => listNames(sql, selection, "surveyor_name")),
+    villages: namesIn("village"),
+    surveyors: namesIn("surveyor_name"),
     child: (childId) => db.read(async (sql) => findRow(sql, await sourceOf(sql), childId)),
 
     /** Logs nothing and locks nothing. */

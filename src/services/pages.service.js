@@ -4,6 +4,7 @@ import { filterSelection } from "../db/childFilter.js";
 import { countRows, listRows, WALKING_ORDER } from "../db/childRows.js";
 import { findProfile } from "../db/profile.js";
 import { listSurveyedHouseholds, listSurveyedVillages } from "../db/registers.js";
+import { rememberedRead } from "../db/remembered.js";
 import { sourceOf } from "../db/rowSource.js";
 import { grandTotals } from "../db/selection.js";
 import { fileNameOf } from "../formats/fileNames.js";
@@ -70,7 +71,6 @@ async function listRegisters(sql) {
       ? await listSurveyedVillages(sql)
       : await breakDown(sql, await sourceOf(sql), "village");
   return villages
-    .filter(({ name }) => name !== "")
     .map(({ name, within, block }) => ({ name, within, block }))
     .sort((a, b) => (foldName(a.name) < foldName(b.name) ? -1 : 1));
 }
@@ -90,7 +90,7 @@ export function createPageService({ device: { clock, files, printer }, db, outbo
 
   return {
     /** Each village that has a register, children or none, as `{ name, within, block }`. */
-    villages: () => db.read(listRegisters),
+    villages: () => rememberedRead(db, "registers", listRegisters),
 
     async print(request) {
       const { html, landscape } = await compose(request);

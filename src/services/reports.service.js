@@ -1,4 +1,5 @@
 import { breakDown } from "../db/breakdowns.js";
+import { rememberedRead } from "../db/remembered.js";
 import { sourceOf } from "../db/rowSource.js";
 import { grandTotals } from "../db/selection.js";
 
@@ -6,6 +7,9 @@ import { grandTotals } from "../db/selection.js";
 export function createReportService({ db }) {
   return {
     totals: () => db.read(async (sql) => grandTotals(sql, await sourceOf(sql))),
-    by: (grouping) => db.read(async (sql) => breakDown(sql, await sourceOf(sql), grouping)),
+    by: (grouping) =>
+      rememberedRead(db, { grouping }, async (sql) =>
+        breakDown(sql, await sourceOf(sql), grouping),
+      ),
   };
 }

@@ -98,6 +98,7 @@ ${tallySql("household_tallies", "households", ["state", "visit_outcome", "export
 ${tallySql("village_tallies", "households", ["village"])};
 ${tallySql("child_tallies", "children", ["education_status", "is_cwsn", "age_years", "reason"])};
 
+${guardSql("households", "insert", "NEW.id")};
 ${guardSql("households", "update", "OLD.id")};
 ${guardSql("households", "delete", "OLD.id")};
 ${guardSql("children", "insert", "NEW.household_id")};
