@@ -1,0 +1,44 @@
+import { HOUSEHOLD } from "./answers.js";
+import { surveyor } from "./surveyor.js";
+
+/** SQLite's plan for every query that `work` makes. With no statistics, it is the same at any size. */
+async function planOf(work) {
+  const app = await surveyor();
+  const id = await app.completed();
+  const sql = await app.db.read((connection) => connection);
+  const queries = jest.spyOn(sql, "all");
+  await work(app, id);
+  const steps = [];
+  for (const [query, params] of [...queries.mock.calls]) {
+    steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${query}`, params)));
+  }
+  return steps.map(({ detail }) => detail).join("\n");
+}
+
+test.each([
+  ["Home", ({ round }) => round.overview()],
+  ["the village filter", ({ round }) => round.villages()],
+  ["the next household", ({ households }, id) => households.open("new", id)],
+  ["the number check", ({ households }) => households.numberClash("new", "12")],
+  ["the household's chips", ({ households }) => households.suggestions()],
+  ["the child's chips", ({ children }) => children.suggestions()],
+  ["saving and completing", ({ completed }) => completed({ ...HOUSEHOLD, householdNo: "13" })],
+])("%s does not read every record", async (_, work) => {
+  const plan = await planOf(work);
+  expect(plan).not.toBe("");
+  expect(plan).not.toMatch(/SCAN (households|children)\b(?!.*drafts_by)/);
+});
+
+test.each([
+  [{}, "households_by_save"],
+  [{ order: "number" }, "households_by_number"],
+  [{ group: "toRevisit" }, "drafts_by_save"],
+  [{ group: "draft", order: "number" }, "drafts_by_number"],
+  [{ village: "Dubra" }, "village_by_save"],
+  [{ village: "Dubra", order: "number" }, "village_by_number"],
+  [{ search: "Rahim", has: ["dropout"] }, "households_by_save"],
+])("the list with %j walks %s, and sorts nothing", async (filter, index) => {
+  const plan = await planOf(({ numbers }) => numbers(filter));
+  expect(plan).toContain(index);
+  expect(plan).not.toContain("TEMP B-TREE");
+});

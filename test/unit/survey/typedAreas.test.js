@@ -1,0 +1,29 @@
+import { freshPhone } from "../../support/phone.js";
+
+const areas = () => freshPhone().services.areas;
+const codeOf = async (name, district) => (await areas().typed({ name }, district)).code;
+
+test("a district lists its own blocks only", async () => {
+  const [{ code }] = await areas().list();
+  const blocks = await areas().list(code);
+  expect(new Set(blocks.map(({ districtCode }) => districtCode))).toEqual(new Set([code]));
+});
+
+test("a typed name gets the same code on every phone, fit for a file's name", async () => {
+  const code = await codeOf("वार्ड 12 East", "d1");
+  expect(code).toMatch(/^[A-Za-z0-9-]+$/);
+  expect(await codeOf(" वार्ड-१२  EAST.", "d1")).toBe(code);
+  expect(await codeOf("वार्ड 13 East", "d1")).not.toBe(code);
+  expect(await codeOf("वार्ड 12 East", "d2")).not.toBe(code);
+});
+
+test("typing a listed name chooses the listed place", async () => {
+  const [district] = await areas().list();
+  const [block] = await areas().list(district.code);
+  expect(await areas().typed({ name: district.name.toUpperCase() })).toEqual(district);
+  expect(await areas().typed({ name: block.name.toLowerCase() }, district.code)).toEqual(block);
+});
+
+test.each(["", "12", "...", "a".repeat(121)])("%j is no name", async (name) => {
+  await expect(codeOf(name)).rejects.toMatchObject({ code: "invalid" });
+});
