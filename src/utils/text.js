@@ -26,6 +26,9 @@ export const foldName = (name) =>
     .toLowerCase()
     .replace(/[\s.,]+/g, "");
 
+/** What a tool or a person writes where there is no value. */
+export const NO_VALUE = /^(-+|n\/?a|nan|null|none|nil|#(n\/a|ref!|value!|name\?))$/i;
+
 /** Groups digits as India does: 3,00,000. */
 export const formatCount = (count) => String(count).replace(/\B(?=(\d\d)*\d{3}$)/g, ",");
 

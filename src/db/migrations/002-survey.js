@@ -11,9 +11,15 @@ const FOLDED_VILLAGE = "replace(lower(village), ' ', '')";
 
 const REFUSE = "BEGIN SELECT RAISE(ABORT, 'An exported household is read-only'); END";
 
-const guardSql = (table, event, ids) => `
-CREATE TRIGGER ${table}_locked_${event} BEFORE ${event} ON ${table}
-WHEN EXISTS (SELECT 1 FROM households WHERE id IN (${ids}) AND state = 'exported') ${REFUSE}`;
+const refuseSql = (table, event, condition) => `
+CREATE TRIGGER ${table}_locked_${event} BEFORE ${event} ON ${table} WHEN ${condition} ${REFUSE}`;
+
+const guardSql = (table, event, ids) =>
+  refuseSql(
+    table,
+    event,
+    `EXISTS (SELECT 1 FROM households WHERE id IN (${ids}) AND state = 'exported')`,
+  );
 
 // A household keeps its own copy of the area's names and the device tag, so that another area list
 // or a restore on another phone changes no record.
@@ -99,8 +105,8 @@ ${tallySql("village_tallies", "households", ["village"])};
 ${tallySql("child_tallies", "children", ["education_status", "is_cwsn", "age_years", "reason"])};
 
 ${guardSql("households", "insert", "NEW.id")};
-${guardSql("households", "update", "OLD.id")};
-${guardSql("households", "delete", "OLD.id")};
+${refuseSql("households", "update", "OLD.state = 'exported'")};
+${refuseSql("households", "delete", "OLD.state = 'exported'")};
 ${guardSql("children", "insert", "NEW.household_id")};
 ${guardSql("children", "update", "OLD.household_id, NEW.household_id")};
 ${guardSql("children", "delete", "OLD.household_id")};

@@ -24,6 +24,6 @@ test("typing a listed name chooses the listed place", async () => {
   expect(await areas().typed({ name: block.name.toLowerCase() }, district.code)).toEqual(block);
 });
 
-test.each(["", "12", "...", "a".repeat(121)])("%j is no name", async (name) => {
+test.each(["", "12", "...", "N/A", "none", "a".repeat(121)])("%j is no name", async (name) => {
   await expect(codeOf(name)).rejects.toMatchObject({ code: "invalid" });
 });
