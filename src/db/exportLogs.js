@@ -1,11 +1,12 @@
 import { COMPILED_ROWS } from "./compile/compiledRows.js";
 import { selectedSql } from "./selection.js";
-import { allOf, fieldsSql, firstRow, firstValue, insertRecord, pageSql } from "./sql.js";
+import { allOf, fieldsSql, firstRow, insertRecord, pageSql } from "./sql.js";
 import { SURVEYED_ROWS } from "./surveyedRows.js";
 
 const FIELDS = fieldsSql([
   "seq",
   "id",
+  "role",
   "format",
   "scope",
   "fromDate",
@@ -29,8 +30,8 @@ function surveyorScope({ repeatOf, scope, fromDate, toDate }) {
 }
 
 /** The children that an export of this scope holds. */
-export const exportSelection = (role, request) =>
-  role === "officer"
+export const exportSelection = (request) =>
+  request.role === "officer"
     ? {
         source: COMPILED_ROWS,
         isTallied: true,
@@ -38,20 +39,16 @@ export const exportSelection = (role, request) =>
       }
     : { source: SURVEYED_ROWS, ...allOf([surveyorScope(request)]) };
 
-export const countFromDrafts = (sql, selection) =>
-  firstValue(
-    sql,
-    `SELECT count(*) FROM ${selectedSql(selection)} AND surveyed_at = ''`,
-    selection.params,
-  );
-
 export const findExport = (sql, id) =>
   firstRow(sql, `SELECT ${FIELDS} FROM export_logs WHERE id = ?`, [id]);
 
-export const listExports = (sql, page, role) =>
-  sql.all(`SELECT ${FIELDS} FROM export_logs WHERE role = ? ORDER BY seq DESC ${pageSql(page)}`, [
-    role,
-  ]);
+export async function listExports(sql, page, role) {
+  const logs = await sql.all(
+    `SELECT ${FIELDS} FROM export_logs WHERE role = ? ORDER BY seq DESC ${pageSql(page)}`,
+    [role],
+  );
+  return logs.map((log) => ({ ...log, finalised: Boolean(log.finalised) }));
+}
 
 export const insertExport = async (sql, log) =>
   (await insertRecord(sql, "export_logs", log)).lastInsertRowId;
@@ -62,9 +59,10 @@ export async function markExported(sql, exportSeq, selection, finalised) {
     `INSERT OR IGNORE INTO export_households SELECT $newExport, household_id FROM ${selectedSql(selection)}`,
     { ...selection.params, $newExport: exportSeq },
   );
+  // The + has SQLite go in table order. By id it would decrypt each page many times over.
   await sql.run(
     `UPDATE households SET exported_since_completion = 1${finalised ? ", state = 'exported'" : ""}
-    WHERE state = 'completed' ${finalised ? "" : "AND NOT exported_since_completion"} AND id IN ${IN_EXPORT}`,
+    WHERE state = 'completed' ${finalised ? "" : "AND NOT exported_since_completion"} AND +id IN ${IN_EXPORT}`,
     { $export: exportSeq },
   );
 }

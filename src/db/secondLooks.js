@@ -1,6 +1,5 @@
 import { MIN_AGE_OVER_CLASS } from "../config/limits.js";
 import { AGE, ROW_FIELDS } from "./rowSource.js";
-import { selectedSql } from "./selection.js";
 import { foldSql, pageSql } from "./sql.js";
 
 const LAST_CLASS = "CAST(last_class AS INTEGER)";
@@ -8,19 +7,33 @@ const CLASS_TOO_HIGH = `last_class <> '' AND ${LAST_CLASS} > ${AGE} - ${MIN_AGE_
 const AGE_AT_LEAVING = "CAST(left_year AS INTEGER) - CAST(dob AS INTEGER)";
 const YEAR_TOO_EARLY = `left_year <> '' AND ${LAST_CLASS} > ${AGE_AT_LEAVING} - ${MIN_AGE_OVER_CLASS}`;
 
-const IN_TWO_HOUSEHOLDS = `(dob, ${foldSql("child_name")}) IN (
-  SELECT dob, ${foldSql("name")} FROM children GROUP BY 1, 2, gender HAVING min(household_id) <> max(household_id))`;
+const IN_TWO_HOUSEHOLDS = `row_key IN (
+  SELECT value FROM (
+    SELECT json_group_array(seq) AS alike FROM children
+    GROUP BY dob, gender, ${foldSql("name")} HAVING min(household_id) <> max(household_id)
+  ), json_each(alike))`;
 
 /**
- * The first selected children whose answers are allowed but unlikely, each with its `doubt` and the
- * `total` of such children. The officer has a wider search for children recorded twice.
+ * Aggregates for `scanSelection`: how many rows are `fromDrafts`, and the `doubts` about answers that
+ * are allowed but unlikely. The officer has a wider search for children recorded twice.
  */
-export function listSecondLooks(sql, page, selection, role) {
+export function secondLookAggregates(role) {
   const doubt = `CASE ${role === "surveyor" ? `WHEN ${IN_TWO_HOUSEHOLDS} THEN 'twoHouseholds'` : ""}
     WHEN ${CLASS_TOO_HIGH} THEN 'classTooHigh' WHEN ${YEAR_TOO_EARLY} THEN 'yearTooEarly' END`;
-  return sql.all(
-    `SELECT ${doubt} AS doubt, count(*) OVER () AS total, ${ROW_FIELDS}
-    FROM ${selectedSql(selection)} AND doubt IS NOT NULL ORDER BY doubt DESC, dob, row_key ${pageSql(page)}`,
-    selection.params,
-  );
+  return {
+    fields: [`${doubt} AS doubt`],
+    aggregates: [
+      "count(*) FILTER (WHERE surveyed_at = '') AS fromDrafts",
+      "json_group_array(json_array(row_key, doubt)) FILTER (WHERE doubt IS NOT NULL) AS doubts",
+    ],
+  };
 }
+
+/** The children in `doubts`, each with its `doubt` and the `total` of such children. */
+export const listSecondLooks = (sql, page, source, doubts) =>
+  sql.all(
+    `SELECT d.value ->> 1 AS doubt, json_array_length($doubts) AS total, ${ROW_FIELDS}
+    FROM json_each($doubts) d CROSS JOIN (${source.rows}) ON row_key = d.value ->> 0
+    ORDER BY doubt DESC, dob, ${foldSql("child_name")}, row_key ${pageSql(page)}`,
+    { $doubts: doubts },
+  );

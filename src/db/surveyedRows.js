@@ -12,7 +12,8 @@ const STORED_IN = {
   Habitation: "h.habitation",
   HouseholdNo: "h.household_no",
   // A draft's name is unchecked, and an import takes "???" for a script that a spreadsheet lost.
-  HeadName: "iif(instr(h.head_name, '???'), trim(replace(h.head_name, '?', '')), h.head_name)",
+  HeadName: `iif(h.state = 'draft' AND instr(h.head_name, '???'),
+    replace(replace(h.head_name, '??', '? ?'), '??', '? ?'), h.head_name)`,
   Religion: "h.religion",
   Community: "h.community",
   MotherTongue: "h.mother_tongue",

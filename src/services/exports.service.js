@@ -1,6 +1,5 @@
 import { listRows } from "../db/childRows.js";
 import {
-  countFromDrafts,
   exportSelection,
   findExport,
   insertExport,
@@ -9,18 +8,47 @@ import {
 } from "../db/exportLogs.js";
 import { countHouseholds } from "../db/householdList.js";
 import { findProfile } from "../db/profile.js";
-import { listSecondLooks } from "../db/secondLooks.js";
-import { countSelection, FILE_ORDER } from "../db/selection.js";
+import { listSecondLooks, secondLookAggregates } from "../db/secondLooks.js";
+import { scanSelection, selectionOfKeys } from "../db/selection.js";
 import { COLUMNS } from "../formats/columns.js";
 import { timestampOf } from "../utils/dates.js";
+import { AppError } from "../utils/errors.js";
 import { worksheetProblem } from "./rowFiles.service.js";
 
 const FIRST_ROWS = { offset: 0, limit: 3 };
 const FIRST_DOUBTS = { offset: 0, limit: 20 };
 
-async function scopeOf(sql, request) {
+/** A screen keeps every choice that was made, so this drops those that the role and scope lack. */
+async function planOf(
+  sql,
+  { format, scope = "all", fromDate, toDate, blockKey = null, finalise = false },
+) {
   const { role } = await findProfile(sql);
-  return { role, selection: exportSelection(role, request) };
+  if (role === "officer") return { role, format, scope: "all", blockKey, finalised: false };
+  return {
+    role,
+    format,
+    scope,
+    ...(scope === "range" && { fromDate, toDate }),
+    finalised: finalise,
+  };
+}
+
+async function preview(sql, plan) {
+  const selection = exportSelection(plan);
+  const { keys, doubts, ...counts } = await scanSelection(
+    sql,
+    selection,
+    secondLookAggregates(plan.role),
+  );
+  const first = selectionOfKeys(selection.source, keys.slice(0, FIRST_ROWS.limit));
+  return {
+    ...counts,
+    draftsLeftOut: plan.scope === "all" ? 0 : (await countHouseholds(sql)).toFinish,
+    worksheetProblem: worksheetProblem(counts.childCount),
+    firstRows: await listRows(sql, FIRST_ROWS, first),
+    secondLooks: await listSecondLooks(sql, FIRST_DOUBTS, selection.source, doubts),
+  };
 }
 
 /**
@@ -29,62 +57,30 @@ async function scopeOf(sql, request) {
  */
 export function createExportService({ device: { clock, crypto }, db, rowFiles }) {
   /** In one transaction with the file, so that nothing is logged or locked without it. */
-  async function write(sql, request, progress) {
-    const {
-      format,
-      scope = "all",
-      fromDate = null,
-      toDate = null,
-      blockKey = null,
-      finalise = false,
-    } = request;
-    const { role, selection } = await scopeOf(sql, request);
-    const file = await rowFiles.write(
-      sql,
-      { kind: "survey", format, selection, columns: COLUMNS },
-      progress,
-    );
-    const counts = await countSelection(sql, selection);
-    const seq = await insertExport(sql, {
-      id: crypto.uuid(),
-      role,
-      format,
-      scope,
-      ...(scope === "range" && { fromDate, toDate }),
-      blockKey,
-      fileName: file.fileName,
-      ...counts,
-      finalised: finalise,
-      createdAt: timestampOf(clock),
-    });
-    if (role === "surveyor") await markExported(sql, seq, selection, finalise);
-    return { ...file, ...counts };
+  async function write(sql, { repeatOf, ...plan }, progress) {
+    const selection = exportSelection({ ...plan, repeatOf });
+    const request = { kind: "survey", format: plan.format, selection, columns: COLUMNS };
+    const { uri, ...written } = await rowFiles.write(sql, request, progress);
+    const log = { ...plan, ...written, id: crypto.uuid(), createdAt: timestampOf(clock) };
+    const seq = await insertExport(sql, log);
+    if (plan.role === "surveyor") await markExported(sql, seq, selection, plan.finalised);
+    return { uri, ...written };
   }
 
   return {
-    create: (request, progress) => db.write((sql) => write(sql, request, progress)),
+    create: (request, progress) =>
+      db.write(async (sql) => write(sql, await planOf(sql, request), progress)),
 
-    /** A new file of a past export's households, as they now stand. */
+    /** A new file of a past export's households, as they now stand. It locks nothing. */
     again: (id, format, progress) =>
       db.write(async (sql) => {
-        const past = await findExport(sql, id);
-        return write(sql, { ...past, format, repeatOf: past.seq }, progress);
+        const log = await findExport(sql, id);
+        if (!log) throw new AppError("not_found", "This export is no longer on this phone.");
+        const { seq, ...past } = log;
+        return write(sql, { ...past, format, finalised: false, repeatOf: seq }, progress);
       }),
 
-    preview: (request) =>
-      db.read(async (sql) => {
-        const { role, selection } = await scopeOf(sql, request);
-        const counts = await countSelection(sql, selection);
-        const leavesDraftsOut = role === "surveyor" && request.scope !== "all";
-        return {
-          ...counts,
-          fromDrafts: await countFromDrafts(sql, selection),
-          draftsLeftOut: leavesDraftsOut ? (await countHouseholds(sql)).toFinish : 0,
-          worksheetProblem: worksheetProblem(counts.childCount),
-          firstRows: await listRows(sql, FIRST_ROWS, { ...selection, order: FILE_ORDER }),
-          secondLooks: await listSecondLooks(sql, FIRST_DOUBTS, selection, role),
-        };
-      }),
+    preview: (request) => db.read(async (sql) => preview(sql, await planOf(sql, request))),
 
     history: (page) =>
       db.read(async (sql) => listExports(sql, page, (await findProfile(sql)).role)),

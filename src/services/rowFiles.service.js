@@ -1,14 +1,12 @@
 import { LOW_STORAGE_BYTES, WORKSHEET_ROWS } from "../config/limits.js";
 import { findProfile } from "../db/profile.js";
-import { joinRows, selectKeys, totalsByBlock } from "../db/selection.js";
+import { joinRows, scanSelection, totalsByBlock } from "../db/selection.js";
 import { createCsv } from "../formats/export/csv.js";
 import { fileNameOf } from "../formats/fileNames.js";
 import { timestampOf } from "../utils/dates.js";
 import { AppError } from "../utils/errors.js";
 import { createCheckpoint } from "../utils/progress.js";
 import { countOfChildren } from "../utils/text.js";
-
-const PAGE_ROWS = 500;
 
 export const nothingToExport = () => new AppError("nothing_to_export", "Nothing to export.");
 
@@ -42,27 +40,23 @@ export function createRowFileService({ device: { clock, files }, outbox }) {
       const { kind, format, selection, columns } = request;
       const checkpoint = createCheckpoint(clock, progress);
       await checkpoint(0);
-      const keys = await selectKeys(sql, selection);
+      const { keys, ...counts } = await scanSelection(sql, selection);
       if (keys.length === 0) throw nothingToExport();
       const spelling = await FORMATS[format](sql, request, keys.length);
+      const fileName = fileNameOf(kind, await findProfile(sql), timestampOf(clock), format);
 
-      return outbox.write(
-        fileNameOf(kind, await findProfile(sql), timestampOf(clock), format),
-        async (append) => {
-          await append(...spelling.start());
-          for (let done = 0; done < keys.length;) {
-            const page = keys.slice(done, done + PAGE_ROWS);
-            await append(
-              ...spelling.page(
-                await joinRows(sql, selection.source, page, columns, spelling.lineSql),
-              ),
-            );
-            done += page.length;
-            await checkpoint(done, keys.length);
-          }
-          await append(...spelling.end());
-        },
-      );
+      const file = await outbox.write(fileName, async (append) => {
+        await append(...spelling.start());
+        for (let done = 0; done < keys.length;) {
+          const page = { keys: keys.slice(done, done + spelling.pageRows), firstPlace: done };
+          const lines = await joinRows(sql, selection.source, page, columns, spelling);
+          await append(...spelling.page(lines));
+          done += page.keys.length;
+          await checkpoint(done, keys.length);
+        }
+        await append(...spelling.end());
+      });
+      return { ...file, ...counts };
     },
   };
 }

@@ -1,32 +1,35 @@
+// Cell addresses are optional, but simple viewers lose cells without them. They add half to the time
+// and size, so past what one surveyor holds, only the first cell of each row has one.
+const FULLY_ADDRESSED_ROWS = 5000;
+const ROW_NUMBER = "place + 2";
+
 const escaped = (cell) =>
   `replace(replace(replace(${cell}, '&', '&amp;'), '<', '&lt;'), '>', '&gt;')`;
 
+// Each of these spells a cell from after its address.
+
 // The form in which SheetJS writes text, and the shortest: every byte has to be compressed.
-const textCell = (cell) => `concat('<c t="str"><v>', ${escaped(cell)}, '</v></c>')`;
+// Text is stored trimmed, except for a tab or CR that stood behind a formula guard.
+const textCell = (cell) =>
+  `concat(iif(${cell} < '!', ' t="str"><v xml:space="preserve">', ' t="str"><v>'), ${escaped(cell)}, '</v></c>')`;
 
-function filledCell({ column, kind }, dateStyle) {
-  if (kind === "date") {
-    const serial = `CAST(julianday(${column}) - julianday('1899-12-30') AS INTEGER)`;
-    return `concat('<c s="${dateStyle}"><v>', ${serial}, '</v></c>')`;
-  }
-  if (kind !== "integer") return textCell(column);
-  const isNumber = `CAST(CAST(${column} AS INTEGER) AS TEXT) = ${column}`;
-  return `iif(${isNumber}, concat('<c><v>', ${column}, '</v></c>'), ${textCell(column)})`;
-}
+const dateCell = (cell, style) =>
+  `format(' s="${style}"><v>%d</v></c>', julianday(${cell}) - julianday('1899-12-30'))`;
 
-export const sheetRowSql = (columns, dateStyle) =>
-  `concat('<row>', ${columns.map((column) => `iif(${column.column} = '', '<c/>', ${filledCell(column, dateStyle)})`).join(", ")}, '</row>')`;
+// An imported class may be "V", and a spreadsheet keeps only 15 digits.
+const integerCell = (cell) =>
+  `iif(CAST(CAST(${cell} AS INTEGER) AS TEXT) = ${cell} AND length(${cell}) <= 15,
+    concat('><v>', ${cell}, '</v></c>'), ${textCell(cell)})`;
 
-// What XML cannot hold or would alter, and an underscore that a reader would take for an escape.
-const NEEDS_ESCAPE = /[\0-\x08\x0B-\x1F\uFFFE\uFFFF]|_(?=[xX][0-9a-fA-F]{4})/g;
-const asEscape = (character) =>
-  `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`;
+const CELLS = { date: dateCell, integer: integerCell };
 
-export const escapeForSheet = (text) => text.replace(NEEDS_ESCAPE, asEscape);
-
-/** Gives a function that finishes each page of rows. Some readers need a row's first cell addressed. */
-export function createRowFinisher() {
-  let row = 1;
-  return (rows) =>
-    escapeForSheet(rows).replaceAll("<row><c", () => `<row r="${++row}"><c r="A${row}"`);
+export function sheetRowSql({ columns, rowCount }, { letters, dateStyle }) {
+  const cells = columns.map(({ column, kind }, index) => {
+    const [empty, opening] =
+      index === 0 || rowCount <= FULLY_ADDRESSED_ROWS
+        ? ["''", `format('<c r="${letters[index]}%d"', ${ROW_NUMBER})`]
+        : ["'<c/>'", "'<c'"];
+    return `iif(${column} = '', ${empty}, ${opening} || ${(CELLS[kind] ?? textCell)(column, dateStyle)})`;
+  });
+  return `concat('<row r="', ${ROW_NUMBER}, '">', ${cells.join(", ")}, '</row>')`;
 }

@@ -1,11 +1,11 @@
-import { createRowFinisher, sheetRowSql } from "./sheetRows.js";
+import { escapeSheetRows } from "./sheetEscapes.js";
+import { sheetRowSql } from "./sheetRows.js";
 import { CHILDREN_SHEET, emptyWorkbook } from "./workbook.js";
 import { createZip } from "./zip.js";
 
 /** Streams the child rows into a workbook from SheetJS, which alone would need 1.7 GB for a block. */
 export function createXlsx(contents) {
-  const { parts, before, after, dateStyle } = emptyWorkbook(contents);
-  const finishRows = createRowFinisher();
+  const { parts, before, after, ...layout } = emptyWorkbook(contents);
   const encoder = new TextEncoder();
   const zip = createZip();
   for (const [name, bytes] of Object.entries(parts)) zip.add(name)(bytes, true);
@@ -18,9 +18,11 @@ export function createXlsx(contents) {
   }
 
   return {
-    lineSql: sheetRowSql(contents.columns, dateStyle),
+    lineSql: sheetRowSql(contents, layout),
+    pageType: "TEXT",
+    pageRows: 500,
     start: () => add(before),
-    page: (rows) => add(finishRows(rows)),
+    page: (rows) => add(escapeSheetRows(rows)),
     end: () => add(after, true),
   };
 }

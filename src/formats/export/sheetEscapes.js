@@ -1,0 +1,19 @@
+// What XML cannot hold or would alter, and an underscore that a reader would take for an escape.
+// LibreOffice takes even the short _xA_ for one.
+const NEEDS_ESCAPE = /[\0-\x08\x0B-\x1F\uFFFE\uFFFF]|_(?=[xX][0-9a-fA-F])/g;
+const asEscape = (character) =>
+  `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`;
+
+export const escapeForSheet = (text) => text.replace(NEEDS_ESCAPE, asEscape);
+
+const AWKWARD_CELL = / t="str"><v[^>]*>([^<]*(?:_x|\n)[^<]*)<\/v>/g;
+
+/**
+ * LibreOffice undoes escapes and breaks lines only in an inline or a shared string. The iPhone's
+ * preview has been known to show inline strings blank, so only a cell that needs it becomes one.
+ */
+export function escapeSheetRows(rows) {
+  const escaped = escapeForSheet(rows);
+  if (escaped.length === rows.length && !rows.includes("\n")) return rows;
+  return escaped.replace(AWKWARD_CELL, ' t="inlineStr"><is><t xml:space="preserve">$1</t></is>');
+}
