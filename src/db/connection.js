@@ -31,17 +31,31 @@ async function migrate(connection, version) {
   }
 }
 
-/** Opens a database file and brings it up to this release's schema. */
-export async function openConnection(device, uri, key, { isNew = false } = {}) {
-  const connection = await device.database.open(uri, key);
-  try {
-    await connection.exec(SETTINGS);
-    await migrate(connection, isNew ? 0 : await versionOf(connection));
-    return connection;
-  } catch (error) {
-    await connection.close();
-    throw error;
+/** Gives the function that opens a database file and brings it up to this release's schema. */
+export function createConnector(database) {
+  // One that would not close may still hold its file's lock, so each opening tries it again.
+  const unclosed = new Set();
+
+  async function close(opened) {
+    unclosed.delete(opened);
+    await opened.close().catch((error) => {
+      unclosed.add(opened);
+      throw error;
+    });
   }
+
+  return async (uri, key, { isNew = false } = {}) => {
+    await Promise.allSettled([...unclosed].map(close));
+    const opened = await database.open(uri, key);
+    try {
+      await opened.exec(SETTINGS);
+      await migrate(opened, isNew ? 0 : await versionOf(opened));
+      return { ...opened, close: () => close(opened) };
+    } catch (error) {
+      await close(opened);
+      throw error;
+    }
+  };
 }
 
 /** Reads every page, so that damage anywhere in the file shows. */

@@ -60,6 +60,7 @@ export function createDatabase() {
     },
 
     writeCount: () => writeCount,
+    isOpen: () => open !== null,
     isIdle: () => inTurn.activeCount + inTurn.pendingCount === 0,
 
     onWrite(listener) {

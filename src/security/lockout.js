@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { ATTEMPTS_BEFORE_LOCKOUT, LOCKOUT_MS } from "../config/limits.js";
 import { AppError } from "../utils/errors.js";
 import { countOf } from "../utils/text.js";
+import { removeSecret } from "./removeSecret.js";
 
 const counterOf = (id) => `wrong-attempts-${id}`;
 
@@ -25,10 +26,9 @@ export function createLockout({ device: { secrets, clock } }) {
     attempts < ATTEMPTS_BEFORE_LOCKOUT
       ? 0
       : Math.max(0, LOCKOUT_MS - (clock.monotonic() - waitingSince));
-  const clear = (id) => secrets.remove(counterOf(id));
 
   return {
-    clear,
+    forget: (id) => removeSecret(secrets, counterOf(id)),
     waitMs: async (id) => waitAfter(await wrongAttempts(id)),
 
     /** Resolves if `isRight()` does. `wrong` is the code and the words of the refusal. */
@@ -39,7 +39,7 @@ export function createLockout({ device: { secrets, clock } }) {
         const isAccepted = await isRight();
         // Counted even when right, so a phone that cannot count tells nothing about the guess.
         await secrets.set(counterOf(id), String(before + 1));
-        if (isAccepted) return clear(id);
+        if (isAccepted) return secrets.set(counterOf(id), "0");
         waitingSince = clock.monotonic();
         const left = ATTEMPTS_BEFORE_LOCKOUT - before - 1;
         if (left <= 0) throw lockedOut(LOCKOUT_MS);

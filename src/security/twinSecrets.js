@@ -1,3 +1,5 @@
+import { removeSecret } from "./removeSecret.js";
+
 const copyOf = (name) => `${name}-copy`;
 
 /** Keeps each secret twice, since Android deletes an entry that it once fails to decrypt. */
@@ -27,7 +29,7 @@ export const createTwinSecrets = (secrets) => ({
   },
 
   async remove(name) {
-    await secrets.remove(name);
-    await secrets.remove(copyOf(name));
+    await removeSecret(secrets, name);
+    await removeSecret(secrets, copyOf(name));
   },
 });

@@ -1,4 +1,4 @@
-import { openConnection } from "../db/connection.js";
+import { createConnector } from "../db/connection.js";
 import { findProfile } from "../db/profile.js";
 import { AppError } from "../utils/errors.js";
 
@@ -16,6 +16,7 @@ const inStage = (found, wanted) => found.filter(({ stage }) => stage === wanted)
 /** The database files on this phone. */
 export function createVault({ device, keyring, lockout }) {
   const { crypto, database, files } = device;
+  const connect = createConnector(database);
   const uriOf = (stage, id) => `${files.documentsDir}${stage}_${id}.db`;
 
   async function everyFile() {
@@ -41,7 +42,7 @@ export function createVault({ device, keyring, lockout }) {
   /** The file goes last, since its name is the only record of the rest. */
   async function destroy({ id, uri }) {
     await keyring.forget(id);
-    await lockout.clear(id);
+    await lockout.forget(id);
     // A journal that a killed app left keeps the name that the file had then.
     for (const entry of await files.list(files.documentsDir))
       if (entry.name.includes(`_${id}.db-`)) await files.remove(entry.uri);
@@ -67,7 +68,7 @@ export function createVault({ device, keyring, lockout }) {
     async open({ id, uri }) {
       const key = await keyring.keyOf(id);
       if (!key) throw new AppError("lost_key", "The key to this data is no longer on this phone.");
-      const connection = await openConnection(device, uri, key);
+      const connection = await connect(uri, key);
       try {
         if (!(await findProfile(connection)))
           throw new AppError("unreadable", "This data has no profile. It is damaged.");
@@ -85,7 +86,7 @@ export function createVault({ device, keyring, lockout }) {
       try {
         const key = await keyring.newKey();
         await copy?.(uri, key);
-        const connection = await openConnection(device, uri, key, { isNew: !copy });
+        const connection = await connect(uri, key, { isNew: !copy });
         await fill(connection).finally(() => connection.close());
         await keyring.setKey(id, key);
         await keyring.setPin(id, pin);

@@ -10,8 +10,6 @@ const WRONG_CODE = { code: "wrong_code", message: "That is not the recovery code
 
 /** The PIN and the recovery code. */
 export function createAccessService({ device: { crypto }, db, keyring, lockout, vault }) {
-  const newPinOf = (answers) => parseOrRefuse(accessSchema("newPin"), answers).pin;
-
   async function idInUse() {
     const inUse = await vault.inUse();
     if (!inUse) throw databaseClosed();
@@ -33,15 +31,15 @@ export function createAccessService({ device: { crypto }, db, keyring, lockout, 
     },
 
     async changePin(answers) {
-      const pin = newPinOf(answers);
+      const { pin } = parseOrRefuse(accessSchema("newPin"), answers);
       await checkPin(answers.currentPin);
       await keyring.setPin(await idInUse(), pin);
     },
 
     async resetPin(answers) {
-      const pin = newPinOf(answers);
+      const { code, pin } = parseOrRefuse(accessSchema("code", "newPin"), answers);
       const isRight = async () =>
-        (await recoveryKeyOf(crypto, answers.code)) === (await db.read(findRecoveryKey));
+        (await recoveryKeyOf(crypto, code)) === (await db.read(findRecoveryKey));
       const id = await idInUse();
       await lockout.attempt(id, isRight, WRONG_CODE);
       await keyring.setPin(id, pin);

@@ -16,7 +16,7 @@ export const everythingOn = ({ folder, device }) => [
   ...device.settings.entries.keys(),
 ];
 
-/** Gives a `{ folder, device, services }` the means to fail, to be killed and to start again. */
+/** Lets a `{ folder, device, services }` that has not started yet fail, be killed and start again. */
 export function makeFallible(phone) {
   const { device } = phone;
   const faults = injectFaults(device);
