@@ -6,14 +6,14 @@ const asEscape = (character) =>
 
 export const escapeForSheet = (text) => text.replace(NEEDS_ESCAPE, asEscape);
 
-const AWKWARD_CELL = / t="str"><v[^>]*>([^<]*(?:_x|\n)[^<]*)<\/v>/g;
+const ESCAPED_CELL = / t="str"><v[^>]*>([^<]*_x[^<]*)<\/v>/g;
 
 /**
- * LibreOffice undoes escapes and breaks lines only in an inline or a shared string. The iPhone's
+ * LibreOffice undoes escapes only in an inline or a shared string. The iPhone's
  * preview has been known to show inline strings blank, so only a cell that needs it becomes one.
  */
 export function escapeSheetRows(rows) {
   const escaped = escapeForSheet(rows);
-  if (escaped.length === rows.length && !rows.includes("\n")) return rows;
-  return escaped.replace(AWKWARD_CELL, ' t="inlineStr"><is><t xml:space="preserve">$1</t></is>');
+  if (escaped.length === rows.length) return rows;
+  return escaped.replace(ESCAPED_CELL, ' t="inlineStr"><is><t xml:space="preserve">$1</t></is>');
 }

@@ -46,9 +46,8 @@ export function emptyWorkbook({ columns, rowCount, blocks }) {
   const { [CHILDREN_SHEET]: sheet, ...parts } = unzipSync(
     new Uint8Array(XLSX.write(book, { type: "array", bookSST: true })),
   );
-  const [, top, dateStyle, bottom] = /^(.*)<row r="2"><c r="A2" s="(\d+)".*?<\/row>(.*)$/s.exec(
-    strFromU8(sheet),
-  );
+  const [, top, dateStyle, bottom] =
+    /^(.*)<row r="2"[^>]*><c r="A2" s="(\d+)".*?<\/row>(.*)$/s.exec(strFromU8(sheet));
   const before = top
     .replace(/<dimension [^>]*>/, `<dimension ref="${ref}"/>`)
     .replace(/(<sheetView [^>]*)\/>/, `$1>${FROZEN_HEADER}</sheetView>`)
