@@ -1,16 +1,16 @@
 import { TOTALS } from "./rowSource.js";
-import { firstRow, firstValue } from "./sql.js";
+import { firstRow, firstValue, literal } from "./sql.js";
 
-// A selection is `{ source, where, params }`: some of a row source's children.
+// A selection is `{ source, where, params }`: some of a row source's children. One that says
+// `isTallied` chooses by nothing that the tallies lack, and its file order is that of its keys.
 
 export const FILE_ORDER = "entry_order, row_key";
 
 export const selectedSql = ({ source, where }) => `(${source.rows}) WHERE (${where})`;
 
 /**
- * The selected rows' `keys` in order, which are the unchanging set that a file is written from, with
- * their counts and any other `aggregates`, which may name added `fields`. All in one pass, since
- * each pass decrypts the table again.
+ * The selected rows' `keys` in order, with their counts and any other `aggregates`, which may name
+ * added `fields`. All in one pass, since each pass decrypts the table again.
  */
 export async function scanSelection(
   sql,
@@ -24,12 +24,49 @@ export async function scanSelection(
   ];
   const scan = await firstRow(
     sql,
-    `SELECT json_group_array(row_key) AS keys, ${figures.join(", ")}
-    FROM (SELECT ${["*", ...fields].join(", ")} FROM ${selectedSql(selection)} ORDER BY ${order})`,
+    `SELECT json_group_array(row_key ORDER BY ${order}) AS keys, ${figures.join(", ")}
+    FROM (SELECT ${["*", ...fields].join(", ")} FROM ${selectedSql(selection)})`,
     selection.params,
   );
   return { ...scan, keys: JSON.parse(scan.keys) };
 }
+
+async function scannedCursor(sql, selection) {
+  const { keys, childCount, householdCount } = await scanSelection(sql, selection);
+  return {
+    childCount,
+    nextKeys: async (limit) => keys.splice(0, limit),
+    householdCount: () => householdCount,
+  };
+}
+
+/** Needs no pass beforehand, so a district's rows are decrypted once and progress starts at once. */
+async function talliedCursor(sql, selection) {
+  const blocks = await totalsByBlock(sql, selection);
+  const households = new Set();
+  let lastKey = 0;
+  return {
+    childCount: blocks.reduce((sum, { children }) => sum + children, 0),
+    async nextKeys(limit) {
+      const page = await firstRow(
+        sql,
+        `SELECT json_group_array(row_key) AS keys, json_group_array(household_id) AS households FROM (
+          SELECT row_key, household_id FROM ${selectedSql(selection)} AND row_key > $lastKey
+          ORDER BY row_key LIMIT ${literal(limit)})`,
+        { ...selection.params, $lastKey: lastKey },
+      );
+      JSON.parse(page.households).forEach((id) => households.add(id));
+      const keys = JSON.parse(page.keys);
+      lastKey = keys.at(-1);
+      return keys;
+    },
+    householdCount: () => households.size,
+  };
+}
+
+/** Hands out a selection's keys in order, a page at a time. `householdCount` is right after the last. */
+export const openCursor = (sql, selection) =>
+  (selection.isTallied ? talliedCursor : scannedCursor)(sql, selection);
 
 export const selectionOfKeys = (source, keys) => ({
   source,
@@ -52,7 +89,6 @@ export const joinRows = (sql, source, { keys, firstPlace }, columns, { lineSql, 
     [firstPlace, JSON.stringify(keys)],
   );
 
-/** A selection that says `isTallied` chooses by nothing that the tallies lack. */
 export const totalsByBlock = (sql, { source, where, params, isTallied }) =>
   sql.all(
     `SELECT block_key AS blockKey, district, block, ${TOTALS}

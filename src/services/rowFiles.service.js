@@ -1,6 +1,6 @@
 import { LOW_STORAGE_BYTES, WORKSHEET_ROWS } from "../config/limits.js";
 import { findProfile } from "../db/profile.js";
-import { joinRows, scanSelection, totalsByBlock } from "../db/selection.js";
+import { joinRows, openCursor, totalsByBlock } from "../db/selection.js";
 import { createCsv } from "../formats/export/csv.js";
 import { fileNameOf } from "../formats/fileNames.js";
 import { timestampOf } from "../utils/dates.js";
@@ -40,23 +40,22 @@ export function createRowFileService({ device: { clock, files }, outbox }) {
       const { kind, format, selection, columns } = request;
       const checkpoint = createCheckpoint(clock, progress);
       await checkpoint(0);
-      const { keys, ...counts } = await scanSelection(sql, selection);
-      if (keys.length === 0) throw nothingToExport();
-      const spelling = await FORMATS[format](sql, request, keys.length);
+      const { childCount, nextKeys, householdCount } = await openCursor(sql, selection);
+      if (childCount === 0) throw nothingToExport();
+      const spelling = await FORMATS[format](sql, request, childCount);
       const fileName = fileNameOf(kind, await findProfile(sql), timestampOf(clock), format);
 
       const file = await outbox.write(fileName, async (append) => {
         await append(...spelling.start());
-        for (let done = 0; done < keys.length;) {
-          const page = { keys: keys.slice(done, done + spelling.pageRows), firstPlace: done };
+        for (let firstPlace = 0; firstPlace < childCount; firstPlace += spelling.pageRows) {
+          const page = { keys: await nextKeys(spelling.pageRows), firstPlace };
           const lines = await joinRows(sql, selection.source, page, columns, spelling);
           await append(...spelling.page(lines));
-          done += page.keys.length;
-          await checkpoint(done, keys.length);
+          await checkpoint(firstPlace + page.keys.length, childCount);
         }
         await append(...spelling.end());
       });
-      return { ...file, ...counts };
+      return { ...file, childCount, householdCount: householdCount() };
     },
   };
 }

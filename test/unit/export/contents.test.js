@@ -145,7 +145,10 @@ describe.each(["surveyor", "officer"])("the %s's", (role) => {
   test("files hold every row once and in order, over several pages", async () => {
     const phone = await phoneWithSample(role, role === "officer" ? 5001 : 1000);
     for (const format of FORMATS) {
-      const lines = cellsOf(await exportOf(phone, { format })).map((cells) => cells.join("|"));
+      const file = await exportOf(phone, { format });
+      const householdCount = new Set(phone.rows.map((row) => row[AT.HouseholdID])).size;
+      expect(file).toMatchObject({ childCount: phone.rows.length, householdCount });
+      const lines = cellsOf(file).map((cells) => cells.join("|"));
       expect(lines).toEqual([HEADER, ...phone.rows].map((cells) => cells.join("|")));
     }
   });
