@@ -20,6 +20,8 @@ import { timestampOf, todayOf } from "../utils/dates.js";
 import { createCheckpoint } from "../utils/progress.js";
 import { formatCount } from "../utils/text.js";
 
+// Smaller pieces take less memory, and more database calls.
+const PIECE_BYTES = 192 * 1024;
 const NAMED_SENDERS = 2;
 const REPORT_PAGE = 5000;
 
@@ -55,7 +57,12 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     }
     const { cutShort } = await readSurveyFile(
       { size, open: () => files.openReader(uri) },
-      { onPiece, today: todayOf(clock), utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()) },
+      {
+        onPiece,
+        pieceBytes: PIECE_BYTES,
+        today: todayOf(clock),
+        utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()),
+      },
     );
 
     await finishImport(sql, seq, { ...counts, cutShort, senders: sendersText(senders) });

@@ -1,6 +1,7 @@
 import { groupBy } from "../../utils/groupBy.js";
 import { fieldsSql, firstValue, foldSql, pageSql } from "../sql.js";
 import { importedRowsWhere } from "./compiledRows.js";
+import { firstJson } from "./firstJson.js";
 import { findHeld } from "./questions.js";
 import { unsettleRows } from "./settle.js";
 
@@ -18,20 +19,21 @@ export const markPairsSearched = (sql) => sql.exec("INSERT INTO pair_search VALU
 export const countOpenPairs = (sql) =>
   firstValue(sql, `SELECT (SELECT count(*) FROM ${OPEN}) FROM pair_search`);
 
-/** The row keys of each set of children with one place, birth date and gender. */
-export const listLookalikeKeys = async (sql) =>
-  JSON.parse(
-    await firstValue(
-      sql,
-      `SELECT json_group_array(json(keys)) FROM (
-        SELECT json_group_array(row_key) AS keys FROM (${importedRowsWhere("is_held")})
-        GROUP BY dob, gender, ${foldSql("village")}, block_key HAVING count(*) > 1)`,
-    ),
+/**
+ * The row keys of each set of children with one place, birth date and gender. The sets are in order
+ * of arrival, so that loading them goes through the table once.
+ */
+export const listLookalikeKeys = (sql) =>
+  firstJson(
+    sql,
+    `SELECT json_group_array(json(keys)) FROM (
+      SELECT json_group_array(row_key) AS keys FROM (${importedRowsWhere("is_held")})
+      GROUP BY dob || gender || ${foldSql("village")} || block_key HAVING count(*) > 1 ORDER BY min(row_key))`,
   );
 
 export async function loadLookalikes(sql, keyGroups) {
   const children = await sql.all(
-    `SELECT groups.key AS place, ${fieldsSql(["childId", "householdId", "childName", "headName", "householdNo", "habitation", "deviceTag"])}
+    `SELECT groups.key AS place, ${fieldsSql(["childId", "householdId", "childName", "headName", "householdNo", "habitation"])}
     FROM json_each(?) groups, json_each(groups.value) keys CROSS JOIN imported_rows ON seq = keys.value`,
     [JSON.stringify(keyGroups)],
   );

@@ -1,14 +1,20 @@
+import { COLUMNS } from "../../formats/columns.js";
 import { packedId } from "../migrations/004-compile.js";
+
+/** A row that has just been read has its line number after its cells. */
+export const LINE = COLUMNS.length;
 
 // A row's key is its import and then its line, so keys are in order of arrival and a file is a range.
 const LINE_BITS = 32;
 
 export const firstKeyOf = (importSeq) => `(${importSeq} << ${LINE_BITS})`;
 
+export const keyAfter = (importSeq) => firstKeyOf(`(${importSeq} + 1)`);
+
 export const importOf = (key) => `(${key} >> ${LINE_BITS})`;
 
 export const inImport = (importSeq) =>
-  `seq >= ${firstKeyOf(importSeq)} AND seq < ${firstKeyOf(`(${importSeq} + 1)`)}`;
+  `seq >= ${firstKeyOf(importSeq)} AND seq < ${keyAfter(importSeq)}`;
 
 /** The plus keeps SQLite on the index of packed IDs. */
 export const inHousehold = (id) =>

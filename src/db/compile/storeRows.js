@@ -1,10 +1,9 @@
 import { AT, COLUMNS } from "../../formats/columns.js";
 import { firstJson } from "./firstJson.js";
-import { firstKeyOf } from "./places.js";
+import { firstKeyOf, LINE } from "./places.js";
 import { unsettleRows } from "./settle.js";
 import { unsettleRevisited } from "./visits.js";
 
-const LINE = COLUMNS.length;
 const CELLS = COLUMNS.map(({ column }) => column).join(", ");
 const FIRST_KEY = firstKeyOf("$import");
 
@@ -15,21 +14,25 @@ const KNOWN_PLACES = `
   SELECT json_group_array(key) FROM json_each(?)
   WHERE (SELECT 1 FROM imported_rows WHERE child_id = value)`;
 
-// In both, the OFFSET keeps the inner query whole, so that it is worked out once a row.
+/** The OFFSET keeps SQLite from working a column out again each time that it is named. */
+const once = (select) => `(${select} LIMIT -1 OFFSET 0)`;
+
+const ARRIVALS = once(`
+  SELECT arrived, arrived ->> ${AT.ChildID} AS child, arrived ->> ${LINE} AS line
+  FROM ${once("SELECT value AS arrived FROM json_each($rows)")}`);
+
+const SAME_VERSION = `SELECT seq FROM (
+  SELECT seq, json_array(${CELLS}, line) AS stored FROM imported_rows
+  WHERE child_id = child ORDER BY seq DESC LIMIT ${VERSIONS_COMPARED}) WHERE stored = arrived`;
+
 const INSERT_REPEATS = `
-  INSERT INTO repeated_rows SELECT ${FIRST_KEY} + line, version FROM (
-    SELECT value ->> ${LINE} AS line, (
-      SELECT seq FROM (
-        SELECT seq, json_array(${CELLS}, value ->> ${LINE}) AS stored FROM imported_rows
-        WHERE child_id = value ->> ${AT.ChildID} ORDER BY seq DESC LIMIT ${VERSIONS_COMPARED})
-      WHERE stored = value) AS version
-    FROM json_each($rows) LIMIT -1 OFFSET 0)
-  WHERE version IS NOT NULL`;
+  INSERT INTO repeated_rows SELECT ${FIRST_KEY} + line, version
+  FROM ${once(`SELECT line, (${SAME_VERSION}) AS version FROM ${ARRIVALS}`)} WHERE version IS NOT NULL`;
 
 const INSERT_VERSIONS = `
   INSERT INTO imported_rows (seq, ${CELLS})
   SELECT ${FIRST_KEY} + (cells ->> '$[${LINE}]'), ${COLUMNS.map((_, at) => `cells ->> '$[${at}]'`).join(", ")}
-  FROM (SELECT jsonb(value) AS cells FROM json_each($rows) LIMIT -1 OFFSET 0)`;
+  FROM ${once("SELECT jsonb(value) AS cells FROM json_each($rows)")}`;
 
 const REPEATED_LINES = `
   SELECT json_group_array(seq - ${FIRST_KEY}) FROM repeated_rows WHERE seq >= ${FIRST_KEY} + $line`;
@@ -37,7 +40,8 @@ const REPEATED_LINES = `
 /** Notes those of `rows` that are already stored cell for cell, and gives their lines. */
 async function insertRepeats(sql, $import, rows) {
   if (rows.length === 0) return new Set();
-  await sql.run(INSERT_REPEATS, { $import, $rows: JSON.stringify(rows) });
+  const { changes } = await sql.run(INSERT_REPEATS, { $import, $rows: JSON.stringify(rows) });
+  if (changes === 0) return new Set();
   return new Set(await firstJson(sql, REPEATED_LINES, { $import, $line: rows[0][LINE] }));
 }
 
@@ -53,7 +57,7 @@ export async function storeRows(sql, $import, rows) {
 
   if (repeated.size < rows.length)
     await sql.run(INSERT_VERSIONS, { $import, $rows: JSON.stringify(unrepeated(rows)) });
-  await unsettleRevisited(sql, rows);
+  await unsettleRevisited(sql, $import, rows);
 
   const hasChildTwice = new Set(childIds).size < rows.length;
   const lines = unrepeated(hasChildTwice ? rows : known).map((row) => row[LINE]);

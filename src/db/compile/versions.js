@@ -1,3 +1,5 @@
+import { groupBy } from "../../utils/groupBy.js";
+
 /*
  * The rules for a child that has come more than once, or whose household has. They look only at the
  * versions now stored and the officer's verdicts on them, which is why an undo leaves no trace.
@@ -19,6 +21,10 @@ const newestOf = (versions) =>
     (newest, version) => (version.time < newest.time ? newest : version),
     versions[0],
   );
+
+/** A repeat is only sometimes stored as a version, so it must not break a tie. */
+const withoutRepeats = (versions) =>
+  Array.from(groupBy(versions, ({ time, answers }) => time + answers).values(), ([first]) => first);
 
 /** The answers that have been seen. Those seen only in a draft are still news when completed. */
 class SeenAnswers {
@@ -84,7 +90,7 @@ export function standingsOf(versions) {
   const chosen = versions.filter(({ verdict }) => verdict === "replace");
   const held = heldOf(first, chosen);
   const open = new Set(undecidedChanges(first, later, chosen));
-  const asked = newestOf([...open]);
+  const asked = newestOf(withoutRepeats(open));
   const seen = new SeenAnswers([first]);
 
   function questionOf(version) {

@@ -1,5 +1,5 @@
 import { AT } from "../../formats/columns.js";
-import { importsOf, inHousehold } from "./places.js";
+import { firstKeyOf, importsOf, inHousehold, LINE } from "./places.js";
 
 export const HOUSEHOLDS_AT_A_TIME = 2000;
 
@@ -20,23 +20,24 @@ export const hasLatestVisit = (id) => `${id} IN (SELECT id FROM latest_visits)`;
 export const unsettleHouseholds = (sql, select, params) =>
   sql.run(`INSERT OR IGNORE INTO unsettled_households ${select}`, params);
 
+const REVISITED = `
+  SELECT household_id FROM json_each($lines)
+  LEFT JOIN repeated_rows again ON again.seq = ${firstKeyOf("$import")} + value
+  CROSS JOIN imported_rows own ON own.seq = ifnull(row_seq, ${firstKeyOf("$import")} + value)
+  WHERE ${hasLatestVisit("household_id")} OR surveyed_at <> (
+    SELECT surveyed_at FROM imported_rows WHERE ${inHousehold("own.household_id")} ORDER BY seq)`;
+
 /** Marks the households among these stored rows that have been surveyed at another time too. */
-export function unsettleRevisited(sql, rows) {
+export function unsettleRevisited(sql, $import, rows) {
   const { HouseholdID, SurveyedAt } = AT;
-  const visits = [];
+  const firstLines = [];
   let above = [];
   for (const row of rows) {
     if (row[HouseholdID] !== above[HouseholdID] || row[SurveyedAt] !== above[SurveyedAt])
-      visits.push([row[HouseholdID], row[SurveyedAt]]);
+      firstLines.push(row[LINE]);
     above = row;
   }
-  return unsettleHouseholds(
-    sql,
-    `SELECT visited FROM (SELECT value ->> 0 AS visited, value ->> 1 AS time FROM json_each(?) LIMIT -1 OFFSET 0)
-    WHERE ${hasLatestVisit("visited")}
-      OR time <> (SELECT surveyed_at FROM imported_rows WHERE ${inHousehold("visited")} ORDER BY seq)`,
-    [JSON.stringify(visits)],
-  );
+  return unsettleHouseholds(sql, REVISITED, { $import, $lines: JSON.stringify(firstLines) });
 }
 
 /** Finds the latest visit to each of the next unsettled households, and marks their rows in turn. */

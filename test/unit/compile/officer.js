@@ -1,0 +1,102 @@
+import fs from "node:fs";
+import Papa from "papaparse";
+import { sampleHouseholds } from "../../../dev/sample/households.js";
+import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
+import { HEADER } from "../../../src/formats/columns.js";
+import { phoneOf } from "../../support/phone.js";
+
+export const ALL = { offset: 0, limit: 100_000 };
+
+/** A survey time on this day of December 2026. */
+export const day = (date, time = "10:15:20") =>
+  `2026-12-${String(date).padStart(2, "0")}T${time}+05:30`;
+
+export const DRAFT = "";
+export const DROPOUT = {
+  Status: "Dropout",
+  School: "",
+  Class: "",
+  LastClass: "3",
+  LeftYear: "2024",
+};
+
+const USUAL = {
+  HouseholdID: "h1",
+  District: "Purulia",
+  Block: "Hura",
+  Village: "Dubra",
+  HouseholdNo: "7",
+  HeadName: "Gopal Mahato",
+  Gender: "Female",
+  DOB: "2015-03-04",
+  Age: "11",
+  Status: "Enrolled",
+  School: "Dubra High School",
+  Class: "6",
+  CWSN: "No",
+  SurveyedAt: day(10),
+  SurveyorName: "Anima Roy",
+  DeviceTag: "CWVGNM",
+};
+
+/** The 28 cells of an enrolled girl surveyed on day 10, except for those given by name. */
+export function row(ChildID, cells) {
+  const all = { ...USUAL, ChildID, ChildName: `Child ${ChildID}`, ...cells };
+  return HEADER.map((name) => all[name] ?? "");
+}
+
+export const sampleRows = (options) => Array.from(sampleHouseholds(options), rowsOf).flat();
+
+/** An officer's services, with shorthands for what tests do most. */
+export async function newOfficer(options) {
+  const { device, services } = await phoneOf("officer", options);
+  const { imports, decisions, lists, compile, pairs } = services;
+
+  /** Picks `[{ name, content }]` together, and gives their results in the order they went in. */
+  async function pick(files, progress) {
+    device.filePicker.willPick(files);
+    const added = await imports.addPicked(await imports.pick(), progress);
+    return Promise.all(added.map(imports.get));
+  }
+
+  async function combined(request) {
+    const { uri } = await services.exports.create({ format: "csv", ...request });
+    const content = fs.readFileSync(uri, "utf8");
+    return { content, rows: Papa.parse(content, { header: true, skipEmptyLines: true }).data };
+  }
+
+  const counted = () => lists.page(ALL, {});
+  const unnumbered = (records) => records.map(({ seq: _seq, ...record }) => record);
+
+  async function everythingShown() {
+    await pairs.search();
+    return {
+      counted: await counted(),
+      overview: await compile.overview(),
+      merges: await compile.merges(),
+      files: unnumbered(await imports.list(ALL)),
+      changes: unnumbered(await decisions.changes(ALL)),
+      gone: unnumbered(await decisions.gone(ALL)),
+      leftOut: await decisions.leftOut(ALL),
+      pairs: await pairs.list(ALL),
+      decidedPairs: await pairs.list(ALL, true),
+    };
+  }
+
+  return {
+    ...services,
+    pick,
+    combined,
+    counted,
+    everythingShown,
+    receive: async (rows, name = "survey.csv") => (await pick([{ name, content: csvOf(rows) }]))[0],
+    countedIds: async () => (await counted()).map(({ ChildID }) => ChildID).sort(),
+    totals: async () => (await compile.overview()).totals,
+  };
+}
+
+/** Progress for a job that the user cancels at its `count`th report. */
+export function cancellingAt(count) {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: () => --count === 0 && controller.abort() };
+}
