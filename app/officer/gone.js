@@ -36,7 +36,7 @@ export default function GoneChildren() {
   return (
     <QuestionList
       kind="gone"
-      title="Gone from a household"
+      title="Children gone"
       icon="person-remove"
       intro="A later file has the household without this child. The child counts until you decide."
       read={decisions.gone}

@@ -36,7 +36,12 @@ function PairCard({ pair }) {
       note={dotted(first.Village, first.Gender, `born ${formatDate(first.DOB)}`)}
       hue="amber"
     >
-      <SideBySide titles={["First", "Second"]} rows={[first, second]} always={ALWAYS_SHOWN} />
+      <SideBySide
+        titles={["First", "Second"]}
+        rows={[first, second]}
+        always={ALWAYS_SHOWN}
+        never={["HouseholdID", "DeviceTag"]}
+      />
       {pair.isDecided ? (
         <>
           <Notice hue="green" text={verdictText(pair)} />

@@ -25,7 +25,7 @@ function TryAgain({ id }) {
     <AccessForm parts={["currentPin"]} button="Open the old data" onValid={submit}>
       <Notice text="If it opens, it takes the place of your present data, which is set aside in turn. Nothing is deleted." />
       <Card>
-        <CurrentPinField label="PIN of the old data" onDone={submit} />
+        <CurrentPinField label="PIN of the old data" setAsideId={id} onDone={submit} />
       </Card>
     </AccessForm>
   );

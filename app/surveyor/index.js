@@ -9,7 +9,7 @@ import { Wrap } from "../../src/components/Layout.js";
 import { Loaded } from "../../src/components/Loaded.js";
 import { Notice } from "../../src/components/Notice.js";
 import { Heading, Text } from "../../src/components/Text.js";
-import { CountTile } from "../../src/components/Tiles.js";
+import { CountTile, TileGrid } from "../../src/components/Tiles.js";
 import { HOUSEHOLD_STATES } from "../../src/config/answers.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { useServices, useSession } from "../../src/hooks/useApp.js";
@@ -30,7 +30,7 @@ function Overview({ overview }) {
           {formatCount(completedToday)} completed today
         </Text>
       </Wrap>
-      <Wrap>
+      <TileGrid>
         {HOUSEHOLD_STATES.options.map(({ code, ...tile }) => (
           <CountTile
             key={code}
@@ -40,7 +40,7 @@ function Overview({ overview }) {
             onPress={() => go.to(ROUTES.households, { group: code })}
           />
         ))}
-      </Wrap>
+      </TileGrid>
       <ChildCounts totals={totals} />
     </>
   );

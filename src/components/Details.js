@@ -10,6 +10,9 @@ export const Details = ({ rows }) => (
       .map(([label, value]) => (
         <Wrap
           key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
           justifyContent="space-between"
           alignItems="center"
           columnGap={16}

@@ -7,28 +7,31 @@ import { IconSquare } from "./Icon.js";
 import { Column, Fill } from "./Layout.js";
 import { Text } from "./Text.js";
 
-/** The white band at the top of a screen, which a list's filters continue. */
-export const TopBar = styled(YStack, {
+const Band = styled(YStack, {
   backgroundColor: "$surface",
   borderBottomWidth: 1,
   borderColor: "$hairline",
 });
 
-export function HeaderBar({ children }) {
-  return (
-    <TopBar paddingTop={useSafeAreaInsets().top}>
-      <Column
-        flexDirection="row"
-        alignItems="center"
-        gap={10}
-        paddingHorizontal="$gutter"
-        paddingVertical={8}
-      >
-        {children}
-      </Column>
-    </TopBar>
-  );
-}
+/** The white band at the top of a screen, which a list's filters continue. */
+export const TopBar = (column) => (
+  <Band>
+    <Column paddingVertical={4} {...column} />
+  </Band>
+);
+
+export const HeaderBar = ({ children }) => (
+  <TopBar
+    flexDirection="row"
+    alignItems="center"
+    gap={10}
+    marginTop={useSafeAreaInsets().top}
+    paddingHorizontal="$gutter"
+    paddingVertical={8}
+  >
+    {children}
+  </TopBar>
+);
 
 // The header never scrolls away, so in the largest text it would leave a form no room.
 export const HEADER_TEXT_GROWTH = 1.3;

@@ -18,6 +18,9 @@ const Frame = styled(Row, {
 });
 
 const Round = styled(View, {
+  position: "absolute",
+  left: 15,
+  pointerEvents: "none",
   width: 40,
   height: 40,
   borderRadius: "$round",
@@ -48,8 +51,8 @@ export function ListCard({
   const details = lines.filter(Boolean);
   const tags = badges.filter(Boolean);
   const card = (
-    <Frame hue={hue}>
-      {icon ? <IconSquare name={icon} hue={hue} /> : <Initial of={title} hue={hue} />}
+    <Frame hue={hue} paddingLeft={icon ? 12 : 62}>
+      {icon && <IconSquare name={icon} hue={hue} />}
       <Fill>
         <Text kind="name">{title}</Text>
         {details.length > 0 && <Text kind="meta">{details.join("\n")}</Text>}
@@ -62,15 +65,24 @@ export function ListCard({
         )}
         {children && <Wrap marginTop={8}>{children}</Wrap>}
       </Fill>
-      {onPress && <Icon name="chevron-forward" size={18} />}
+      {onPress && !tappable.role && <Icon name="chevron-forward" size={18} />}
     </Frame>
   );
-  if (!onPress) return card;
   const label = [title, ...details, ...tags.map((tag) => tag.label)].join(", ");
-  return (
+  const row = onPress ? (
     <Tappable label={label} onPress={onPress} {...tappable}>
       {card}
     </Tappable>
+  ) : (
+    card
+  );
+  if (icon) return row;
+  // Laid over the button and not inside it, so that the letter is no part of what the button is called.
+  return (
+    <View justifyContent="center">
+      {row}
+      <Initial of={title} hue={hue} />
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { styled } from "@tamagui/core";
-import { useWindowDimensions } from "react-native";
+import { XStack } from "@tamagui/stacks";
 import { byHue } from "../theme/index.js";
 import { formatCount } from "../utils/text.js";
 import { CardFrame } from "./Card.js";
@@ -14,26 +14,39 @@ const Face = styled(CardFrame, {
   variants: { tint: byHue((hue) => ({ backgroundColor: `$${hue}Tint` })) },
 });
 
-function Tile({ label, hue, across, onPress, ...face }) {
-  const { fontScale } = useWindowDimensions();
-  const share = Math.min(100, (80 / across) * Math.max(1, fontScale));
-  return (
-    <Tappable label={label} onPress={onPress} style={{ flexGrow: 1, flexBasis: `${share}%` }}>
-      <Face hue={hue} tint={hue} paddingHorizontal={across > 2 ? 8 : 14} {...face} />
-    </Tappable>
-  );
-}
+const HALF_GAP = 4;
+
+export const TileGrid = styled(XStack, { flexWrap: "wrap", margin: -HALF_GAP });
+
+/** Breaks a label before its last word, so that only large text makes its cell wider than its share. */
+export const onTwoLines = (label) => label.replace(/ (\S+)$/, "\n$1");
+
+const Tile = ({ label, hue, across, onPress, ...face }) => (
+  <Tappable
+    label={label}
+    onPress={onPress}
+    style={{ flexGrow: 1, minWidth: `${99.9 / across}%`, maxWidth: "100%", padding: HALF_GAP }}
+  >
+    <Face hue={hue} tint={hue} paddingHorizontal={across > 2 ? 8 : 14} {...face} />
+  </Tappable>
+);
 
 /** A figure that opens the list it counts. `across` of them fill a row, fewer in large text. */
 export const CountTile = ({ label, count, icon, hue, across = 2, onPress }) => (
-  <Tile label={`${label}: ${formatCount(count)}`} hue={hue} across={across} onPress={onPress}>
+  <Tile
+    label={`${label}: ${formatCount(count)}`}
+    hue={hue}
+    across={across}
+    onPress={onPress}
+    flexDirection="column-reverse"
+  >
+    <Text kind="meta">{label}</Text>
     <Wrap rowGap={4} flexDirection={across > 2 ? "column" : "row"}>
       <IconSquare name={icon} hue={hue} />
       <Text kind="figure" hue={hue}>
         {formatCount(count)}
       </Text>
     </Wrap>
-    <Text kind="meta">{label}</Text>
   </Tile>
 );
 
@@ -41,7 +54,7 @@ export const ShortcutTile = ({ label, icon, hue, onPress }) => (
   <Tile label={label} hue={hue} across={3} onPress={onPress} minHeight={92} alignItems="center">
     <IconSquare name={icon} hue={hue} />
     <Text kind="tag" color="$text" textAlign="center">
-      {label}
+      {onTwoLines(label)}
     </Text>
   </Tile>
 );

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "@tamagui/core";
+import { Column } from "./Layout.js";
 import { Loaded } from "./Loaded.js";
 
 const PADDING = { padding: 16 };
@@ -11,25 +12,27 @@ const Gap = () => <View height={8} />;
 export const VirtualList = ({ query, keyOf, renderRow, header, empty }) => (
   <Loaded query={query}>
     {(rows) => (
-      <FlashList
-        data={rows}
-        keyExtractor={(row) => String(keyOf(row))}
-        renderItem={({ item }) => renderRow(item)}
-        ItemSeparatorComponent={Gap}
-        ListHeaderComponent={
-          header && rows.length > 0 ? (
-            <View paddingBottom={12} gap={8}>
-              {header}
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={empty}
-        onEndReached={query.loadMore}
-        contentContainerStyle={PADDING}
-        maintainVisibleContentPosition={START_AT_TOP}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      />
+      <Column flex={1} minHeight={0}>
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => String(keyOf(row))}
+          renderItem={({ item }) => renderRow(item)}
+          ItemSeparatorComponent={Gap}
+          ListHeaderComponent={
+            header && rows.length > 0 ? (
+              <View paddingBottom={12} gap={8}>
+                {header}
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={empty}
+          onEndReached={query.loadMore}
+          contentContainerStyle={PADDING}
+          maintainVisibleContentPosition={START_AT_TOP}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        />
+      </Column>
     )}
   </Loaded>
 );

@@ -11,7 +11,7 @@ export const SHORTCUTS = {
     CHILDREN,
     REPORT,
     EXPORT,
-    { label: "Move to another block", icon: "swap-horizontal", hue: "blue", route: ROUTES.move },
+    { label: "Move households", icon: "swap-horizontal", hue: "blue", route: ROUTES.move },
     SETTINGS,
   ],
   officer: [

@@ -1,9 +1,8 @@
-import { useFocusEffect, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useSyncExternalStore } from "react";
 import { messageOf } from "../utils/errors.js";
-import { useAction } from "./useAction.js";
 import { useAsk, useServices, useSession } from "./useApp.js";
+import { useLeaveGuard } from "./useLeaveGuard.js";
 
 export function useSaveState(select) {
   const { autosave } = useServices();
@@ -16,7 +15,6 @@ export function useSaveState(select) {
  */
 export function useSaveOnLeaving({ householdId, childId }, mayLeave = () => true) {
   const { autosave } = useServices();
-  const navigation = useNavigation();
   const ask = useAsk();
   const setOpenForm = useSession((session) => session.setOpenForm);
 
@@ -24,7 +22,7 @@ export function useSaveOnLeaving({ householdId, childId }, mayLeave = () => true
     useCallback(() => setOpenForm({ householdId, childId }), [setOpenForm, householdId, childId]),
   );
 
-  const leave = useAction(async ({ data }) => {
+  useLeaveGuard(async () => {
     await autosave.flushAndRetry();
     const { error } = autosave.state();
     const isAgreed = error
@@ -35,9 +33,7 @@ export function useSaveOnLeaving({ householdId, childId }, mayLeave = () => true
           no: "Stay",
         })
       : await mayLeave();
-    if (!isAgreed) return;
-    setOpenForm(null);
-    navigation.dispatch(data.action);
+    if (isAgreed) setOpenForm(null);
+    return isAgreed;
   });
-  usePreventRemove(true, leave);
 }

@@ -7,7 +7,7 @@ import { useGo } from "./useGo.js";
 export const openQuestions = ({ changed, gone, pairs }) =>
   [
     changed > 0 && {
-      text: `${countOf(changed, "changed record")} to keep or replace.`,
+      text: `${countOf(changed, "changed record")} to decide.`,
       route: ROUTES.changes,
     },
     gone > 0 && { text: `${countOfChildren(gone)} gone from a household.`, route: ROUTES.gone },

@@ -19,6 +19,12 @@ export const createSessionStore = (services, dialogs) =>
         set({ profile: await profile.get() });
       };
 
+    /** Whether `work` went through or failed, only a new start knows what a closed database left. */
+    const startAfterClosing =
+      (work) =>
+      (...args) =>
+        work(...args).finally(() => services.db.isOpen() || get().start());
+
     return {
       /** "starting", "failed", "setup", "locked" or "unlocked". */
       status: "starting",
@@ -44,7 +50,7 @@ export const createSessionStore = (services, dialogs) =>
       resetPin: thenUnlock(services.access.resetPin),
       chooseArea: thenReload(profile.chooseArea),
       editProfile: thenReload(profile.edit),
-      reopen: thenReload(session.reopen),
+      reopen: startAfterClosing(thenReload(session.reopen)),
       setOpenForm: (openForm) => set({ openForm }),
 
       lock() {
@@ -66,9 +72,6 @@ export const createSessionStore = (services, dialogs) =>
         enter("setup", { loss: "damaged" });
       },
 
-      async wipe(answers) {
-        await session.wipe(answers);
-        await get().start();
-      },
+      wipe: startAfterClosing(session.wipe),
     };
   });

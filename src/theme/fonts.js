@@ -7,8 +7,9 @@ import { isWeb } from "@tamagui/core";
 
 export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
-// Inter has no Indian scripts. A phone falls back by itself; a browser would choose a serif.
-const family = (name) => (isWeb ? `${name}, sans-serif` : name);
+// Inter has no Indian scripts. A phone falls back well by itself; a browser has to be told.
+const FALLBACKS = '"Noto Sans Devanagari", "Noto Sans Bengali", "Noto Sans Tamil", sans-serif';
+const family = (name) => (isWeb ? `${name}, ${FALLBACKS}` : name);
 
 export const FONT_FAMILIES = {
   body: family("Inter_400Regular"),

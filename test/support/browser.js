@@ -7,6 +7,14 @@ import { launchChromium } from "./chromium.js";
 
 export const PHONE_SIZE = { width: 360, height: 740 };
 
+const SURVEY_MORNING = "2027-01-08T11:40:00+05:30";
+
+/** Runs in the page, so that no test's child grows up. Playwright's own clock would also slow timers. */
+function startClockAt(shift) {
+  const { now } = Date;
+  Date.now = () => now() + shift;
+}
+
 /** Serves the built site and starts Chromium. Each phone that it opens has storage of its own. */
 export async function startBrowser() {
   const server = http.createServer(sirv(SITE_FOLDER, { single: true })).listen(0, "localhost");
@@ -15,9 +23,22 @@ export async function startBrowser() {
 
   return {
     /** `problems` gathers console errors and requests that would leave this machine. */
-    async openPhone({ path = "/", viewport = PHONE_SIZE, origin = `http://localhost:${server.address().port}`, ...options } = {}) {
-      const context = await browser.newContext({ baseURL: origin, viewport, isMobile: true, hasTouch: true, timezoneId: "Asia/Kolkata", ...options });
+    async openPhone({
+      path = "/",
+      viewport = PHONE_SIZE,
+      origin = `http://localhost:${server.address().port}`,
+      ...options
+    } = {}) {
+      const context = await browser.newContext({
+        baseURL: origin,
+        viewport,
+        isMobile: true,
+        hasTouch: true,
+        timezoneId: "Asia/Kolkata",
+        ...options,
+      });
       const page = await context.newPage();
+      await page.addInitScript(startClockAt, Date.parse(SURVEY_MORNING) - Date.now());
       const problems = [];
       page.on("pageerror", (error) => problems.push(error.message));
       page.on("console", (message) => message.type() === "error" && problems.push(message.text()));

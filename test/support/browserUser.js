@@ -7,7 +7,8 @@ export function createBrowserUser(page) {
   const inView = (locator) => locator.filter({ visible: true });
   const labelled = (name, within = page) => within.getByLabel(name, { exact: true });
   // The last, since a sheet comes after the screen that it covers.
-  const control = (name, within) => inView(labelled(name, within).and(page.locator(CONTROLS))).last();
+  const control = (name, within) =>
+    inView(labelled(name, within).and(page.locator(CONTROLS))).last();
   const input = (label) => inView(labelled(label).and(page.locator("input"))).last();
   const withText = (text) => inView(page.getByText(text, { exact: true }));
   const tap = (name) => control(name).tap();
@@ -27,13 +28,22 @@ export function createBrowserUser(page) {
     /** The file that `share()` hands to the share sheet, which here is a download. */
     async receive(share) {
       const [download] = await Promise.all([page.waitForEvent("download"), share()]);
-      return { name: download.suggestedFilename(), content: fs.readFileSync(await download.path()) };
+      return {
+        name: download.suggestedFilename(),
+        content: fs.readFileSync(await download.path()),
+      };
     },
 
     /** Taps the control that opens the file picker, and picks `[{ name, content }]`. */
     async pickFiles(name, files) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(name)]);
-      await chooser.setFiles(files.map((file) => ({ name: file.name, mimeType: "application/octet-stream", buffer: Buffer.from(file.content) })));
+      await chooser.setFiles(
+        files.map((file) => ({
+          name: file.name,
+          mimeType: "application/octet-stream",
+          buffer: Buffer.from(file.content),
+        })),
+      );
     },
   };
 }

@@ -13,12 +13,35 @@ export const HOUSEHOLD = {
   "Mother tongue": "Bengali",
 };
 
-export const ENROLLED = { "Education status": "Enrolled", "School name": "Dubra Primary School", "School type": "Government", Class: "3" };
+export const ENROLLED = {
+  "Education status": "Enrolled",
+  "School name": "Dubra Primary School",
+  "School type": "Government",
+  Class: "3",
+};
 
-export const aChild = (name, dob = "04/03/2017", education = ENROLLED) => ({ "Child's name": name, "Date of birth": dob, Gender: "Female", ...education });
+export const aChild = (name, dob = "04/03/2017", education = ENROLLED) => ({
+  "Child's name": name,
+  "Date of birth": dob,
+  Gender: "Female",
+  ...education,
+});
 
-const PILLS = ["Role", "Religion", "Community", "Gender", "Education status", "School type", "Class", "Last class attended", "Year of leaving", "Certificate held", "Receiving support", "What happened"];
-const SHEETS = ["District", "Block", "Mother tongue", "Reason", "Disability type"];
+export const PILLS = [
+  "Role",
+  "Religion",
+  "Community",
+  "Gender",
+  "Education status",
+  "School type",
+  "Class",
+  "Last class attended",
+  "Year of leaving",
+  "Certificate held",
+  "Receiving support",
+  "What happened",
+];
+export const SHEETS = ["District", "Block", "Mother tongue", "Reason", "Disability type"];
 
 async function pickFromSheet(user, label, option) {
   await user.tap(new RegExp(`^${label}: `));
@@ -36,8 +59,17 @@ export async function fill(user, answers) {
   }
 }
 
-export async function firstRun(user, { name = "Anima Roy", role = "Surveyor", area = { District: "Ranchi", Block: "Kanke" } } = {}) {
-  await fill(user, { Name: name, Designation: "Teacher", Role: role, PIN: TEST_PIN, "Confirm PIN": TEST_PIN });
+export async function firstRun(
+  user,
+  { name = "Anima Roy", role = "Surveyor", area = { District: "Ranchi", Block: "Kanke" } } = {},
+) {
+  await fill(user, {
+    Name: name,
+    Designation: "Teacher",
+    Role: role,
+    PIN: TEST_PIN,
+    "Confirm PIN": TEST_PIN,
+  });
   await user.tap("Continue");
   await fill(user, area);
   await user.tap("Save area");

@@ -26,7 +26,13 @@ async function firstRun(user, stop) {
   await visit("restore", ["Restore a backup"]);
   await user.pickFiles("Choose the file", [{ name: "backup.dehleez", content: "not a backup" }]);
   await visit("restore-code", ["Restore"], "Back");
-  await fill(user, { Name: "সুনীতা মাহাতো", Designation: "Teacher", Role: "Surveyor", PIN: TEST_PIN, "Confirm PIN": TEST_PIN });
+  await fill(user, {
+    Name: "সুনীতা মাহাতো",
+    Designation: "Teacher",
+    Role: "Surveyor",
+    PIN: TEST_PIN,
+    "Confirm PIN": TEST_PIN,
+  });
   await visit("area", ["Continue"]);
   await visit("area-districts", [/^District: /]);
   await visit("area-typed", ["Not listed? Type it", "Use this name"], "Close");
@@ -77,7 +83,7 @@ async function surveyor(user, stop) {
   await visit("households", ["Households"]);
   await visit("households-village", ["Village: All"], "Close");
   await visit("household-view", [/^Exported \d/, /No\. 17 /], "Back", "Back");
-  await visit("move", ["Move to another block", "Choose all shown"], "Back");
+  await visit("move", ["Move households", "Choose all shown"], "Back");
   await visit("children", [/^Out of school: /]);
   await visit("children-share", ["Share this list"], "Close");
   await visit("child-record", [/ years, /], "Back", "Back");
@@ -91,17 +97,26 @@ async function surveyor(user, stop) {
   await visit("household-new", ["New household"]);
   await visit("household-errors", ["Mark complete"]);
   await visit("household-visit", ["Could not survey this house?"], "Close", "Back");
-  await startHousehold(user, { "Household number": "49", "Head of household": "শ্যামল মাহাতো" }, [aChild("রূপা মাহাতো")]);
+  await startHousehold(user, { "Household number": "49", "Head of household": "শ্যামল মাহাতো" }, [
+    aChild("রূপা মাহাতো"),
+  ]);
   await visit("child-errors", ["Add child", "Save"]);
   await visit("child-age", ["Date not known"], "Close");
-  await fill(user, aChild("सुजीत", "02/07/2012", { "Education status": "Dropout", "Last class attended": "6", "Year of leaving": "2025" }));
+  await fill(
+    user,
+    aChild("सुजीत", "02/07/2012", {
+      "Education status": "Dropout",
+      "Last class attended": "6",
+      "Year of leaving": "2025",
+    }),
+  );
   await visit("child-reasons", [/^Reason: /], "Close");
   await fill(user, { Reason: "Family cannot afford it" });
   await stop("child");
   await visit("child-special-needs", ["Special needs", "No"]);
   await visit("household-unfinished", ["Back"]);
   await visit("household-reset", ["Reset form"], "Cancel");
-  await tapAll(/Unfinished$/, "Save");
+  await tapAll(/Unfinished$/, "Special needs", "Save");
   await visit("household", ["Mark complete"]);
 }
 

@@ -15,17 +15,17 @@ function FileCard({ file, onPress }) {
   const problems = [
     file.refusal && { label: "Refused", hue: "red" },
     file.cutShort && { label: "Cut short", hue: "amber" },
+    file.rejected && { label: `${formatCount(file.rejected)} rejected`, hue: "amber" },
     file.changed && { label: `${formatCount(file.changed)} changed`, hue: "amber" },
   ].filter(Boolean);
   const counts = dotted(
     `${formatCount(file.accepted)} accepted`,
-    countOf(file.duplicates, "duplicate"),
-    `${formatCount(file.rejected)} rejected`,
+    file.duplicates && countOf(file.duplicates, "duplicate"),
   );
   return (
     <ListCard
       icon="document-text"
-      hue={problems[0]?.hue ?? (file.rejected ? "amber" : "teal")}
+      hue={problems[0]?.hue ?? "teal"}
       title={file.senders || file.fileName}
       lines={[
         file.cutShort && CUT_SHORT,

@@ -9,11 +9,15 @@ import { Text } from "../Text.js";
 const TICK_MS = 500;
 
 /** Counts down the wait after too many wrong attempts, and keeps the form's button off meanwhile. */
-export function Lockout() {
+export function Lockout({ setAsideId = null }) {
   const form = use(FormContext);
   const lockouts = useFormState((state) => state.lockouts);
-  const { data: waitMs, error, retry } = useFirstRead(useServices().access.waitMs, lockouts);
+  const { data: waitMs, error, retry } = useFirstRead(useServices().access.waitMs, setAsideId);
   const isWaiting = waitMs > 0;
+
+  useEffect(() => {
+    if (lockouts > 0) retry();
+  }, [lockouts, retry]);
 
   useEffect(() => {
     form.setState({ isWaiting });

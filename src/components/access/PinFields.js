@@ -1,13 +1,13 @@
 import { TextField } from "../form/TextField.js";
 import { Lockout } from "./Lockout.js";
 
-export const CurrentPinField = ({ label = "PIN", ...input }) => (
+export const CurrentPinField = ({ label = "PIN", setAsideId, ...input }) => (
   <TextField
     name="currentPin"
     label={label}
     required
     keyboard="pin"
-    below={<Lockout />}
+    below={<Lockout setAsideId={setAsideId} />}
     {...input}
   />
 );

@@ -13,8 +13,8 @@ const Line = styled(YStack, {
 });
 
 /** Two rows: every column in which they differ, marked, and those named in `always`. */
-export function SideBySide({ titles, rows, always }) {
-  const lines = COLUMNS.filter(({ name }) => name !== "ChildID")
+export function SideBySide({ titles, rows, always, never = [] }) {
+  const lines = COLUMNS.filter(({ name }) => name !== "ChildID" && !never.includes(name))
     .map((column) => ({ column, cells: rows.map((row) => shownCell(row, column)) }))
     .map((line) => ({ ...line, differs: line.cells[0] !== line.cells[1] }))
     .filter(({ column, differs }) => differs || always.includes(column.name));

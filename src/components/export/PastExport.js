@@ -13,6 +13,7 @@ export const countsText = ({ householdCount, childCount }) =>
 
 function scopeText({ scope, fromDate, toDate, blockKey }) {
   if (blockKey) return "One block";
+  if (scope === "new") return "New records";
   return scope === "range"
     ? `${formatDate(fromDate)} to ${formatDate(toDate)}`
     : EXPORT_SCOPES.labelOf(scope);

@@ -1,9 +1,8 @@
 import { EDUCATION_STATUSES, SPECIAL_NEEDS } from "../../config/answers.js";
 import { ROUTES } from "../../config/routes.js";
 import { useGo } from "../../hooks/useGo.js";
-import { Wrap } from "../Layout.js";
 import { Heading } from "../Text.js";
-import { CountTile } from "../Tiles.js";
+import { CountTile, TileGrid } from "../Tiles.js";
 
 /** The spec's four counts, each with the `filter` that lists the children behind it. */
 export const STATUS_COUNTS = [
@@ -28,7 +27,7 @@ export function ChildCounts({ totals }) {
   return (
     <>
       <Heading>Children</Heading>
-      <Wrap>
+      <TileGrid>
         {TILES.map(({ label, total, icon, hue, filter }) => (
           <CountTile
             key={total}
@@ -39,7 +38,7 @@ export function ChildCounts({ totals }) {
             onPress={() => go.to(ROUTES.children, filter)}
           />
         ))}
-      </Wrap>
+      </TileGrid>
     </>
   );
 }

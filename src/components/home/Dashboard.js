@@ -9,12 +9,12 @@ import { WHOLE_DISTRICT } from "../area/AreaPicker.js";
 import { IconButton } from "../Button.js";
 import { HEADER_TEXT_GROWTH, HeaderBar } from "../Header.js";
 import { Icon, IconSquare } from "../Icon.js";
-import { Fill, Row, Wrap } from "../Layout.js";
+import { Fill, Row } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { Footer, Screen, Scroll } from "../Screen.js";
 import { Tappable } from "../Tappable.js";
 import { Heading, Text } from "../Text.js";
-import { ShortcutTile } from "../Tiles.js";
+import { ShortcutTile, TileGrid } from "../Tiles.js";
 
 const Banner = styled(Row, {
   paddingHorizontal: 14,
@@ -77,17 +77,17 @@ export function Dashboard({ action, children }) {
         {hasRecoveryCode === false && (
           <Notice
             icon="key"
-            text="Make a recovery code, in case you forget your PIN."
+            text="Make a recovery code for your PIN."
             onPress={() => go.to(ROUTES.recovery)}
           />
         )}
         {children}
         <Heading>Go to</Heading>
-        <Wrap>
+        <TileGrid>
           {SHORTCUTS[profile.role].map(({ route, ...tile }) => (
             <ShortcutTile key={route} {...tile} onPress={() => go.to(route)} />
           ))}
-        </Wrap>
+        </TileGrid>
       </Scroll>
       <Footer>{action}</Footer>
     </Screen>

@@ -25,7 +25,7 @@ const CHILD_KINDS = {
 export function HouseholdFilters({ filter, counts, onChange }) {
   const { round } = useServices();
   return (
-    <TopBar paddingVertical={4}>
+    <TopBar>
       <PillStrip inset={16}>
         {Object.entries(GROUPS).map(([group, label]) => (
           <Pill

@@ -62,7 +62,7 @@ export function ChildFilters({ filter, openedWith, onChange }) {
   const choices = openedFirst(useChoices(filter), ({ name }) => name in openedWith);
   const toggle = (name, code) => onChange({ [name]: filter[name] === code ? null : code });
   return (
-    <TopBar paddingVertical={4}>
+    <TopBar>
       <PillStrip inset={16}>
         {openedFirst(READY_LISTS.options, ({ code }) => code === openedWith.list).map(
           ({ code, label }) => (

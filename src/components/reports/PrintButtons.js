@@ -15,15 +15,12 @@ const registerOption = ({ name, within, block }) => ({
 });
 
 export function PrintButtons() {
-  const { reports } = useServices();
+  const { pages } = useServices();
   const isOfficer = useProfile().role === "officer";
   const villages = useSheet();
   const output = useSheet();
 
-  async function chooseVillage() {
-    const options = (await reports.by("village")).map(registerOption);
-    villages.open(options.sort((a, b) => (a.label < b.label ? -1 : 1)));
-  }
+  const chooseVillage = async () => villages.open((await pages.villages()).map(registerOption));
 
   return (
     <Footer>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { AGE_BANDS } from "../../config/childLists.js";
+import { OVER_AGE } from "../../config/overAge.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useQuery } from "../../hooks/useQuery.js";
 import { formatCount } from "../../utils/text.js";
@@ -18,7 +19,7 @@ const TABLES = [
     title: "Status by age and gender",
     hue: "green",
     Line: StatusBar,
-    nameOf: ({ name, within }) => dotted(AGE_BANDS.labelOf(name), within),
+    nameOf: ({ name, within }) => dotted(AGE_BANDS.labelOf(name) ?? OVER_AGE.label, within),
   },
   { grouping: "community", title: "Status by community", hue: "green", Line: StatusBar },
   { grouping: "reason", title: "Why they are out of school", hue: "red", Line: CountBar },
@@ -37,6 +38,7 @@ const TABLES = [
     hue: "red",
     Line: RateBar,
     onlyFor: "officer",
+    nameOf: ({ name, district }) => dotted(name, district),
   },
   {
     grouping: "village",
