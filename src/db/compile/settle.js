@@ -7,7 +7,7 @@ import { importsOf } from "./places.js";
 import { standingsOf } from "./versions.js";
 import { HOUSEHOLDS_AT_A_TIME, settleNextHouseholds } from "./visits.js";
 
-const ROWS_AT_A_TIME = 2000;
+const ROWS_AT_A_TIME = 2500;
 
 const NOT_ANSWERS = ["child_id", "surveyed_at", "surveyor_name", "device_tag"];
 const COMPARED_AS = {

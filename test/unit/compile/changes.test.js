@@ -141,13 +141,13 @@ describe("with class 6 held and class 7 offered", () => {
 
 test("one verdict leaves other children's changes open, and the rest are decided across pages", async () => {
   const file = (cells) =>
-    Array.from({ length: 2100 }, (_, at) => row(`c${at}`, { HouseholdID: `h${at}`, ...cells }));
+    Array.from({ length: 2600 }, (_, at) => row(`c${at}`, { HouseholdID: `h${at}`, ...cells }));
   await officer.receive(file());
   const { seq } = await officer.receive(file({ ...DROPOUT, SurveyedAt: day(12) }));
   await decideFirst("keep");
-  expect(await officer.decisions.openCounts()).toEqual({ changed: 2099, gone: 0 });
+  expect(await officer.decisions.openCounts()).toEqual({ changed: 2599, gone: 0 });
   await officer.decisions.decideChange("replace");
-  expect(await officer.totals()).toMatchObject({ enrolled: 1, dropout: 2099 });
+  expect(await officer.totals()).toMatchObject({ enrolled: 1, dropout: 2599 });
   await officer.imports.undo(seq);
-  expect(await officer.totals()).toMatchObject({ enrolled: 2100, dropout: 0 });
+  expect(await officer.totals()).toMatchObject({ enrolled: 2600, dropout: 0 });
 });
