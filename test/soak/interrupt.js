@@ -21,7 +21,7 @@ async function writeHalf({ name, args, proceed }) {
 }
 
 /** `hits` says which calls a kind can strike, and `lingers` which of those after it fail as well. */
-export const KINDS = {
+const KINDS = {
   throw: {
     hits: anyCall,
     strike: (call) => call.fail("error"),

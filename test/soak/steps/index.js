@@ -10,7 +10,7 @@ import { SURVEY_STEPS } from "./survey.js";
  *   `carryOn(services)`, what the user taps after a failure that leaves no other screen;
  *   `check(phone)`, what else must hold once it has taken effect.
  */
-export const STEPS = { ...DATABASE_STEPS, ...ACCESS_STEPS, ...SURVEY_STEPS, ...FILE_STEPS };
+const STEPS = { ...DATABASE_STEPS, ...ACCESS_STEPS, ...SURVEY_STEPS, ...FILE_STEPS };
 
 const WEIGHTS = {
   "choose area": 20,
