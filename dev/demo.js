@@ -71,7 +71,7 @@ function blockFiles() {
   rounds[2][3].children[0].name = "???? ?????";
 
   return [...rounds, corrected].map((households, day) => ({
-    name: `survey_demo-hura_${households[0].deviceTag}_2027010${day + 1}_1730.csv`,
+    name: `survey_WB-PURULIA-HURA_${households[0].deviceTag}_2027010${day + 1}_1730.csv`,
     text: csvOf(households.flatMap(rowsOf)),
   }));
 }

@@ -1,6 +1,6 @@
 export const TEST_PIN = "2468";
 
-const PURULIA = { districtCode: "demo-purulia", districtName: "Purulia" };
+const PURULIA = { districtCode: "WB-PURULIA", districtName: "Purulia" };
 
 export const TEST_LOGINS = {
   surveyor: {
@@ -10,7 +10,7 @@ export const TEST_LOGINS = {
       role: "surveyor",
       pin: TEST_PIN,
     },
-    area: { ...PURULIA, blockCode: "demo-hura", blockName: "Hura" },
+    area: { ...PURULIA, blockCode: "WB-PURULIA-HURA", blockName: "Hura" },
   },
   officer: {
     profile: {

@@ -43,14 +43,14 @@ export default function Report() {
       title="Report"
       subtitle={query.data && countOfChildren(query.data.children)}
       icon="bar-chart"
-      hue="violet"
+      hue="teal"
     >
       <Loaded query={query}>
         {(totals) =>
           totals.children === 0 ? (
             <EmptyState
               icon="bar-chart"
-              hue="violet"
+              hue="teal"
               title="Nothing to report yet"
               text="The report fills in as children are recorded or imported."
             />

@@ -24,7 +24,7 @@ const cardOf = (row) => ({
       rows={[
         ["Recorded as", dotted(row.Gender, countOf(Number(row.Age), "year"), row.Status)],
         ["In the visit of", row.SurveyedAt ? formatTimestamp(row.SurveyedAt) : "A draft"],
-        ["Missing on", formatTimestamp(row.revisitedAt)],
+        ["Not in the visit of", formatTimestamp(row.revisitedAt)],
         ["Surveyor", row.SurveyorName],
       ]}
     />
@@ -36,7 +36,7 @@ export default function GoneChildren() {
   return (
     <QuestionList
       kind="gone"
-      title="Children gone"
+      title="No longer listed"
       icon="person-remove"
       intro="A later file has the household without this child. The child counts until you decide."
       read={decisions.gone}

@@ -53,13 +53,13 @@ function PairCard({ pair }) {
             <Button
               grow
               kind="outline"
-              label="Count first"
+              label="Count only the first"
               onPress={() => decisions.decidePair(ids, second.ChildID)}
             />
             <Button
               grow
               kind="outline"
-              label="Count second"
+              label="Count only the second"
               onPress={() => decisions.decidePair(ids, first.ChildID)}
             />
           </Wrap>

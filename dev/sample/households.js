@@ -1,5 +1,5 @@
 import { DISABILITY_TYPES } from "../../src/config/disabilities.js";
-import { REASONS } from "../../src/config/reasons.js";
+import { COMPLETED_SCHOOL, REASONS } from "../../src/config/reasons.js";
 import { ageOn, calendarDate, twoDigits } from "../../src/utils/dates.js";
 import { TEST_LOGINS } from "../logins.js";
 import { HABITATIONS, NAME_SETS, SCHOOL_KINDS, VILLAGES } from "./names.js";
@@ -19,12 +19,13 @@ const UNANSWERED = {
   receivingSupport: null,
 };
 
-function sampleReason(random, status) {
+function sampleReason(random, status, lastClass) {
   if (random.chance(55)) return random.pick(COMMON_REASONS);
   const offered = REASONS.options.filter(
     ({ onlyFor = status, onlyUnderAge }) => onlyFor === status && !onlyUnderAge,
   );
-  return random.pick(offered).code;
+  const { code } = random.pick(offered);
+  return code === COMPLETED_SCHOOL && lastClass < 12 ? "other_course" : code;
 }
 
 function sampleEducation(random, age, village) {
@@ -41,7 +42,7 @@ function sampleEducation(random, age, village) {
       educationStatus: "dropout",
       lastClass,
       leftYear,
-      reason: sampleReason(random, "dropout"),
+      reason: sampleReason(random, "dropout", lastClass),
     };
   }
   const currentClass = Math.min(12, Math.max(1, age - random.between(5, 6)));

@@ -1,5 +1,4 @@
 import { TamaguiProvider } from "@tamagui/core";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { AppContext } from "../hooks/useApp.js";
 import { createServices } from "../services/index.js";
 import { createDialogStore } from "../store/dialog.store.js";
@@ -26,7 +25,7 @@ export function AppProvider({ device, children }) {
   return (
     <AppContext value={appOn(device)}>
       <TamaguiProvider config={theme} defaultTheme="light">
-        <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        {children}
       </TamaguiProvider>
     </AppContext>
   );

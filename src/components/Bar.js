@@ -1,15 +1,15 @@
 import { View } from "@tamagui/core";
 import { XStack } from "@tamagui/stacks";
 
-/** `parts` are `[{ hue, value }]`, drawn as shares of `whole`. The figures always stand beside it. */
-export const Bar = ({ parts, whole }) => (
+/** `parts` are `[{ hue, value }]`, drawn as shares of `whole`. One `isRelative` to the longest has no track. */
+export const Bar = ({ parts, whole, isRelative }) => (
   <XStack
     aria-hidden
     height={10}
     gap={1}
     borderRadius={5}
     overflow="hidden"
-    backgroundColor="$hairline"
+    backgroundColor={isRelative ? "transparent" : "$hairline"}
   >
     {parts
       .filter(({ value }) => value > 0)

@@ -6,7 +6,6 @@ import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
 
 const Face = styled(XStack, {
-  flexGrow: 1,
   minHeight: "$touch",
   minWidth: "$touch",
   paddingHorizontal: 10,

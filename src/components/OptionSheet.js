@@ -1,7 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { styled } from "@tamagui/core";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { ScrollView } from "react-native";
+import { useTopOnChange } from "../hooks/useTopOnChange.js";
+import { orderedFirst } from "../utils/orderedFirst.js";
 import { foldName } from "../utils/text.js";
 import { EmptyState } from "./EmptyState.js";
 import { Icon } from "./Icon.js";
@@ -40,12 +42,10 @@ const Option = ({ option: { label, hint }, chosen, onPress }) => (
 );
 
 /** Names that start with the search come first: "Ho" before "Bhotia". */
-function matching(options, search) {
+function matching(folded, search) {
   const wanted = foldName(search);
-  if (!wanted) return options;
-  const starts = ({ label }) => foldName(label).startsWith(wanted);
-  const found = options.filter(({ label, hint = "" }) => foldName(label + hint).includes(wanted));
-  return [...found.filter(starts), ...found.filter((option) => !starts(option))];
+  const found = folded.filter(({ text }) => text.includes(wanted));
+  return orderedFirst(found, ({ text }) => text.startsWith(wanted)).map(({ option }) => option);
 }
 
 /** Chooses one of `options`: `[{ code, label, hint }]`. */
@@ -59,6 +59,11 @@ export function OptionSheet({
   onClose,
 }) {
   const [search, setSearch] = useState("");
+  const folded = useMemo(
+    () => options.map((option) => ({ option, text: foldName(option.label + (option.hint ?? "")) })),
+    [options],
+  );
+  const list = useTopOnChange(search);
   const draw = (option, key) => (
     <Option
       key={key}
@@ -76,7 +81,8 @@ export function OptionSheet({
         <>
           <SearchBox label="Search" onChange={setSearch} />
           <FlashList
-            data={matching(options, search)}
+            ref={list}
+            data={matching(folded, search)}
             renderItem={({ item }) => draw(item)}
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
@@ -84,7 +90,7 @@ export function OptionSheet({
               <EmptyState
                 icon="search"
                 title="Nothing matches"
-                text="Try fewer letters, or another spelling."
+                text={search ? "Try fewer letters, or another spelling." : "This list is empty."}
               />
             }
           />

@@ -30,8 +30,9 @@ const TARGET = {
   justifyContent: "center",
 };
 
-export const Pill = ({ label, chosen, small, role = "radio", spokenAs = label, onPress }) => (
+export const Pill = ({ label, chosen, small, role = "radio", spokenAs = label, hint, onPress }) => (
   <Tappable
+    accessibilityHint={hint}
     role={role}
     label={spokenAs}
     aria-checked={role === "button" ? undefined : chosen}
@@ -54,23 +55,31 @@ export const Chip = ({ label, spokenAs = label, onPress }) => (
 );
 
 export const PillGroup = ({ label, options, value, onChange }) => (
-  <Wrap role="radiogroup" aria-label={label} columnGap={6} rowGap={0}>
+  <Chips role="radiogroup" aria-label={label}>
     {options.map(({ code, label: text }) => (
-      <Pill key={code} label={text} chosen={code === value} onPress={() => onChange(code)} />
+      <Pill
+        key={code}
+        label={text}
+        hint={label}
+        chosen={code === value}
+        onPress={() => onChange(code)}
+      />
     ))}
-  </Wrap>
+  </Chips>
 );
+
+export const Chips = styled(Wrap, { columnGap: 6, rowGap: 0 });
 
 const STRIP = { flexGrow: 0, flexShrink: 0 };
 
-/** One line of pills or chips that scrolls sideways. */
-export const PillStrip = ({ inset = 0, children }) => (
+/** One line of pills that scrolls sideways. */
+export const PillStrip = ({ children }) => (
   <ScrollView
     horizontal
     keyboardShouldPersistTaps="handled"
     showsHorizontalScrollIndicator={false}
     style={STRIP}
-    contentContainerStyle={{ gap: 8, paddingHorizontal: inset }}
+    contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
   >
     {children}
   </ScrollView>

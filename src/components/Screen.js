@@ -1,11 +1,9 @@
 import { styled } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
-import { KeyboardAvoidingView, ScrollView } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScrollView } from "react-native";
+import { useBottomCover } from "../hooks/useKeyboard.js";
 import { Header } from "./Header.js";
 import { Column, Fill, Wrap } from "./Layout.js";
-
-const FILL = { flex: 1 };
 
 const FooterBar = styled(YStack, {
   backgroundColor: "$surface",
@@ -32,25 +30,10 @@ export const Scroll = ({ children, ...rest }) => (
   </ScrollView>
 );
 
-/** Holds its children clear of the keyboard and the home bar. */
-export function AboveKeyboard({ children }) {
-  const { bottom } = useSafeAreaInsets();
-  // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
-  return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
-      {children(bottom)}
-    </KeyboardAvoidingView>
-  );
-}
-
 /** A header over `children`, which are a `Scroll` or a list, and perhaps a `Footer`. */
 export const Screen = ({ header, children, ...headerProps }) => (
-  <AboveKeyboard>
-    {(bottom) => (
-      <Fill backgroundColor="$page" paddingBottom={bottom}>
-        {header ?? <Header {...headerProps} />}
-        {children}
-      </Fill>
-    )}
-  </AboveKeyboard>
+  <Fill backgroundColor="$page" paddingBottom={useBottomCover()}>
+    {header ?? <Header {...headerProps} />}
+    {children}
+  </Fill>
 );

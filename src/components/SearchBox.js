@@ -3,7 +3,7 @@ import { MAX_TEXT_LENGTH } from "../config/limits.js";
 import { Icon } from "./Icon.js";
 import { Input } from "./Input.js";
 
-export const SearchBox = ({ label, onChange }) => (
+export const SearchBox = ({ label, onChange, ...input }) => (
   <View marginHorizontal="$gutter" marginVertical={4} justifyContent="center">
     <Input
       look="search"
@@ -13,6 +13,7 @@ export const SearchBox = ({ label, onChange }) => (
       maxLength={MAX_TEXT_LENGTH}
       autoCapitalize="none"
       enterKeyHint="search"
+      {...input}
     />
     <View position="absolute" left={12} pointerEvents="none">
       <Icon name="search" />

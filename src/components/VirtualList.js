@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "@tamagui/core";
+import { useTopOnChange } from "../hooks/useTopOnChange.js";
 import { Column } from "./Layout.js";
 import { Loaded } from "./Loaded.js";
 
@@ -9,30 +10,34 @@ const START_AT_TOP = { disabled: true };
 const Gap = () => <View height={8} />;
 
 /** Draws only the rows in view. A query from `usePagedQuery` is asked for more near the end. */
-export const VirtualList = ({ query, keyOf, renderRow, header, empty }) => (
-  <Loaded query={query}>
-    {(rows) => (
-      <Column flex={1} minHeight={0}>
-        <FlashList
-          data={rows}
-          keyExtractor={(row) => String(keyOf(row))}
-          renderItem={({ item }) => renderRow(item)}
-          ItemSeparatorComponent={Gap}
-          ListHeaderComponent={
-            header && rows.length > 0 ? (
-              <View paddingBottom={12} gap={8}>
-                {header}
-              </View>
-            ) : null
-          }
-          ListEmptyComponent={empty}
-          onEndReached={query.loadMore}
-          contentContainerStyle={PADDING}
-          maintainVisibleContentPosition={START_AT_TOP}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-        />
-      </Column>
-    )}
-  </Loaded>
-);
+export function VirtualList({ query, keyOf, renderRow, header, empty }) {
+  const list = useTopOnChange(query.criteria);
+  return (
+    <Loaded query={query}>
+      {(rows) => (
+        <Column flex={1} minHeight={0}>
+          <FlashList
+            ref={list}
+            data={rows}
+            keyExtractor={(row) => String(keyOf(row))}
+            renderItem={({ item }) => renderRow(item)}
+            ItemSeparatorComponent={Gap}
+            ListHeaderComponent={
+              header && (
+                <View paddingBottom={12} gap={8}>
+                  {header}
+                </View>
+              )
+            }
+            ListEmptyComponent={empty}
+            onEndReached={query.loadMore}
+            contentContainerStyle={PADDING}
+            maintainVisibleContentPosition={START_AT_TOP}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          />
+        </Column>
+      )}
+    </Loaded>
+  );
+}

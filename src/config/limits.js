@@ -28,3 +28,7 @@ export const MAX_IMPORT_CELL_LENGTH = 1000;
 export const SHARED_FILE_LIFE_MS = 60 * 60_000;
 /** The phone lays a PDF out whole, in memory. */
 export const MAX_PRINTED_CHILDREN = 2000;
+export const DOUBLE_TAP = { ms: 300, distance: 16 };
+
+/** The page to ask for where a list is needed whole. */
+export const EVERY_ROW = { offset: 0, limit: Number.MAX_SAFE_INTEGER };

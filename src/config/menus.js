@@ -1,8 +1,7 @@
 import { ROUTES } from "./routes.js";
 
-const CHILDREN = { label: "Children", icon: "people", hue: "amber", route: ROUTES.children };
-const REPORT = { label: "Report", icon: "bar-chart", hue: "violet", route: ROUTES.report };
-const EXPORT = { label: "Export", icon: "share-social", hue: "teal", route: ROUTES.export };
+const CHILDREN = { label: "Children", icon: "people", hue: "blue", route: ROUTES.children };
+const REPORT = { label: "Report", icon: "bar-chart", hue: "teal", route: ROUTES.report };
 const SETTINGS = { label: "Settings", icon: "settings", hue: "slate", route: ROUTES.settings };
 
 export const SHORTCUTS = {
@@ -10,7 +9,6 @@ export const SHORTCUTS = {
     { label: "Households", icon: "home", hue: "blue", route: ROUTES.households },
     CHILDREN,
     REPORT,
-    EXPORT,
     { label: "Move households", icon: "swap-horizontal", hue: "blue", route: ROUTES.move },
     SETTINGS,
   ],
@@ -21,7 +19,6 @@ export const SHORTCUTS = {
     { label: "Who has reported", icon: "walk", hue: "blue", route: ROUTES.reporters },
     { label: "Same child twice", icon: "copy", hue: "amber", route: ROUTES.pairs },
     { label: "Blocks", icon: "map", hue: "blue", route: ROUTES.blocks },
-    EXPORT,
     { label: "Left out", icon: "remove-circle", hue: "amber", route: ROUTES.leftOut },
     SETTINGS,
   ],

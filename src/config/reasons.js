@@ -1,6 +1,8 @@
 import { defineCodeList } from "./codeList.js";
 import { SCHOOL_AGE } from "./limits.js";
 
+export const COMPLETED_SCHOOL = "completed_12";
+
 // Not an official list: it draws on the NSS, NFHS-5 and Karnataka's survey.
 export const REASONS = defineCodeList([
   [
@@ -9,7 +11,7 @@ export const REASONS = defineCodeList([
     { onlyFor: "never_enrolled", onlyUnderAge: SCHOOL_AGE },
   ],
   ["preschool", "In an anganwadi or pre-school", { onlyFor: "never_enrolled" }],
-  ["completed_12", "Has completed class 12", { onlyFor: "dropout", notOutOfSchool: true }],
+  [COMPLETED_SCHOOL, "Has completed class 12", { onlyFor: "dropout", notOutOfSchool: true }],
   [
     "other_course",
     "In open schooling, an ITI, a diploma or another course",

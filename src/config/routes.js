@@ -12,6 +12,7 @@ export const ROUTES = {
 
   officer: "/officer",
   files: "/officer/files",
+  pickResults: "/officer/files/picked",
   fileResult: "/officer/files/result",
   rejectedRows: "/officer/files/rejected",
   changes: "/officer/changes",

@@ -50,12 +50,16 @@ const ITS_CHILDREN = "FROM children WHERE household_id = households.id";
 export function listHouseholds(
   sql,
   page,
-  { group = "all", has = [], village, search = "", order = "saved" },
+  { group = "all", has = [], village, outside, search = "", order = "saved" },
 ) {
   const text = cleanText(search);
   const { where, params } = allOf([
     [GROUPS[group]],
     village && [`${foldSql("village")} = ${foldSql("$village")}`, { $village: village }],
+    outside && [
+      "(district_code, block_code) IS NOT ($district, $block)",
+      { $district: outside.districtCode, $block: outside.blockCode },
+    ],
     text && [
       `${containsSql("head_name", "$name")} OR ${containsSql("household_no", "$number")}`,
       { $name: containing(text), $number: containing(toAsciiDigits(text)) },

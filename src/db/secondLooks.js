@@ -1,11 +1,13 @@
-import { MIN_AGE_OVER_CLASS } from "../config/limits.js";
+import { MIN_AGE_OVER_CLASS, SCHOOL_CLASS } from "../config/limits.js";
+import { COMPLETED_SCHOOL, REASONS } from "../config/reasons.js";
 import { AGE, ROW_FIELDS } from "./rowSource.js";
-import { foldSql, pageSql } from "./sql.js";
+import { foldSql, literal, pageSql } from "./sql.js";
 
 const LAST_CLASS = "CAST(last_class AS INTEGER)";
 const CLASS_TOO_HIGH = `last_class <> '' AND ${LAST_CLASS} > ${AGE} - ${MIN_AGE_OVER_CLASS}`;
 const AGE_AT_LEAVING = "CAST(left_year AS INTEGER) - CAST(dob AS INTEGER)";
 const YEAR_TOO_EARLY = `left_year <> '' AND ${LAST_CLASS} > ${AGE_AT_LEAVING} - ${MIN_AGE_OVER_CLASS}`;
+const LEFT_BEFORE_THE_END = `reason = ${literal(REASONS.labelOf(COMPLETED_SCHOOL))} AND ${LAST_CLASS} < ${SCHOOL_CLASS.max}`;
 
 const IN_TWO_HOUSEHOLDS = `row_key IN (
   SELECT value FROM (
@@ -19,7 +21,8 @@ const IN_TWO_HOUSEHOLDS = `row_key IN (
  */
 export function secondLookAggregates(role) {
   const doubt = `CASE ${role === "surveyor" ? `WHEN ${IN_TWO_HOUSEHOLDS} THEN 'twoHouseholds'` : ""}
-    WHEN ${CLASS_TOO_HIGH} THEN 'classTooHigh' WHEN ${YEAR_TOO_EARLY} THEN 'yearTooEarly' END`;
+    WHEN ${CLASS_TOO_HIGH} THEN 'classTooHigh' WHEN ${YEAR_TOO_EARLY} THEN 'yearTooEarly'
+    WHEN ${LEFT_BEFORE_THE_END} THEN 'leftBeforeTheEnd' END`;
   return {
     fields: [`${doubt} AS doubt`],
     aggregates: [

@@ -1,4 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { useEffect } from "react";
 import { create } from "zustand";
 import { Button } from "../components/Button.js";
 import { Sheet } from "../components/Sheet.js";
@@ -7,26 +8,29 @@ import { Sheet } from "../components/Sheet.js";
 
 const useRequest = create(() => null);
 
+function finish(date) {
+  useRequest.getState()?.resolve(date);
+  useRequest.setState(null);
+}
+
 /** Resolves with the chosen Date, or null. */
 export function pickInSheet(dates) {
-  useRequest.getState()?.resolve(null);
+  finish(null);
   return new Promise((resolve) => useRequest.setState({ ...dates, resolve }));
 }
 
 export function DateSheetHost() {
   const request = useRequest();
+  // The lock unmounts this, and the question must not come back over Home.
+  useEffect(() => () => finish(null), []);
   if (!request) return null;
 
   const { resolve, ...dates } = request;
-  function finish(date) {
-    useRequest.setState(null);
-    resolve(date);
-  }
   return (
     <Sheet
       title="Choose a date"
       onClose={() => finish(null)}
-      footer={<Button label="Done" onPress={() => finish(dates.value)} />}
+      footer={<Button grow label="Done" onPress={() => finish(dates.value)} />}
     >
       <DateTimePicker
         {...dates}

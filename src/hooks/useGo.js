@@ -11,17 +11,18 @@ export function useGo() {
       hasLeft.current = false;
     }, []),
   );
-  return useMemo(() => {
-    const once = (move) => (pathname, params) => {
-      if (hasLeft.current) return;
-      hasLeft.current = true;
-      move({ pathname, params });
-    };
-    return {
-      to: once(router.push),
-      insteadTo: once(router.replace),
+  return useMemo(
+    () => ({
+      to(pathname, params) {
+        if (hasLeft.current) return;
+        hasLeft.current = true;
+        router.push({ pathname, params });
+      },
+      // A form may refuse to be left, and lets only one move through anyway.
+      insteadTo: (pathname, params) => router.replace({ pathname, params }),
       back: () => (router.canGoBack() ? router.back() : home()),
       home,
-    };
-  }, []);
+    }),
+    [],
+  );
 }

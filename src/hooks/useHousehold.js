@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { ROUTES } from "../config/routes.js";
 import { BLANK_HOUSEHOLD, householdSchema } from "../schemas/household.js";
-import { useAsk, useServices } from "./useApp.js";
+import { cleanText } from "../utils/text.js";
+import { useAsk, useServices, useTell } from "./useApp.js";
 import { useSaveOnLeaving } from "./useAutosave.js";
 import { useForm } from "./useForm.js";
 import { useGo } from "./useGo.js";
@@ -40,6 +41,7 @@ export function useDeleteHousehold() {
 export function useHousehold(id, opened) {
   const { households, children, device } = useServices();
   const go = useGo();
+  const tell = useTell();
   const ask = useAsk();
 
   const readStanding = useCallback(
@@ -62,12 +64,45 @@ export function useHousehold(id, opened) {
 
   const saveNow = () => households.saveDraft(id, form.getState().values);
 
+  const openChild = (childId) => go.to(ROUTES.childForm, { householdId: id, id: childId });
+
+  async function addChild() {
+    await saveNow();
+    openChild(await children.reserve(id));
+  }
+
+  async function markVisit(visit) {
+    const { householdNo, headName } = form.getState().values;
+    if (visit && cleanText(householdNo + headName + visit.visitNote) === "") {
+      return tell(
+        "Which house is it?",
+        "Enter its number or a note, so that you can find it again.",
+      );
+    }
+    await saveNow();
+    return households.markVisit(id, visit);
+  }
+
+  async function askAboutChildren() {
+    const hasChildren = await ask({
+      title: "No child is recorded",
+      message: "A household needs at least one child to be complete.",
+      yes: "Add child",
+      no: "No children here",
+    });
+    if (hasChildren) await addChild();
+    if (hasChildren === false) await markVisit({ visitOutcome: "no_children", visitNote: "" });
+    return false;
+  }
+
   const complete = () =>
     form.getState().submit(async () => {
+      if (childCount + standing.unfinished.length === 0) return askAboutChildren();
       await saveNow();
       await households.complete(id);
       device.haptics.success();
       setWasCompleted(true);
+      return true;
     });
 
   useSaveOnLeaving({ householdId: id }, async () => {
@@ -83,8 +118,6 @@ export function useHousehold(id, opened) {
     return answer ? complete() : answer === false;
   });
 
-  const openChild = (childId) => go.to(ROUTES.childForm, { householdId: id, id: childId });
-
   return {
     form,
     standing,
@@ -92,15 +125,8 @@ export function useHousehold(id, opened) {
     complete,
     openChild,
 
-    async addChild() {
-      await saveNow();
-      openChild(await children.reserve(id));
-    },
-
-    async markVisit(visit) {
-      await saveNow();
-      await households.markVisit(id, visit);
-    },
+    addChild,
+    markVisit,
 
     async reset() {
       const message =

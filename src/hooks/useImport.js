@@ -10,9 +10,9 @@ export function useImport() {
   return async () => {
     const picked = await imports.pick();
     if (picked.length === 0) return;
+    const [latest] = await imports.list({ offset: 0, limit: 1 });
     const added = await run("Importing", (progress) => imports.addPicked(picked, progress));
     if (added?.length === 1) go.to(ROUTES.fileResult, { seq: added[0] });
-    // After Cancel the list shows which files had already gone in.
-    else go.to(ROUTES.files, added ? { from: added[0] } : {});
+    else go.to(ROUTES.pickResults, { from: (latest?.seq ?? 0) + 1, picked: picked.length });
   };
 }

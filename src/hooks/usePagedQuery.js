@@ -27,5 +27,5 @@ export function usePagedQuery(read, filter = null) {
   const query = useQuery(readUpTo, length);
   const loadMore = () =>
     query.data.length === length && setWanted({ key, length: length + PAGE_ROWS });
-  return { ...query, loadMore };
+  return { ...query, loadMore, criteria: key };
 }

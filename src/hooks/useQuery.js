@@ -1,6 +1,6 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useServices } from "./useApp.js";
+import { useJobs, useServices } from "./useApp.js";
 
 function useReading(read, args) {
   const key = JSON.stringify(args);
@@ -29,13 +29,16 @@ function useReading(read, args) {
  */
 export function useQuery(read, ...args) {
   const { db } = useServices();
+  // An import of 150 files is 150 writes, and the screen under it is covered anyway.
+  const isCovered = useJobs((jobs) => jobs.running !== null);
   const query = useReading(read, args);
   const { retry } = query;
   useFocusEffect(
     useCallback(() => {
+      if (isCovered) return undefined;
       retry();
       return db.onWrite(retry);
-    }, [db, retry]),
+    }, [db, retry, isCovered]),
   );
   return query;
 }

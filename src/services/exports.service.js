@@ -19,6 +19,11 @@ const FIRST_ROWS = { offset: 0, limit: 3 };
 const FIRST_DOUBTS = { offset: 0, limit: 20 };
 
 /** A screen keeps every choice that was made, so this drops those that the role and scope lack. */
+async function countDraftsToSurvey(sql) {
+  const { draft, noChildren } = await countHouseholds(sql);
+  return draft - noChildren;
+}
+
 async function planOf(
   sql,
   { format, scope = "all", fromDate, toDate, blockKey = null, finalise = false },
@@ -44,7 +49,7 @@ async function preview(sql, plan) {
   const first = selectionOfKeys(selection.source, keys.slice(0, FIRST_ROWS.limit));
   return {
     ...counts,
-    draftsLeftOut: plan.scope === "all" ? 0 : (await countHouseholds(sql)).toFinish,
+    draftsLeftOut: plan.scope === "all" ? 0 : await countDraftsToSurvey(sql),
     worksheetProblem: worksheetProblem(counts.childCount),
     firstRows: await listRows(sql, FIRST_ROWS, first),
     secondLooks: await listSecondLooks(sql, FIRST_DOUBTS, selection.source, doubts),

@@ -1,6 +1,9 @@
 import { createStore } from "zustand";
 import { messageOf } from "../utils/errors.js";
 
+/** Refusals that only say what to do first. */
+const GUIDANCE = ["invalid", "no_room", "number_taken", "nothing_to_export", "too_long"];
+
 export const createDialogStore = ({ haptics }) =>
   createStore((set, get) => ({
     open: [],
@@ -23,7 +26,7 @@ export const createDialogStore = ({ haptics }) =>
 
     showFailure(error) {
       haptics.error();
-      get().tell("That did not work", messageOf(error));
+      get().tell(GUIDANCE.includes(error.code) ? "Not yet" : "That did not work", messageOf(error));
     },
 
     closeAll: () => get().open.forEach(({ answer }) => answer(null)),

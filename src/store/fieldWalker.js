@@ -26,6 +26,8 @@ export function createFieldWalker(names) {
     frameRef: (name) => keepIn(frames, name),
     inputRef: (name) => keepIn(inputs, name),
 
+    focus: (name) => inputs.get(name).focus(),
+
     scrollProps: {
       ref: (scroller) => void (view.scroller = scroller),
       scrollEventThrottle: 32,

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { createFormControl } from "react-hook-form";
 import { createStore } from "zustand";
 
+const CHECK_AFTER_MS = 120;
 const PAUSE_MS = 2500;
 
 /** Refusals from a service that belong under a field. */
@@ -12,8 +13,8 @@ const FIELD_OF_REFUSAL = {
 };
 
 /**
- * One form. react-hook-form holds and checks the values; they are mirrored here so that each part
- * selects only what it draws, and a key draws no other field again.
+ * One form. react-hook-form checks and submits it; its values and errors stand here, so that each
+ * part selects only what it draws and a key draws no other field again.
  */
 export function createFormStore({ schema, defaultValues, walker, haptics }) {
   let resolver = zodResolver(schema, undefined, { mode: "sync" });
@@ -23,13 +24,31 @@ export function createFormStore({ schema, defaultValues, walker, haptics }) {
     resolver: (...args) => resolver(...args),
   });
   const changeListeners = new Set();
-  let pause;
+  let timer;
 
   const store = createStore((set, get) => {
-    function showFirstError() {
+    function take(changes, typing) {
+      const values = { ...get().values, ...changes };
+      const isChanged = Object.keys(changes).some((name) => values[name] !== get().values[name]);
+      set({ values, ...typing });
+      if (isChanged) changeListeners.forEach((listener) => listener(values));
+    }
+
+    function handOver() {
+      for (const [name, value] of Object.entries(get().values)) {
+        if (control.getValues(name) !== value) control.setValue(name, value);
+      }
+    }
+
+    function check() {
+      handOver();
+      return control.trigger();
+    }
+
+    function showFirstError(errors) {
       set({ hasTried: true, typingIn: null });
       haptics.error();
-      walker.revealFirstOf(get().errors);
+      walker.revealFirstOf(errors);
     }
 
     return {
@@ -45,23 +64,25 @@ export function createFormStore({ schema, defaultValues, walker, haptics }) {
       getValues: () => get().values,
 
       change(changes) {
-        const changed = Object.entries(changes).filter(
-          ([name, value]) => get().values[name] !== value,
-        );
-        if (changed.length === 0) return;
-        for (const [name, value] of changed) control.setValue(name, value);
-        control.trigger();
-        changeListeners.forEach((listener) => listener(get().values));
+        take(changes);
+        check();
       },
 
+      /** The check waits a moment, so that it never stands between a key and its letter. */
       type(name, text) {
-        set({ typingIn: name, hasPaused: false });
-        clearTimeout(pause);
-        pause = setTimeout(() => set({ hasPaused: true }), PAUSE_MS);
-        get().change({ [name]: text });
+        take({ [name]: text }, { typingIn: name, hasPaused: false });
+        clearTimeout(timer);
+        timer = setTimeout(() => {
+          check();
+          timer = setTimeout(() => set({ hasPaused: true }), PAUSE_MS);
+        }, CHECK_AFTER_MS);
       },
 
-      stopTyping: () => set({ typingIn: null }),
+      stopTyping() {
+        if (get().typingIn === null) return;
+        check();
+        set({ typingIn: null });
+      },
 
       onChange(listener) {
         changeListeners.add(listener);
@@ -70,7 +91,7 @@ export function createFormStore({ schema, defaultValues, walker, haptics }) {
 
       checkAgainst(next) {
         resolver = zodResolver(next, undefined, { mode: "sync" });
-        control.trigger();
+        check();
       },
 
       reset(values) {
@@ -78,32 +99,32 @@ export function createFormStore({ schema, defaultValues, walker, haptics }) {
         set({ values, errors: {}, hasTried: false });
       },
 
-      /** Runs `work` on valid values, and says whether it went through. */
+      /** Runs `work` on valid values and gives its result, or else shows the errors and gives false. */
       async submit(work) {
-        let wentThrough = false;
+        clearTimeout(timer);
+        handOver();
+        let result = false;
         try {
           await control.handleSubmit(async (values) => {
-            await work(values);
-            wentThrough = true;
-          })();
+            result = await work(values);
+          }, showFirstError)();
         } catch (error) {
           const field = FIELD_OF_REFUSAL[error.code];
           const isLockedOut = error.code === "locked_out";
           if (!isLockedOut && !(field in defaultValues)) throw error;
-          if ("currentPin" in defaultValues) control.setValue("currentPin", "");
+          if ("currentPin" in defaultValues) take({ currentPin: "" });
           if (isLockedOut) set({ lockouts: get().lockouts + 1 });
           else control.setError(field, { type: "refused", message: error.message });
+          showFirstError(get().errors);
         }
-        if (!wentThrough) showFirstError();
-        return wentThrough;
+        return result;
       },
     };
   });
 
   control.subscribe({
-    formState: { values: true, errors: true },
-    callback: ({ values, errors }) =>
-      store.setState({ values: { ...values }, errors: { ...errors } }),
+    formState: { errors: true },
+    callback: ({ errors }) => store.setState({ errors: { ...errors } }),
   });
   return store;
 }

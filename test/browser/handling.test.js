@@ -116,3 +116,46 @@ test("SheetJS, the area list and the print code load only when first used", asyn
     await newlyLoadedBy(() => user.tap(/^District: /).then(() => user.seeControl("Close"))),
   ).toEqual(["areaList"]);
 });
+
+test("a double tap at a person's speed does not press what the first tap brought up", async () => {
+  await user.tap(/No\. 200 /);
+  await user.control("Mark complete").hover();
+  const { x, y } = await user.control("Mark complete").boundingBox();
+  const devTools = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000 + 1;
+  // With their own times, so that a slow machine does not make two taps of them.
+  async function clickAt(timestamp) {
+    for (const type of ["mousePressed", "mouseReleased"]) {
+      await devTools.send("Input.dispatchMouseEvent", {
+        type,
+        timestamp,
+        x: x + 90,
+        y: y + 24,
+        button: "left",
+        clickCount: 1,
+      });
+    }
+  }
+  await clickAt(start);
+  await user.seeControl("Next household");
+  await clickAt(start + 0.22);
+
+  await user.tap("Done");
+  await user.seeControl(/No\. 200 .*Completed$/);
+});
+
+test("a digit corrected in the middle of a date stays in the middle", async () => {
+  for (const name of ["New household", "Add child"]) await user.tap(name);
+  await user.input("Date of birth").pressSequentially("14032017");
+  for (const key of [...Array(7).fill("ArrowLeft"), "Backspace", "Backspace", "5", "Enter"])
+    await page.keyboard.press(key);
+
+  expect(await user.valueOf("Date of birth")).toBe("15/03/2017");
+});
+
+test("a list that is sorted anew starts at its top", async () => {
+  await user.control(/No\. 199 /).hover();
+  while ((await listedNumbers()).includes(199)) await page.mouse.wheel(0, 900);
+  await user.tap("Sort by number");
+  await user.seeControl(/No\. 1 /);
+});

@@ -48,7 +48,7 @@ test("a new user goes from first run to both files, in three scripts, with a rel
   ]);
   await user.tap("Add child");
   await fill(user, { "Child's name": "முருகன்", "Date of birth": "0207" });
-  await user.see("✓ Kept");
+  await user.see("✓ Draft kept");
 
   await user.page.reload();
   await unlock(user);

@@ -143,10 +143,10 @@ test("check 8: finalised xlsx export", async () => {
   await user.choose("Format", "Excel (xlsx)");
   await user.tap("Finalise (lock exported records)");
   await user.see(/^This cannot be undone/);
-  const { name, content } = await user.receive(() => user.tap("Export and share"));
+  const { name, content } = await user.receive(() => user.tap("Export and lock"));
 
   const { SheetNames, Sheets } = XLSX.read(content);
-  expect(name).toMatch(/^survey_demo-hura_[A-Z]{6}_20270105_1032\.xlsx$/);
+  expect(name).toMatch(/^survey_WB-PURULIA-HURA_[A-Z]{6}_20270105_1032\.xlsx$/);
   expect(SheetNames).toEqual(["Children", "Summary"]);
   expect(XLSX.utils.sheet_to_json(Sheets.Children)).toHaveLength(5);
   await user.see(/^2 households · 5 children New records$/);

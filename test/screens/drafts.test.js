@@ -1,7 +1,7 @@
 import { injectFaults } from "../stand-ins/faults.js";
 import { aChild, fill, HOUSEHOLD, startHousehold, unlock } from "../support/flows.js";
 import { phoneOf } from "../support/phone.js";
-import { openApp } from "../support/screenUser.js";
+import { GLANCE_MS, openApp } from "../support/screenUser.js";
 import { storedHouseholds, surveyorWith } from "../support/seeded.js";
 
 test("a draft saves a second after typing, on going to the background and on leaving", async () => {
@@ -11,7 +11,7 @@ test("a draft saves a second after typing, on going to the background and on lea
   await user.tap("New household");
 
   await user.type("Head of household", "T.");
-  await user.wait(999);
+  await user.wait(999 - GLANCE_MS);
   expect(await storedName()).toBeUndefined();
   await user.wait(1);
   expect(await storedName()).toBe("T.");

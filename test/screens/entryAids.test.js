@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from "react-native";
 import { aChild, fill, startHousehold } from "../support/flows.js";
 import { openApp } from "../support/screenUser.js";
-import { storedHouseholds, surveyorWith } from "../support/seeded.js";
+import { DROPOUT, storedHouseholds, surveyorWith } from "../support/seeded.js";
 
 const FAMILY = {
   state: "draft",
@@ -150,4 +150,31 @@ test("a number that is taken names its household and offers a free one", async (
   await user.tap("Use 12A");
   await user.tap("Mark complete");
   await user.see("✓ This household is complete.");
+});
+
+test("Has completed class 12 is offered only after class 12, and is pointed out anywhere else", async () => {
+  const slip = { ...DROPOUT, dob: "2008-03-04", ageYears: 18, reason: "completed_12" };
+  const user = await openApp(await surveyorWith([{ children: [slip] }]));
+  for (const name of [
+    "Export",
+    'Child 1a: "Has completed class 12" does not fit last class 3.',
+    /^Child 1a/,
+  ])
+    await user.tap(name);
+  await fill(user, { Reason: "Marriage", "Reason: Marriage": true });
+  expect(user.optionsOf("Reason")).not.toContain("Has completed class 12");
+
+  await fill(user, { Close: true, "Last class attended": "12", "Reason: Marriage": true });
+  expect(user.optionsOf("Reason")).toContain("Has completed class 12");
+});
+
+test("Mark complete with no child offers to add one, or to say that there are none", async () => {
+  const phone = await surveyorWith([{ state: "draft", children: [] }]);
+  const user = await openApp(phone);
+  for (const name of [/^Continue/, "Mark complete", "No children here"]) await user.tap(name);
+
+  await user.seeControl("Next household");
+  expect(await storedHouseholds(phone)).toMatchObject([
+    { state: "draft", visitOutcome: "no_children" },
+  ]);
 });

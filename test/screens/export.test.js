@@ -46,7 +46,7 @@ test("Export opens on new records as CSV with Finalise off, and previews each sc
 test("a past export can be made again in the other format", async () => {
   const { user } = await atExport();
   await user.tap(/^Finalise/);
-  await user.receive(() => user.tap("Export and share"));
+  await user.receive(() => user.tap("Export and lock"));
   for (const [format, ending] of [
     [/^Excel/, /\.xlsx$/],
     [/^CSV/, /\.csv$/],
@@ -71,7 +71,7 @@ test("a failed write shows its error and locks nothing", async () => {
   const { phone, faults, user } = await atExport();
   faults.failNext("writer.write", "disk_full");
   await user.tap(/^Finalise/);
-  await user.tap("Export and share");
+  await user.tap("Export and lock");
 
   await user.see(/storage is full/);
   expect(await storedHouseholds(phone)).toMatchObject([{ state: "completed" }]);
@@ -80,7 +80,7 @@ test("a failed write shows its error and locks nothing", async () => {
 test("Cancel stops an export with nothing shared or locked", async () => {
   const { phone, faults, user } = await atExport();
   const release = holdWriting(faults);
-  for (const name of [/^Finalise/, "Export and share", "Cancel"]) await user.tap(name);
+  for (const name of [/^Finalise/, "Export and lock", "Cancel"]) await user.tap(name);
   release();
 
   await user.seeNo("Writing the file");
@@ -105,7 +105,7 @@ test("what deserves a second look is a tap from its record", async () => {
     { headName: "Tapan Das", children: [{ ...DROPOUT, lastClass: 9 }] },
     { state: "draft" },
   ]);
-  await user.seeControl("1 unfinished draft left out.");
+  await user.seeControl("1 draft left out.");
   await user.see("Child 1a");
   await user.tap("Child 1a: last class 9 is too high for age 10.");
   expect(await user.valueOf("Head of household")).toBe("Tapan Das");

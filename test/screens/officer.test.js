@@ -1,4 +1,5 @@
 import { TEST_PIN } from "../../dev/logins.js";
+import { injectFaults } from "../stand-ins/faults.js";
 import { phoneOf } from "../support/phone.js";
 import { openApp } from "../support/screenUser.js";
 import { DROPOUT, fileOf, householdsLike } from "../support/seeded.js";
@@ -117,7 +118,8 @@ test("the same child twice counts twice until the officer says so, and again whe
   const visit = (name) => ({ headName: "Tapan Mahato", children: [{ name }] });
   const user = await compiled(householdsLike([visit("Pooja Mahato"), visit("Puja Mahto")]));
   await user.seeControl("All children: 2");
-  for (const name of ["1 child may be counted twice.", "Count first", "Back"]) await user.tap(name);
+  for (const name of ["1 child may be counted twice.", "Count only the first", "Back"])
+    await user.tap(name);
   await user.seeControl("All children: 1");
 
   for (const name of [
@@ -131,4 +133,26 @@ test("the same child twice counts twice until the officer says so, and again whe
     await user.tap(name);
   await user.seeControl("All children: 2");
   await user.seeNo(/counted twice/);
+});
+
+test("Cancel keeps the files that had gone in, and says how many had not", async () => {
+  const phone = await phoneOf("officer");
+  const user = await openApp(phone);
+  let goOn;
+  const held = new Promise((resolve) => (goOn = resolve));
+  let opened = 0;
+  injectFaults(phone.device).intercept(({ name, proceed }) =>
+    name === "files.openReader" && ++opened === 2 ? held.then(proceed) : proceed(),
+  );
+  await user.pickFiles("Import CSV files", [
+    fileOf([family]),
+    fileOf([neighbour]),
+    fileOf([neighbour]),
+  ]);
+  await user.see(/% · File 1 of 3$/);
+  await user.tap("Cancel");
+  goOn();
+
+  await user.see(/^Cancelled, with 2 files not imported/);
+  await user.see("3 children added from 1 file");
 });

@@ -78,14 +78,14 @@ test("a house with nobody home is listed to revisit, and one with no children is
   await user.tap("New household");
   await fill(user, {
     "Household number": "1",
-    "Could not survey this house?": true,
+    "Nobody home, refused, no children?": true,
     "What happened": "Nobody home",
     Note: "After 5",
     "Mark this house": true,
     "Next household": true,
   });
   await fill(user, {
-    "Could not survey this house?": true,
+    "Nobody home, refused, no children?": true,
     "What happened": "No children here",
     "Mark this house": true,
     Done: true,
@@ -132,7 +132,7 @@ test("changing the area warns of drafts and moves nothing; Move to another block
     "Chhaya Hura draft",
   ]);
 
-  for (const name of ["Move households", "Choose all shown", "Move 2 households", "Complete again"])
+  for (const name of ["Move households", "Choose all 2", "Move 2 households", "Complete again"])
     await user.tap(name);
   expect(await blocks()).toEqual([
     "Asha Hura exported",

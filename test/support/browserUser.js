@@ -1,4 +1,6 @@
 import fs from "node:fs";
+import { setTimeout } from "node:timers/promises";
+import { DOUBLE_TAP } from "../../src/config/limits.js";
 
 const CONTROLS = ":is(button, [role=button], [role=radio], [role=checkbox], [role=switch])";
 
@@ -11,14 +13,26 @@ export function createBrowserUser(page) {
     inView(labelled(name, within).and(page.locator(CONTROLS))).last();
   const input = (label) => inView(labelled(label).and(page.locator("input"))).last();
   const withText = (text) => inView(page.getByText(text, { exact: true }));
-  const tap = (name) => control(name).tap();
+
+  let last = {};
+  /** No faster in one place than the app takes for a double tap. */
+  async function press(locator) {
+    const x = await locator.evaluate(
+      (node) => node.getBoundingClientRect().left + node.offsetWidth / 2,
+    );
+    const isNear = Math.abs(x - last.x) < 2 * DOUBLE_TAP.distance;
+    if (isNear) await setTimeout(last.time + DOUBLE_TAP.ms - Date.now());
+    await locator.tap();
+    last = { x, time: Date.now() };
+  }
+  const tap = (name) => press(control(name));
 
   return {
     control,
     input,
     tap,
     /** Taps within the group or the sheet of that name. */
-    choose: (group, name) => control(name, labelled(group)).tap(),
+    choose: (group, name) => press(control(name, labelled(group))),
     type: (label, text) => input(label).fill(text),
     valueOf: (label) => input(label).inputValue(),
     see: (text) => withText(text).first().waitFor(),

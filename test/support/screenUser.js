@@ -5,6 +5,8 @@ import { DeviceEventEmitter } from "react-native";
 import { AppProvider } from "../../src/components/AppProvider.js";
 import { unlock } from "./flows.js";
 
+/** How long a person looks at what they have typed. */
+export const GLANCE_MS = 200;
 const PATIENCE = { timeout: 2000, interval: 250 };
 
 /** Lets the app's timers run for that long, on a phone whose clock moves with them. */
@@ -61,7 +63,10 @@ function createScreenUser(device) {
         until(`"${name}" in "${group}"`, () => optionsOf(group, name).at(-1)),
         "press",
       ),
-    type: (label, text) => fire(input(label), "changeText", text),
+    type: (label, text) =>
+      fire(input(label), "changeText", text).then(() =>
+        act(() => jest.advanceTimersByTimeAsync(GLANCE_MS)),
+      ),
     valueOf: async (label) => (await input(label)).props.value,
     see: (text) => until(`the text "${text}"`, () => screen.queryAllByText(text)[0]),
     seeNo: (text) => until(`no text "${text}"`, () => screen.queryAllByText(text).length === 0),

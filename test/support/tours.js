@@ -83,7 +83,9 @@ async function surveyor(user, stop) {
   await visit("households", ["Households"]);
   await visit("households-village", ["Village: All"], "Close");
   await visit("household-view", [/^Exported \d/, /No\. 17 /], "Back", "Back");
-  await visit("move", ["Move households", "Choose all shown"], "Back");
+  await user.tap("Move households");
+  await fill(user, { Block: "Para" });
+  await visit("move", [/^Choose all/], "Back");
   await visit("children", [/^Out of school: /]);
   await visit("children-share", ["Share this list"], "Close");
   await visit("child-record", [/ years, /], "Back", "Back");
@@ -96,7 +98,7 @@ async function surveyor(user, stop) {
 
   await visit("household-new", ["New household"]);
   await visit("household-errors", ["Mark complete"]);
-  await visit("household-visit", ["Could not survey this house?"], "Close", "Back");
+  await visit("household-visit", ["Nobody home, refused, no children?"], "Close", "Back");
   await startHousehold(user, { "Household number": "49", "Head of household": "শ্যামল মাহাতো" }, [
     aChild("রূপা মাহাতো"),
   ]);
@@ -130,7 +132,7 @@ async function officer(user, stop) {
   await visit("gone", [/gone from a household/], /^Leave out: /, "Back");
   await visit("left-out", ["Left out"], "Back");
   await visit("pairs", ["Same child twice"]);
-  await visit("pairs-decided", ["Count first", "Decided"], "Back");
+  await visit("pairs-decided", ["Count only the first", "Decided"], "Back");
   await visit("reporters", ["Who has reported"], "Back");
   await visit("blocks", ["Blocks"]);
   await visit("blocks-merged", ["Same as another block: Hurra", "Hura, Purulia"], "Back");
@@ -139,7 +141,13 @@ async function officer(user, stop) {
   await visit("officer-report", ["Report"], "Back");
   await visit("officer-export", ["Export"]);
   await visit("officer-export-open", ["Export and share"], "Close", "Back");
-  await user.pickFiles("Import CSV files", [{ name: "notes.csv", content: "Name,Age\r\n" }]);
+  await user.pickFiles(
+    "Import CSV files",
+    ["notes.csv", "list.csv"].map((name) => ({ name, content: "Name,Age\r\n" })),
+  );
+  await user.see(/with problems/);
+  await stop("files-picked");
+  await user.tap(/^notes/);
   await user.see(/^Refused/);
   await stop("file-refused");
 }

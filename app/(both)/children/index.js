@@ -31,7 +31,6 @@ export default function Children() {
       title="Children"
       subtitle={title}
       icon="people"
-      hue="amber"
       action={
         count > 0 && <IconButton icon="share-social" label="Share this list" onPress={sheet.open} />
       }

@@ -41,7 +41,7 @@ export default function ChildRecord() {
   const isOfficer = useProfile().role === "officer";
   const go = useGo();
   return (
-    <Screen title="Child's record" icon="person" hue="amber">
+    <Screen title="Child's record" icon="person">
       <Loaded query={query}>
         {(row) =>
           row ? (

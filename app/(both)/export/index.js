@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Announced } from "../../../src/components/Announced.js";
 import { Button } from "../../../src/components/Button.js";
 import { Card } from "../../../src/components/Card.js";
 import { CheckBeforeSending } from "../../../src/components/export/CheckBeforeSending.js";
@@ -33,6 +34,9 @@ const Counts = ({ preview }) => (
     }
   />
 );
+
+const madeText = (file) =>
+  `✓ File made: ${countsText(file)}.${file.staysOpen ? " They stay Completed until you finalise." : ""}`;
 
 function PastExports() {
   const go = useGo();
@@ -83,7 +87,10 @@ export default function Export() {
   async function exportFile() {
     if (isOfficer && !(await passesOpenQuestions())) return;
     setMade(null);
-    setMade(await share((progress) => exports.create({ ...records, format, finalise }, progress)));
+    const file = await share((progress) =>
+      exports.create({ ...records, format, finalise }, progress),
+    );
+    setMade(file && { ...file, records, staysOpen: !isOfficer && !finalise });
   }
 
   return (
@@ -117,24 +124,28 @@ export default function Export() {
               onChange={setFinalise}
             />
           )}
-          {finalise && (
-            <Notice
-              hue="amber"
-              text="This cannot be undone. The completed households in this file can never be edited or deleted again."
-            />
-          )}
         </Card>
         {preview.data && <CheckBeforeSending preview={preview.data} />}
         <Notice text="Export and back up often: this phone holds the only copy. Open the file and check it before you submit it." />
         <PastExports />
       </Scroll>
       <Footer>
-        {made && (
-          <Text kind="label" hue="green" width="100%" role="status">
-            ✓ File made: {countsText(made)}
-          </Text>
+        {made?.records === records && (
+          <Announced width="100%" hue="green" message={madeText(made)} />
         )}
-        <Button grow icon="share-social" label="Export and share" onPress={exportFile} />
+        {finalise && (
+          <Announced
+            width="100%"
+            hue="amber"
+            message="This cannot be undone: locked households can never be edited or deleted."
+          />
+        )}
+        <Button
+          grow
+          icon="share-social"
+          label={finalise ? "Export and lock" : "Export and share"}
+          onPress={exportFile}
+        />
       </Footer>
     </Screen>
   );

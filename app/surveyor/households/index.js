@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { IconButton } from "../../../src/components/Button.js";
 import { EmptyState } from "../../../src/components/EmptyState.js";
 import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
@@ -14,6 +15,7 @@ import { ROUTES } from "../../../src/config/routes.js";
 import { useServices } from "../../../src/hooks/useApp.js";
 import { useFilter } from "../../../src/hooks/useFilter.js";
 import { useGo } from "../../../src/hooks/useGo.js";
+import { useIsKeyboardOpen } from "../../../src/hooks/useKeyboard.js";
 import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
 import { useQuery } from "../../../src/hooks/useQuery.js";
 
@@ -29,6 +31,7 @@ export default function Households() {
   const [filter, narrow] = useFilter({ group, has: [], village: null, search: "", order: "saved" });
   const query = usePagedQuery(round.list, filter);
   const counts = useQuery(round.counts).data;
+  const isSearching = useIsKeyboardOpen();
   const order = ORDERS[filter.order];
 
   function renderRow(household) {
@@ -53,26 +56,31 @@ export default function Households() {
         />
       }
     >
-      <HouseholdFilters filter={filter} counts={counts} onChange={narrow} />
-      <VirtualList
-        query={query}
-        keyOf={({ id }) => id}
-        renderRow={renderRow}
-        empty={
-          counts?.all ? (
-            <EmptyState
-              icon="search"
-              title="No household matches"
-              text="Take a filter off, or try another spelling."
-            />
-          ) : (
-            <EmptyState icon="home" title={NO_HOUSEHOLDS} />
-          )
-        }
-      />
-      <Footer>
-        <NewHouseholdButton />
-      </Footer>
+      <HouseholdFilters filter={filter} openedOn={group} counts={counts} onChange={narrow} />
+      {/* Here and not at the root, where it would load Reanimated at every start. */}
+      <GestureHandlerRootView>
+        <VirtualList
+          query={query}
+          keyOf={({ id }) => id}
+          renderRow={renderRow}
+          empty={
+            counts?.all ? (
+              <EmptyState
+                icon="search"
+                title="No household matches"
+                text="Take a filter off, or try another spelling."
+              />
+            ) : (
+              <EmptyState icon="home" title={NO_HOUSEHOLDS} />
+            )
+          }
+        />
+      </GestureHandlerRootView>
+      {!isSearching && (
+        <Footer>
+          <NewHouseholdButton />
+        </Footer>
+      )}
     </Screen>
   );
 }

@@ -3,45 +3,32 @@ import { areaOf, AreaPicker } from "../../../src/components/area/AreaPicker.js";
 import { Button } from "../../../src/components/Button.js";
 import { Card } from "../../../src/components/Card.js";
 import { EmptyState } from "../../../src/components/EmptyState.js";
+import { asOptions, FilterPill } from "../../../src/components/FilterPill.js";
 import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
 import { Wrap } from "../../../src/components/Layout.js";
 import { dotted } from "../../../src/components/ListCard.js";
 import { Chip } from "../../../src/components/Pill.js";
 import { Footer, Screen } from "../../../src/components/Screen.js";
-import { Heading } from "../../../src/components/Text.js";
 import { VirtualList } from "../../../src/components/VirtualList.js";
-import { useAsk, useProfile, useServices, useTell } from "../../../src/hooks/useApp.js";
-import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
-import { countOf } from "../../../src/utils/text.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { useProfile, useServices } from "../../../src/hooks/useApp.js";
+import { useMove } from "../../../src/hooks/useMove.js";
+import { useQuery } from "../../../src/hooks/useQuery.js";
+import { countOf, formatCount } from "../../../src/utils/text.js";
 import { toggled } from "../../../src/utils/toggled.js";
 
-function useMove() {
-  const { moves } = useServices();
-  const ask = useAsk();
-  const tell = useTell();
-  return async (ids, area) => {
-    const { count, wereCompleted } = await moves.toBlock(ids, area);
-    const title = `${countOf(count, "household")} moved`;
-    if (wereCompleted.length === 0)
-      return tell(title, `Those that you chose are in ${area.blockName}.`);
-    const message = `A move is an edit, so ${countOf(wereCompleted.length, "completed household")} went back to draft.`;
-    if (!(await ask({ title, message, yes: "Complete again", no: "Leave as drafts" }))) return null;
-    const problems = await moves.completeAgain(wereCompleted);
-    return (
-      problems.length > 0 &&
-      tell(`${countOf(problems.length, "household")} still in draft`, problems.join("\n"))
-    );
-  };
-}
-
 export default function Move() {
-  const query = usePagedQuery(useServices().round.list, { group: "editable" });
+  const { round } = useServices();
   const [area, setArea] = useState(areaOf(useProfile()));
-  const [chosen, setChosen] = useState([]);
+  const [village, setVillage] = useState(null);
+  const [ticked, setTicked] = useState([]);
+  const query = useQuery(round.list, EVERY_ROW, { group: "editable", village, outside: area });
+  const movable = query.data?.map(({ id }) => id) ?? [];
+  const chosen = movable.filter((id) => ticked.includes(id));
   const move = useMove();
 
   function renderRow(household) {
-    const { id, householdNo, village, blockName } = household;
+    const { id, householdNo, blockName } = household;
     const isChosen = chosen.includes(id);
     return (
       <HouseholdCard
@@ -50,15 +37,13 @@ export default function Move() {
         aria-checked={isChosen}
         icon={isChosen ? "checkbox" : "square-outline"}
         hue={isChosen ? "green" : "slate"}
-        lines={[dotted(householdNo && `No. ${householdNo}`, village), `Now in ${blockName}`]}
-        onPress={() => setChosen(toggled(chosen, id))}
+        lines={[
+          dotted(householdNo && `No. ${householdNo}`, household.village),
+          `Now in ${blockName}`,
+        ]}
+        onPress={() => setTicked(toggled(ticked, id))}
       />
     );
-  }
-
-  async function moveChosen() {
-    await move(chosen, area);
-    setChosen([]);
   }
 
   const header = (
@@ -66,9 +51,20 @@ export default function Move() {
       <Card title="Move to">
         <AreaPicker area={area} onChange={setArea} />
       </Card>
-      <Wrap justifyContent="space-between" alignItems="center">
-        <Heading>Which households</Heading>
-        <Chip label="Choose all shown" onPress={() => setChosen(query.data.map(({ id }) => id))} />
+      <Wrap rowGap={0}>
+        <FilterPill
+          label="Village"
+          value={village}
+          getOptions={async () => asOptions(await round.villages())}
+          onChange={setVillage}
+        />
+        {movable.length > 0 && (
+          <Chip
+            label={`Choose all ${formatCount(movable.length)}`}
+            onPress={() => setTicked(movable)}
+          />
+        )}
+        {chosen.length > 0 && <Chip label="Clear" onPress={() => setTicked([])} />}
       </Wrap>
     </>
   );
@@ -83,8 +79,8 @@ export default function Move() {
         empty={
           <EmptyState
             icon="home"
-            title="Nothing to move"
-            text="Draft and completed households can be moved. Exported ones cannot."
+            title="None to move there"
+            text="Choose the block that your households belong in. Exported ones cannot be moved."
           />
         }
       />
@@ -93,7 +89,7 @@ export default function Move() {
           grow
           label={`Move ${countOf(chosen.length, "household")}`}
           disabled={chosen.length === 0 || !area.blockCode}
-          onPress={moveChosen}
+          onPress={() => move(chosen, area).then(() => setTicked([]))}
         />
       </Footer>
     </Screen>

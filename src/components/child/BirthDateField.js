@@ -13,13 +13,13 @@ import {
 } from "../../schemas/birthDate.js";
 import { ageOn } from "../../utils/dates.js";
 import { countOf } from "../../utils/text.js";
+import { Announced } from "../Announced.js";
 import { IconButton } from "../Button.js";
 import { AskSheet } from "../form/AskSheet.js";
 import { Field } from "../form/Field.js";
 import { FieldInput } from "../form/TextField.js";
 import { Fill, Row, Wrap } from "../Layout.js";
 import { Chip } from "../Pill.js";
-import { Text } from "../Text.js";
 
 /** The date of birth and the age, both null until a valid date is typed. */
 export function useBirth() {
@@ -48,9 +48,7 @@ function AgeLine() {
   return (
     <Wrap alignItems="center" justifyContent="space-between" rowGap={0}>
       <Chip label="Date not known" onPress={sheet.open} />
-      <Text kind="name" hue="blue" aria-live="polite">
-        {age === null ? "" : `Age: ${countOf(age, "year")}`}
-      </Text>
+      {age !== null && <Announced hue="blue" message={`Age: ${countOf(age, "year")}`} />}
       {sheet.shown && (
         <AskSheet
           title="Date not known"
@@ -68,13 +66,17 @@ function AgeLine() {
   );
 }
 
+// Text that changes under the caret throws it to the end, so an edit in the middle is left alone.
+const shapeDate = (text, before) =>
+  text.startsWith(before) || !text.includes("/") ? withSlashes(text) : text;
+
 const FIELD = { name: "dob", label: "Date of birth", required: true };
 
 export const BirthDateField = () => (
   <Field {...FIELD} below={<AgeLine />}>
     <Row>
       <Fill>
-        <FieldInput {...FIELD} keyboard="digits" placeholder="DD/MM/YYYY" shape={withSlashes} />
+        <FieldInput {...FIELD} keyboard="digits" placeholder="DD/MM/YYYY" shape={shapeDate} />
       </Fill>
       <PickButton />
     </Row>

@@ -22,7 +22,7 @@ export function ChildForm({ householdId, id, opened }) {
       title={isSaved ? "Child" : "New child"}
       subtitle={headName}
       icon="person"
-      action={<SavedMark word="Kept" />}
+      action={<SavedMark word="Draft kept" />}
     >
       <Form form={form} buttons={buttons}>
         <IdentityCard headName={headName} isNew={typed.name === ""} />

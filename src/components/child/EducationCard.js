@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { EDUCATION_STATUSES, SCHOOL_TYPES } from "../../config/answers.js";
 import { MAX_CHILD_AGE, SCHOOL_CLASS } from "../../config/limits.js";
+import { COMPLETED_SCHOOL } from "../../config/reasons.js";
 import { useValue } from "../../hooks/useForm.js";
 import { firstOfJanuaryAtAge } from "../../schemas/birthDate.js";
 import { earliestLeavingYear, highestClassAt, reasonsFor } from "../../schemas/child.js";
@@ -9,7 +10,7 @@ import { Card } from "../Card.js";
 import { PillField, SheetField } from "../form/ChoiceFields.js";
 import { completions, Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
-import { Chip, PillStrip } from "../Pill.js";
+import { Chip, Chips } from "../Pill.js";
 import { useBirth } from "./BirthDateField.js";
 
 /** The numbers `from` to `to`. A chosen one outside them stays in view, beside its error. */
@@ -56,9 +57,9 @@ function Dropout() {
   const [showsAll, setShowsAll] = useState(false);
   const highest = highestClassAt(showsAll ? null : age);
   const more = highest < SCHOOL_CLASS.max && (
-    <PillStrip>
+    <Chips>
       <Chip label="A higher class" onPress={() => setShowsAll(true)} />
-    </PillStrip>
+    </Chips>
   );
   return (
     <>
@@ -81,12 +82,16 @@ function Dropout() {
 
 function Reason({ status, mostUsed }) {
   const { age } = useBirth();
+  const [chosen, lastClass] = [useValue("reason"), useValue("lastClass")];
+  // A slip of the thumb here would take a real dropout off the out-of-school list.
+  const isOffered = ({ code }) =>
+    code !== COMPLETED_SCHOOL || code === chosen || lastClass === SCHOOL_CLASS.max;
   return (
     <SheetField
       name="reason"
       label="Reason"
       required
-      options={reasonsFor(status, age)}
+      options={reasonsFor(status, age).filter(isOffered)}
       mostUsed={mostUsed}
     />
   );

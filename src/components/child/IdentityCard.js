@@ -5,11 +5,15 @@ import { Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
 import { BirthDateField } from "./BirthDateField.js";
 
+// A woman's title, which stands where a family name would.
+const NOT_HANDED_DOWN =
+  /^(devi|kumari|bai|bibi|begum|khatun|khatoon|देवी|कुमारी|बाई|बेगम|खातून|দেবী|বিবি|বেগম|খাতুন)$/i;
+
 /** Offers the head's family name after a first name and, for a parent, the head's whole name. */
 function NameField({ headName, mayBeHead, ...field }) {
   const { name, label } = field;
   const [, ...laterNames] = headName.split(/\s+/);
-  const familyName = laterNames.at(-1);
+  const familyName = laterNames.findLast((word) => !NOT_HANDED_DOWN.test(word));
 
   function offers(values) {
     const typed = values[name].trim();

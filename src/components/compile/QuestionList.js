@@ -55,7 +55,7 @@ export function QuestionList({ kind, title, icon, intro, read, verdicts, decide,
         query={query}
         keyOf={({ seq }) => seq}
         renderRow={renderRow}
-        header={<Text kind="note">{intro}</Text>}
+        header={count > 0 ? <Text kind="note">{intro}</Text> : null}
         empty={
           <EmptyState
             icon="checkmark-done"

@@ -1,7 +1,7 @@
 import { YStack } from "@tamagui/stacks";
 import { ScrollView } from "react-native";
 import { ROUTES } from "../../config/routes.js";
-import { COLUMNS } from "../../formats/columns.js";
+import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../formats/columns.js";
 import { useProfile } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { countOf, formatCount } from "../../utils/text.js";
@@ -11,6 +11,8 @@ import { addressOf } from "../reports/ChildCard.js";
 import { Text } from "../Text.js";
 
 const DOUBTS = {
+  leftBeforeTheEnd: (row) =>
+    `${row.ChildName}: "${row.Reason}" does not fit last class ${row.LastClass}.`,
   twoHouseholds: (row) => `${row.ChildName} (${addressOf(row)}) is also in another household.`,
   classTooHigh: (row) =>
     `${row.ChildName}: last class ${row.LastClass} is too high for age ${row.Age}.`,
@@ -26,14 +28,16 @@ const FirstRows = ({ rows }) => (
     tabIndex={0}
     contentContainerStyle={{ gap: 16, paddingBottom: 8 }}
   >
-    {COLUMNS.filter(({ kind }) => kind !== "id").map(({ name }) => (
-      <YStack key={name}>
-        <Text kind="tag">{name}</Text>
-        <Text kind="note" color="$text">
-          {rows.map((row) => row[name].replace(/\s+/g, " ") || "–").join("\n")}
-        </Text>
-      </YStack>
-    ))}
+    {[...CHILD_COLUMNS, ...HOUSEHOLD_COLUMNS]
+      .filter(({ kind }) => kind !== "id")
+      .map(({ name }) => (
+        <YStack key={name}>
+          <Text kind="tag">{name}</Text>
+          <Text kind="note" color="$text">
+            {rows.map((row) => row[name].replace(/\s+/g, " ") || "–").join("\n")}
+          </Text>
+        </YStack>
+      ))}
   </ScrollView>
 );
 
@@ -50,12 +54,11 @@ export function CheckBeforeSending({ preview: { draftsLeftOut, secondLooks, firs
 
   return (
     <Card title="Check before sending" hue="amber">
-      {firstRows.length > 0 && <FirstRows rows={firstRows} />}
       {draftsLeftOut > 0 && (
         <Notice
           hue="amber"
-          text={`${countOf(draftsLeftOut, "unfinished draft")} left out.`}
-          onPress={() => go.to(ROUTES.households, { group: "toFinish" })}
+          text={`${countOf(draftsLeftOut, "draft")} left out.`}
+          onPress={() => go.to(ROUTES.households, { group: "draft" })}
         />
       )}
       {secondLooks.map((row) => (
@@ -68,6 +71,7 @@ export function CheckBeforeSending({ preview: { draftsLeftOut, secondLooks, firs
       ))}
       {unlisted > 0 && <Text kind="note">And {formatCount(unlisted)} more like these.</Text>}
       {draftsLeftOut + secondLooks.length === 0 && <Notice hue="green" text="Nothing looks odd." />}
+      {firstRows.length > 0 && <FirstRows rows={firstRows} />}
     </Card>
   );
 }

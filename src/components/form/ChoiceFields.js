@@ -1,7 +1,7 @@
 import { useError, useFormActions, useValue } from "../../hooks/useForm.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { OptionSheet } from "../OptionSheet.js";
-import { Chip, PillGroup, PillStrip } from "../Pill.js";
+import { Chip, PillGroup, Chips } from "../Pill.js";
 import { Select } from "../Select.js";
 import { Field } from "./Field.js";
 
@@ -32,11 +32,11 @@ export function SheetField({ options, mostUsed = [], ...field }) {
   const usual = mostUsed.flatMap((used) => options.filter(({ code }) => code === used));
 
   const chips = value === null && usual.length > 0 && (
-    <PillStrip>
+    <Chips>
       {usual.slice(0, MOST_USED_CHIPS).map((option) => (
         <Chip key={option.code} label={option.label} onPress={() => choose(option)} />
       ))}
-    </PillStrip>
+    </Chips>
   );
   return (
     <Field {...field} below={chips}>

@@ -1,8 +1,8 @@
 import { useFormActions, useFormState } from "../../hooks/useForm.js";
 import { foldName } from "../../utils/text.js";
-import { Chip, PillStrip } from "../Pill.js";
+import { Chip, Chips } from "../Pill.js";
 
-const MOST_OFFERS = 6;
+const MOST_OFFERS = 4;
 
 /** Chips that spare typing. `from(values)` gives `[{ label, fills }]`, where `fills` are field values. */
 export function Offers({ from }) {
@@ -21,11 +21,11 @@ export function Offers({ from }) {
 
   return (
     chips.length > 0 && (
-      <PillStrip>
+      <Chips>
         {chips.map(([label, spokenAs], place) => (
           <Chip key={label} label={label} spokenAs={spokenAs} onPress={() => take(place)} />
         ))}
-      </PillStrip>
+      </Chips>
     )
   );
 }

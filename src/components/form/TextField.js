@@ -18,7 +18,10 @@ const LONGEST_INPUT = 2 * MAX_TEXT_LENGTH;
 
 const asTyped = (text) => text;
 
-/** With `onDone`, the keyboard's action key submits the form; without, it moves on. */
+/**
+ * With `onDone`, the keyboard's action key submits the form; without, it moves on.
+ * `shape(text, before)` tidies what is typed.
+ */
 export function FieldInput({
   name,
   required,
@@ -27,9 +30,9 @@ export function FieldInput({
   onDone,
   ...input
 }) {
-  const { type, stopTyping, submit, walker } = useFormActions();
+  const { type, change, stopTyping, submit, walker } = useFormActions();
   const value = useValue(name);
-  const isInvalid = useError(name) !== undefined;
+  const error = useError(name);
   const [isFocused, setIsFocused] = useState(false);
   const keepInput = useMemo(() => walker.inputRef(name), [walker, name]);
   const finish = useAction(() => (onDone ? submit(onDone) : walker.moveOnFrom(name)));
@@ -37,21 +40,24 @@ export function FieldInput({
   function setFocus(hasFocus) {
     setIsFocused(hasFocus);
     walker.setFocused(hasFocus ? name : null);
-    if (!hasFocus) stopTyping();
+    if (hasFocus) return;
+    if (shape(value, "") !== value) change({ [name]: shape(value, "") });
+    stopTyping();
   }
 
   return (
     <Input
       ref={keepInput}
       value={value}
-      look={isInvalid ? "invalid" : isFocused && "focused"}
+      look={error ? "invalid" : isFocused && "focused"}
       aria-required={required}
+      accessibilityHint={error ?? (required ? "Required" : undefined)}
       maxLength={LONGEST_INPUT}
       enterKeyHint={onDone ? "done" : "next"}
       // The phone reads the first of these and the browser the second.
       submitBehavior="submit"
       blurOnSubmit={false}
-      onChangeText={(text) => type(name, shape(text))}
+      onChangeText={(text) => type(name, shape(text, value))}
       onFocus={() => setFocus(true)}
       onBlur={() => setFocus(false)}
       onSubmitEditing={() => void finish()}

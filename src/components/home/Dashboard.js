@@ -6,7 +6,7 @@ import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { useQuery } from "../../hooks/useQuery.js";
 import { WHOLE_DISTRICT } from "../area/AreaPicker.js";
-import { IconButton } from "../Button.js";
+import { Button, IconButton } from "../Button.js";
 import { HEADER_TEXT_GROWTH, HeaderBar } from "../Header.js";
 import { Icon, IconSquare } from "../Icon.js";
 import { Fill, Row } from "../Layout.js";
@@ -89,7 +89,15 @@ export function Dashboard({ action, children }) {
           ))}
         </TileGrid>
       </Scroll>
-      <Footer>{action}</Footer>
+      <Footer>
+        <Button
+          kind="outline"
+          icon="share-social"
+          label="Export"
+          onPress={() => go.to(ROUTES.export)}
+        />
+        {action}
+      </Footer>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { useServices } from "../../hooks/useApp.js";
+import { orderedFirst } from "../../utils/orderedFirst.js";
 import { formatCount } from "../../utils/text.js";
 import { toggled } from "../../utils/toggled.js";
+import { FilterBar } from "../FilterBar.js";
 import { asOptions, FilterPill } from "../FilterPill.js";
-import { TopBar } from "../Header.js";
 import { Pill, PillStrip } from "../Pill.js";
-import { SearchBox } from "../SearchBox.js";
 
 const GROUPS = {
   all: "All",
@@ -22,12 +22,15 @@ const CHILD_KINDS = {
   specialNeeds: "Has special needs",
 };
 
-export function HouseholdFilters({ filter, counts, onChange }) {
+export function HouseholdFilters({ filter, openedOn, counts, onChange }) {
   const { round } = useServices();
   return (
-    <TopBar>
-      <PillStrip inset={16}>
-        {Object.entries(GROUPS).map(([group, label]) => (
+    <FilterBar searchLabel="Search by head or number" onSearch={(search) => onChange({ search })}>
+      <PillStrip>
+        {orderedFirst(
+          Object.entries(GROUPS),
+          ([group]) => group === "all" || group === openedOn,
+        ).map(([group, label]) => (
           <Pill
             key={group}
             label={counts ? `${label} ${formatCount(counts[group])}` : label}
@@ -36,7 +39,7 @@ export function HouseholdFilters({ filter, counts, onChange }) {
           />
         ))}
       </PillStrip>
-      <PillStrip inset={16}>
+      <PillStrip>
         <FilterPill
           label="Village"
           value={filter.village}
@@ -54,7 +57,6 @@ export function HouseholdFilters({ filter, counts, onChange }) {
           />
         ))}
       </PillStrip>
-      <SearchBox label="Search by head or number" onChange={(search) => onChange({ search })} />
-    </TopBar>
+    </FilterBar>
   );
 }

@@ -1,16 +1,15 @@
-import { View } from "@tamagui/core";
 import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../../config/answers.js";
 import { ROUTES } from "../../config/routes.js";
 import { useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { useDeleteHousehold, useHousehold } from "../../hooks/useHousehold.js";
 import { useSheet } from "../../hooks/useSheet.js";
+import { Announced } from "../Announced.js";
 import { Button } from "../Button.js";
 import { Form } from "../form/Form.js";
 import { Wrap } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { Screen } from "../Screen.js";
-import { Text } from "../Text.js";
 import { ChildCards } from "./ChildCards.js";
 import { HouseholdFields } from "./HouseholdFields.js";
 import { SavedMark, SaveFailure } from "./SaveState.js";
@@ -26,12 +25,11 @@ function Buttons({ id, household: { standing, isReopened, complete } }) {
   return (
     <>
       <SaveFailure />
-      {(isCompleted || isReopened) && (
-        <View width="100%" aria-live="polite">
-          <Text kind="label" hue={isCompleted ? "green" : "amber"}>
-            {isCompleted ? "✓ This household is complete." : "Changed, so it is a draft again."}
-          </Text>
-        </View>
+      {isCompleted && (
+        <Announced width="100%" hue="green" message="✓ This household is complete." />
+      )}
+      {isReopened && (
+        <Announced width="100%" hue="amber" message="Changed, so it is a draft again." />
       )}
       <Button grow kind="outline" label={isDoneWith ? "Done" : "Save draft"} onPress={go.back} />
       {isDoneWith ? (
@@ -69,7 +67,7 @@ export function HouseholdForm({ id, opened }) {
           text={
             outcome
               ? [outcome.label, standing.visitNote].filter(Boolean).join(": ")
-              : "Could not survey this house?"
+              : "Nobody home, refused, no children?"
           }
           onPress={visitSheet.open}
         />
@@ -82,9 +80,8 @@ export function HouseholdForm({ id, opened }) {
         />
         <Wrap>
           <Button grow kind="quietDanger" label="Reset form" onPress={household.reset} />
-          {opened.household && (
-            <Button grow kind="quietDanger" label="Delete household" onPress={remove} />
-          )}
+
+          <Button grow kind="quietDanger" label="Delete household" onPress={remove} />
         </Wrap>
       </Form>
       {visitSheet.shown && (

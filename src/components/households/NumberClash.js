@@ -3,7 +3,7 @@ import { useError, useFormActions, useFormState } from "../../hooks/useForm.js";
 import { useFirstRead } from "../../hooks/useQuery.js";
 import { messageOf } from "../../utils/errors.js";
 import { ErrorText } from "../ErrorText.js";
-import { Chip, PillStrip } from "../Pill.js";
+import { Chip, Chips } from "../Pill.js";
 
 /** Says who has this number already. It waits for a pause, since 1 is on the way to 12. */
 export function NumberClash({ id }) {
@@ -19,12 +19,12 @@ export function NumberClash({ id }) {
     <>
       {!hasOwnError && <ErrorText message={clash.message} />}
       {clash.freeNumber && (
-        <PillStrip>
+        <Chips>
           <Chip
             label={`Use ${clash.freeNumber}`}
             onPress={() => change({ householdNo: clash.freeNumber })}
           />
-        </PillStrip>
+        </Chips>
       )}
     </>
   );

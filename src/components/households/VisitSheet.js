@@ -22,7 +22,7 @@ export function VisitSheet({ visit: { visitOutcome, visitNote }, onMark, onClose
     </>
   );
   return (
-    <Sheet title="Could not survey" onClose={onClose}>
+    <Sheet atTop title="Mark this visit" onClose={onClose}>
       <Form form={form} buttons={buttons}>
         <PillField
           name="visitOutcome"

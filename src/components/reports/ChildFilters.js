@@ -3,11 +3,11 @@ import { AGE_BANDS, READY_LISTS } from "../../config/childLists.js";
 import { REASONS } from "../../config/reasons.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useFirstRead } from "../../hooks/useQuery.js";
+import { orderedFirst } from "../../utils/orderedFirst.js";
+import { FilterBar } from "../FilterBar.js";
 import { asOptions, FilterPill } from "../FilterPill.js";
-import { TopBar } from "../Header.js";
 import { dotted } from "../ListCard.js";
 import { Pill, PillStrip } from "../Pill.js";
-import { SearchBox } from "../SearchBox.js";
 
 /** The filters that open a sheet. Each has its `options` at hand, or can `load` its names. */
 function useChoices(filter) {
@@ -53,18 +53,13 @@ export function useListTitle(filter) {
 }
 
 /** Those that the screen opened with come first, so that no filter is at work out of sight. */
-const openedFirst = (items, isOpenedWith) => [
-  ...items.filter(isOpenedWith),
-  ...items.filter((item) => !isOpenedWith(item)),
-];
-
 export function ChildFilters({ filter, openedWith, onChange }) {
-  const choices = openedFirst(useChoices(filter), ({ name }) => name in openedWith);
+  const choices = orderedFirst(useChoices(filter), ({ name }) => name in openedWith);
   const toggle = (name, code) => onChange({ [name]: filter[name] === code ? null : code });
   return (
-    <TopBar>
-      <PillStrip inset={16}>
-        {openedFirst(READY_LISTS.options, ({ code }) => code === openedWith.list).map(
+    <FilterBar searchLabel="Search by child's name" onSearch={(search) => onChange({ search })}>
+      <PillStrip>
+        {orderedFirst(READY_LISTS.options, ({ code }) => code === openedWith.list).map(
           ({ code, label }) => (
             <Pill
               key={code}
@@ -76,7 +71,7 @@ export function ChildFilters({ filter, openedWith, onChange }) {
           ),
         )}
       </PillStrip>
-      <PillStrip inset={16}>
+      <PillStrip>
         <Pill
           small
           role="checkbox"
@@ -97,7 +92,6 @@ export function ChildFilters({ filter, openedWith, onChange }) {
           />
         ))}
       </PillStrip>
-      <SearchBox label="Search by child's name" onChange={(search) => onChange({ search })} />
-    </TopBar>
+    </FilterBar>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from "../Layout.js";
 import { dotted } from "../ListCard.js";
 import { Text } from "../Text.js";
 
-const BarLine = ({ name, figure, parts, whole, note }) => (
+const BarLine = ({ name, figure, note, ...bar }) => (
   <YStack gap={3} accessible>
     <Row alignItems="flex-start">
       <Text kind="note" color="$text" flex={1}>
@@ -14,7 +14,7 @@ const BarLine = ({ name, figure, parts, whole, note }) => (
       </Text>
       <Text kind="label">{figure}</Text>
     </Row>
-    <Bar parts={parts} whole={whole} />
+    <Bar {...bar} />
     {note && <Text kind="meta">{note}</Text>}
   </YStack>
 );
@@ -29,6 +29,7 @@ export const CountBar = ({ name, row, rows, hue }) => (
     name={name}
     figure={formatCount(row.children)}
     parts={[{ hue, value: row.children }]}
+    isRelative
     whole={largest(rows, ({ children }) => children)}
   />
 );
@@ -38,16 +39,21 @@ export const RateBar = ({ name, row, rows }) => (
     name={name}
     figure={formatRate(row.outOfSchool, row.ofSchoolAge)}
     parts={[{ hue: "red", value: rateOf(row) }]}
+    isRelative
     whole={largest(rows, rateOf)}
     note={`${formatCount(row.outOfSchool)} of ${formatCount(row.ofSchoolAge)} aged 6–18`}
   />
 );
 
+/** A toddler who is not yet enrolled is no bad news. */
 export const StatusBar = ({ name, row }) => (
   <BarLine
     name={name}
     figure={formatCount(row.children)}
-    parts={EDUCATION_STATUSES.options.map(({ hue, total }) => ({ hue, value: row[total] }))}
+    parts={EDUCATION_STATUSES.options.map(({ hue, total }) => ({
+      hue: hue === "red" && row.ofSchoolAge === 0 ? "slate" : hue,
+      value: row[total],
+    }))}
     whole={row.children}
     note={dotted(
       ...EDUCATION_STATUSES.options.map(

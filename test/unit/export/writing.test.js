@@ -37,7 +37,7 @@ describe.each(FORMATS)("%s", (format) => {
     const { fileName, uri } = await exportOf(phone, request);
 
     expect(deviceTag).toMatch(/^[A-Z]{6}$/);
-    expect(fileName).toBe(`survey_demo-hura_${deviceTag}_20270105_0030.${format}`);
+    expect(fileName).toBe(`survey_WB-PURULIA-HURA_${deviceTag}_20270105_0030.${format}`);
     expect(uri.split("/").at(-1)).toBe(fileName);
   });
 
