@@ -39,6 +39,17 @@ export const DATABASE_CHECKS = {
     expectEqual(await sql.all("SELECT 1 WHERE 0"), []);
   },
 
+  async "text cast to a BLOB comes as UTF-8 bytes that a writer accepts"({ open, files, folder }) {
+    const sql = await open("a.db", KEY);
+    // expo-sqlite fetches the first row apart from the rest.
+    const rows = await sql.all("SELECT CAST('द' AS BLOB) AS bytes FROM json_each('[1, 2]')");
+    const writer = await files.openWriter(`${folder}a.csv`);
+    for (const { bytes } of rows) expectEqual(await writer.write(bytes), 3);
+    await writer.close();
+    const written = await readFile(files, `${folder}a.csv`);
+    expectEqual([...written], [0xe0, 0xa4, 0xa6, 0xe0, 0xa4, 0xa6]);
+  },
+
   async "run reports what it changed"({ open }) {
     const sql = await openFilled(open);
     const add = "INSERT INTO people(name) SELECT value FROM json_each(?)";
