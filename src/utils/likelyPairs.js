@@ -1,5 +1,6 @@
 import { areAlikeNames, canBeRelatives, nameDistance, readName } from "./alikeNames.js";
 import { pairCandidates } from "./pairCandidates.js";
+import { remembered } from "./remembered.js";
 import { foldName, toAsciiDigits } from "./text.js";
 
 // Four records of one child give all six pairs; hundreds give a chain, not every combination.
@@ -7,9 +8,12 @@ const MOST_PAIRS_LED = 3;
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 
+// A village has far fewer names than people.
+const nameOf = remembered(readName);
+
 function readRecord(child) {
-  const name = readName(child.childName);
-  const head = readName(child.headName ?? "");
+  const name = nameOf(child.childName);
+  const head = nameOf(child.headName ?? "");
   const door = foldName(toAsciiDigits(child.householdNo ?? "")).replace(/^0+/, "");
   const order = `${name.whole.outline} ${head.whole.outline} ${child.childId}`;
   return { child, name, head, door, order };
