@@ -15,9 +15,13 @@ export const toAsciiDigits = (text) =>
 // Pasted text often has a zero-width space or a direction mark at an end. A joiner there is spelling.
 const VISIBLE_PART = /[^\s\u200B\u200E\u200F\u2060](?:[^]*[^\s\u200B\u200E\u200F\u2060])?/;
 
+const NEEDS_MORE_THAN_TRIM = /[\0\u200B\u200E\u200F\u2060]/;
+
 // SQLite's text functions stop at a NUL.
+const visiblePart = (text) => VISIBLE_PART.exec(text.replaceAll("\0", ""))?.[0] ?? "";
+
 export const cleanText = (text) =>
-  VISIBLE_PART.exec(text.replaceAll("\0", ""))?.[0].normalize("NFC") ?? "";
+  (NEEDS_MORE_THAN_TRIM.test(text) ? visiblePart(text) : text.trim()).normalize("NFC");
 
 /** The same for two names that differ only in case, spacing, full stops or commas. */
 export const foldName = (name) =>

@@ -1,3 +1,4 @@
+import { NO_VALUE } from "../../utils/text.js";
 import { COLUMNS } from "../columns.js";
 import { typedText, valueText, visibleText } from "./cellText.js";
 import { createLabelFinder } from "./labels.js";
@@ -5,7 +6,6 @@ import { numberOf } from "./numbers.js";
 import { COLUMN_REJECTIONS } from "./rejections.js";
 
 const OUR_ID = /^[\da-f][\da-f-]*$/;
-const NO_VALUE = /^(-+|n\/?a|nan|null|none|nil|#(n\/a|ref!|value!|name\?))$/i;
 const LOST_SCRIPT = "???";
 const AGES = Array.from({ length: 100 }, (_, age) => String(age));
 

@@ -29,13 +29,20 @@ function rejectShape(record) {
   return rejection(record, reason, `${countOf(count, "cell")}, not ${WIDTH}`);
 }
 
+/** Most cells repeat the row above, and keep the value that it left in `values`. */
+function readChangedCells(cells, cellsAbove, readers, values) {
+  for (let index = WIDTH - 1; index >= 0; index--) {
+    const cell = cells[index];
+    if (cell !== cellsAbove[index]) values[index] = readers[index](cell);
+  }
+}
+
 /** Sorts records into `rows` in our own spelling, each ending in its line number, and `rejected`. */
 export function checkRows(records, { today, utcOffsetMinutes, order }) {
   const dateReaders = createDateReaders({ today, utcOffsetMinutes, order });
   const readers = cellReadersWith(dateReaders);
   const rows = [];
   const rejected = [];
-  // Most cells repeat the row above, and are not read again.
   let cellsAbove = COLUMNS.map(() => null);
   const values = [...cellsAbove, 0];
 
@@ -49,9 +56,7 @@ export function checkRows(records, { today, utcOffsetMinutes, order }) {
   function check(record) {
     const { cells } = record;
     if (record.isCut || cells.length !== WIDTH) return rejected.push(rejectShape(record));
-    for (let index = 0; index < WIDTH; index++) {
-      if (cells[index] !== cellsAbove[index]) values[index] = readers[index](cells[index]);
-    }
+    readChangedCells(cells, cellsAbove, readers, values);
     cellsAbove = cells;
     const unread = values.indexOf(null);
     if (unread >= 0) return rejected.push(rejectCell(record, unread));

@@ -12,18 +12,29 @@ const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
 
 const isTooLong = (cell) => Array.from(typedText(cell)).length > MAX_IMPORT_CELL_LENGTH;
 
+/** The parser outlives its call, so cells left in its `data` would slow every garbage collection. */
+function parseCells(texts, delimiter) {
+  const chunks = [];
+  Papa.parse([...texts, ""].join("\n"), {
+    delimiter,
+    newline: "\n",
+    chunk: ({ data }) => chunks.push(data.splice(0)),
+  });
+  return chunks.pop();
+}
+
 /** Rows without quotes are parsed apart, since one quote turns papaparse's fast mode off. */
 function addCells(rows) {
   const batches = {};
-  for (const row of rows) {
+  rows.forEach((row) => {
     const batch = (batches[row.separator] ??= { plain: [], quoted: [] });
     (row.hasQuotes ? batch.quoted : batch.plain).push(row);
-  }
-  for (const [delimiter, { plain, quoted }] of Object.entries(batches)) {
+  });
+  for (const [separator, { plain, quoted }] of Object.entries(batches)) {
     for (const batch of [plain, quoted]) {
-      const text = batch.map((row) => row.text).join("\n");
-      const { data } = Papa.parse(`${text}\n`, { delimiter, newline: "\n" });
-      batch.forEach((row, index) => (row.cells = data[index]));
+      const texts = batch.map((row) => row.text);
+      const cells = parseCells(texts, separator);
+      batch.forEach((row, index) => (row.cells = cells[index]));
     }
   }
 }

@@ -93,6 +93,7 @@ export function createRowCutter() {
           hasOpenQuote: row.hasOpenQuote,
           hasLineEnd: end < all.length,
           spansLines,
+          cells: null,
         });
         if (spansLines) line += row.text.split(LINE_END).length - 1;
       }
