@@ -4,7 +4,7 @@ import { countOf, formatCount } from "../utils/text.js";
 export const CUT_SHORT = "This file is cut short: ask for it again.";
 
 export const rejectionLine = ([line, child, detail]) =>
-  [`Line ${line}`, child, detail && `"${detail}"`].filter(Boolean).join(" · ");
+  [`Line ${line}`, child, detail && detail !== child && `"${detail}"`].filter(Boolean).join(" · ");
 
 /** The opening of the text that an officer sends back to a surveyor. */
 export function reportOpening(file) {

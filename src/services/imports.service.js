@@ -21,7 +21,9 @@ import { createCheckpoint } from "../utils/progress.js";
 import { formatCount } from "../utils/text.js";
 
 // Smaller pieces take less memory, and more database calls.
-const PIECE_BYTES = 192 * 1024;
+const PIECE_BYTES = 384 * 1024;
+// A commit writes out most pages of the ID indexes, so small files share one.
+const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
 const NAMED_SENDERS = 2;
 const REPORT_PAGE = 5000;
 
@@ -31,6 +33,12 @@ function sendersText(names) {
   return (
     named.slice(0, NAMED_SENDERS).join(", ") + (more > 0 ? ` and ${formatCount(more)} more` : "")
   );
+}
+
+/** The first of these files, and as many more as may share its commit. */
+function firstBatchOf(waiting) {
+  let bytes = 0;
+  return waiting.filter(({ size }, at) => (bytes += size) <= SHARED_COMMIT_BYTES || at === 0);
 }
 
 /** The files that an officer receives. */
@@ -50,7 +58,7 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     async function onPiece({ rows, rejected, bytesRead }) {
       if (rows.length > 0) await storeRows(sql, seq, rows);
       if (rejected.length > 0) await insertRejections(sql, seq, rejected);
-      for (const row of rows) senders.add(row[AT.SurveyorName]);
+      rows.forEach((row) => senders.add(row[AT.SurveyorName]));
       counts.rowCount += rows.length;
       counts.rejected += rejected.length;
       await report(bytesRead);
@@ -70,34 +78,46 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     return seq;
   }
 
-  /** Whole or not at all. A refusal is kept too, for the officer to see and pass on. */
-  const storeOrRefuse = (file, report) =>
-    db
-      .write((sql) => store(sql, file, report))
-      .catch((error) => {
-        if (error.code !== "file_refused") throw error;
-        return db.write((sql) =>
-          insertImport(sql, {
-            fileName: file.name,
-            importedAt: timestampOf(clock),
-            refusal: error.message,
-          }),
-        );
+  /**
+   * Stores files up to the first that fails, each whole or not at all, and gives the `seq` of each.
+   * A refusal is kept too, for the officer to see and pass on.
+   */
+  async function storeBatch(batch) {
+    const stored = [];
+    try {
+      await db.write(async (sql) => {
+        for (const file of batch) stored.push(await store(sql, file, file.report));
       });
+      return stored;
+    } catch (error) {
+      const failedAt = Math.min(stored.length, batch.length - 1);
+      // The rollback also took out the files that were done.
+      const kept = [];
+      for (const file of batch.slice(0, failedAt))
+        kept.push(await db.write((sql) => store(sql, file, () => clock.yieldToScreen())));
+      if (error.code !== "file_refused") throw error;
+      const refused = {
+        fileName: batch[failedAt].name,
+        importedAt: timestampOf(clock),
+        refusal: error.message,
+      };
+      return [...kept, await db.write((sql) => insertImport(sql, refused))];
+    }
+  }
 
   /** Takes `[{ name, uri, size }]`, and gives each file's `seq` in the order that they went in. */
   async function addFiles(picked, progress) {
     const checkpoint = createCheckpoint(clock, progress);
-    const total = picked.reduce((sum, { size }) => sum + size, 0);
+    let total = 0;
+    const queue = newestFirst(picked).map((file, at) => {
+      const before = total;
+      const detail = `File ${at + 1} of ${picked.length}`;
+      total += file.size;
+      return { ...file, report: (bytesRead) => checkpoint(before + bytesRead, total, detail) };
+    });
     const added = [];
-    let done = 0;
-    for (const file of newestFirst(picked)) {
-      const detail = `File ${added.length + 1} of ${picked.length}`;
-      added.push(
-        await storeOrRefuse(file, (bytesRead) => checkpoint(done + bytesRead, total, detail)),
-      );
-      done += file.size;
-    }
+    while (added.length < queue.length)
+      added.push(...(await storeBatch(firstBatchOf(queue.slice(added.length)))));
     return added;
   }
 

@@ -10,16 +10,15 @@ const FIRST_KEY = firstKeyOf("$import");
 // A repeat of an older version is stored as one more, which takes room but changes no result.
 const VERSIONS_COMPARED = 8;
 
-const KNOWN_PLACES = `
-  SELECT json_group_array(key) FROM json_each(?)
-  WHERE (SELECT 1 FROM imported_rows WHERE child_id = value)`;
-
 /** The OFFSET keeps SQLite from working a column out again each time that it is named. */
 const once = (select) => `(${select} LIMIT -1 OFFSET 0)`;
 
-const ARRIVALS = once(`
-  SELECT arrived, arrived ->> ${AT.ChildID} AS child, arrived ->> ${LINE} AS line
-  FROM ${once("SELECT value AS arrived FROM json_each($rows)")}`);
+const ARRIVED = once("SELECT value AS arrived FROM json_each($rows)");
+const cellAt = (at) => `(arrived ->> '$[${at}]')`;
+
+const ARRIVALS = once(
+  `SELECT arrived, ${cellAt(AT.ChildID)} AS child, ${cellAt(LINE)} AS line FROM ${ARRIVED}`,
+);
 
 const SAME_VERSION = `SELECT seq FROM (
   SELECT seq, json_array(${CELLS}, line) AS stored FROM imported_rows
@@ -31,36 +30,38 @@ const INSERT_REPEATS = `
 
 const INSERT_VERSIONS = `
   INSERT INTO imported_rows (seq, ${CELLS})
-  SELECT ${FIRST_KEY} + (cells ->> '$[${LINE}]'), ${COLUMNS.map((_, at) => `cells ->> '$[${at}]'`).join(", ")}
-  FROM ${once("SELECT jsonb(value) AS cells FROM json_each($rows)")}`;
+  SELECT ${FIRST_KEY} + ${cellAt(LINE)}, ${COLUMNS.map((_, at) => cellAt(at)).join(", ")} FROM ${ARRIVED}`;
 
-const REPEATED_LINES = `
-  SELECT json_group_array(seq - ${FIRST_KEY}) FROM repeated_rows WHERE seq >= ${FIRST_KEY} + $line`;
+const INSERT_NEW_CHILDREN = `${INSERT_VERSIONS}
+  WHERE NOT EXISTS (SELECT 1 FROM imported_rows WHERE child_id = ${cellAt(AT.ChildID)})`;
 
-/** Notes those of `rows` that are already stored cell for cell, and gives their lines. */
-async function insertRepeats(sql, $import, rows) {
-  if (rows.length === 0) return new Set();
-  const { changes } = await sql.run(INSERT_REPEATS, { $import, $rows: JSON.stringify(rows) });
-  if (changes === 0) return new Set();
-  return new Set(await firstJson(sql, REPEATED_LINES, { $import, $line: rows[0][LINE] }));
+const STORED_LINES = `
+  SELECT json_group_array(seq - ${FIRST_KEY})
+  FROM (SELECT seq FROM imported_rows UNION ALL SELECT seq FROM repeated_rows)
+  WHERE seq >= ${FIRST_KEY} + $line`;
+
+const pieceOf = (rows) => ({ rows, json: JSON.stringify(rows) });
+
+/** Runs an `insert` that takes only some rows of a piece, and gives the rest. */
+async function insertSome(sql, insert, $import, piece) {
+  const { rows, json } = piece;
+  if (rows.length === 0) return piece;
+  const { changes } = await sql.run(insert, { $import, $rows: json });
+  if (changes === 0) return piece;
+  if (changes === rows.length) return pieceOf([]);
+  const stored = new Set(await firstJson(sql, STORED_LINES, { $import, $line: rows[0][LINE] }));
+  return pieceOf(rows.filter((row) => !stored.has(row[LINE])));
 }
 
 /** Stores a piece of the newest import, and marks what `settle` must judge. Most rows need nothing. */
 export async function storeRows(sql, $import, rows) {
-  const childIds = rows.map((row) => row[AT.ChildID]);
-  const known = (await firstJson(sql, KNOWN_PLACES, [JSON.stringify(childIds)])).map(
-    (at) => rows[at],
-  );
-  const repeated = await insertRepeats(sql, $import, known);
-  const unrepeated = (some) =>
-    repeated.size > 0 ? some.filter((row) => !repeated.has(row[LINE])) : some;
-
-  if (repeated.size < rows.length)
-    await sql.run(INSERT_VERSIONS, { $import, $rows: JSON.stringify(unrepeated(rows)) });
+  const known = await insertSome(sql, INSERT_NEW_CHILDREN, $import, pieceOf(rows));
+  const differing = await insertSome(sql, INSERT_REPEATS, $import, known);
+  if (differing.rows.length > 0) await sql.run(INSERT_VERSIONS, { $import, $rows: differing.json });
   await unsettleRevisited(sql, $import, rows);
 
-  const hasChildTwice = new Set(childIds).size < rows.length;
-  const lines = unrepeated(hasChildTwice ? rows : known).map((row) => row[LINE]);
+  const hasChildTwice = new Set(rows.map((row) => row[AT.ChildID])).size < rows.length;
+  const lines = (hasChildTwice ? rows : differing.rows).map((row) => row[LINE]);
   if (lines.length === 0) return;
   await unsettleRows(sql, `seq IN (SELECT ${FIRST_KEY} + value FROM json_each($lines))`, {
     $import,

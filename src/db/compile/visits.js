@@ -32,11 +32,11 @@ export function unsettleRevisited(sql, $import, rows) {
   const { HouseholdID, SurveyedAt } = AT;
   const firstLines = [];
   let above = [];
-  for (const row of rows) {
+  rows.forEach((row) => {
     if (row[HouseholdID] !== above[HouseholdID] || row[SurveyedAt] !== above[SurveyedAt])
       firstLines.push(row[LINE]);
     above = row;
-  }
+  });
   return unsettleHouseholds(sql, REVISITED, { $import, $lines: JSON.stringify(firstLines) });
 }
 

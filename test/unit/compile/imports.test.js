@@ -89,6 +89,32 @@ describe("whole or not at all", () => {
     expect(await officer.countedIds()).toEqual(["b"]);
   });
 
+  test("refusals among small files keep the files before and after them, in order", async () => {
+    const results = await officer.pick([
+      fileOf("1.csv", [row("a")]),
+      fileOf("2.csv", [row("a"), row("b")]),
+      { name: "3.pdf", content: "%PDF-1.7" },
+      fileOf("4.csv", [row("c")]),
+      { name: "5.csv", content: "" },
+    ]);
+    expect(results).toMatchObject([
+      { fileName: "1.csv", accepted: 1 },
+      { fileName: "2.csv", accepted: 1, duplicates: 1 },
+      { fileName: "3.pdf", refusal: expect.stringContaining("PDF") },
+      { fileName: "4.csv", accepted: 1 },
+      { fileName: "5.csv", refusal: expect.stringContaining("empty") },
+    ]);
+    expect(await officer.imports.list(ALL)).toHaveLength(5);
+    expect(await officer.countedIds()).toEqual(["a", "b", "c"]);
+  });
+
+  test("a file that cannot be opened keeps the files before it", async () => {
+    injectFaults(officer.device).failNext("files.openReader", "error", { skip: 1 });
+    const files = ["a", "b", "c"].map((id) => fileOf(`${id}.csv`, [row(id)]));
+    await expect(officer.pick(files)).rejects.toThrow("native function");
+    expect(await officer.countedIds()).toEqual(["a"]);
+  });
+
   test("cancel keeps the files that were done, and no plain copy of any", async () => {
     const files = [
       fileOf("1.csv", [row("a")]),
@@ -155,6 +181,11 @@ describe("a file's result", () => {
       /cut short: ask for it again\.\s+Accepted: 1[^]*Line 3 · Child b · "Absent"/,
     );
     expect(await officer.compile.overview()).toMatchObject({ files: 1, cutShort: 1 });
+  });
+
+  test("gives a name once where the name is what is wrong", async () => {
+    const result = await officer.receive([row("a", { ChildName: "??? ???" })]);
+    expect(await textOf(result)).toContain("Line 2 · ??? ???\r\n");
   });
 
   test("says why a file was refused", async () => {
