@@ -21,7 +21,7 @@ import { createCheckpoint } from "../utils/progress.js";
 import { formatCount } from "../utils/text.js";
 
 // Smaller pieces take less memory, and more database calls.
-const PIECE_BYTES = 384 * 1024;
+const PIECE_BYTES = 360 * 1024;
 // A commit writes out most pages of the ID indexes, so small files share one.
 const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
 const NAMED_SENDERS = 2;

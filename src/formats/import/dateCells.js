@@ -5,7 +5,7 @@ import { dateParts } from "./dateParts.js";
 
 // Our own spelling, on a day that every year has. The rest takes the long way.
 const SURE_DATE =
-  "20\\d\\d-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30))";
+  "20\\d\\d-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)";
 const OUR_DATE = new RegExp(`^${SURE_DATE}$`);
 const OUR_TIMESTAMP = new RegExp(
   `^${SURE_DATE}T(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\+0\\d:[0-5]\\d$`,

@@ -6,6 +6,8 @@ import { readText } from "./readText.js";
 import { refuse } from "./refusals.js";
 import { createRowCutter } from "./rowCutter.js";
 
+// Long strings outlive quick garbage collections, so a piece is decoded and parsed in parts.
+const TEXT_BYTES = 60 * 1024;
 const DEVICE_TAG_LENGTH = 6;
 const LONGEST_TYPED_CELL = OTHER_PREFIX.length + MAX_TEXT_LENGTH;
 const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
@@ -73,13 +75,19 @@ const showsCut = ({ isCut, hasLineEnd, text }) => isCut || (!hasLineEnd && text.
 export async function readRecords(file, pieceBytes, onRecords) {
   const cutRows = createRowCutter();
   let cutShort = false;
-  await readText(file, pieceBytes, ({ text, bytesRead, isLast, endsInsideLetter }) => {
+  let records = [];
+  let bytesHandedOn = 0;
+  const textBytes = Math.min(pieceBytes, TEXT_BYTES);
+  await readText(file, textBytes, async ({ text, bytesRead, isLast, endsInsideLetter }) => {
     const rows = cutRows(text, isLast);
     addCells(rows);
-    const records = rows.filter(holdsValues);
-    records.forEach(checkShape);
+    const filled = rows.filter(holdsValues);
+    filled.forEach(checkShape);
+    records = records.concat(filled);
     cutShort ||= endsInsideLetter || rows.some(showsCut);
-    return onRecords(records, bytesRead);
+    if (!isLast && bytesRead - bytesHandedOn < pieceBytes) return;
+    await onRecords(records.splice(0), bytesRead);
+    bytesHandedOn = bytesRead;
   });
   return { cutShort };
 }
