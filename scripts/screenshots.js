@@ -1,0 +1,35 @@
+import { startBrowser } from "../test/support/browser.js";
+import buildSite from "../test/support/buildSite.js";
+import { TOURS } from "../test/support/tours.js";
+
+const FOLDER = "docs/pictures";
+const IN_THE_DOCS = [
+  "home",
+  "households",
+  "household",
+  "child",
+  "export",
+  "children",
+  "report",
+  "compile",
+  "file-result",
+  "changes",
+  "pairs",
+];
+const SETTLE_MS = 600;
+
+buildSite();
+const browser = await startBrowser();
+try {
+  for (const { path, walk } of TOURS) {
+    const user = await browser.openPhone({ path, deviceScaleFactor: 1.5 });
+    await walk(user, async (stop) => {
+      if (!IN_THE_DOCS.includes(stop)) return;
+      await user.page.waitForTimeout(SETTLE_MS);
+      await user.page.screenshot({ path: `${FOLDER}/${stop}.png` });
+      console.log(`${FOLDER}/${stop}.png`);
+    });
+  }
+} finally {
+  await browser.close();
+}
