@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGo } from "../hooks/useGo.js";
 import { IconButton } from "./Button.js";
 import { IconSquare } from "./Icon.js";
-import { Column, Fill } from "./Layout.js";
+import { Column, Fill, Row } from "./Layout.js";
 import { Text } from "./Text.js";
 
 const Band = styled(YStack, {
@@ -38,7 +38,7 @@ export const HEADER_TEXT_GROWTH = 1.3;
 
 const BackButton = () => <IconButton icon="arrow-back" label="Back" onPress={useGo().back} />;
 
-export function Header({ title, subtitle, icon, hue = "blue", back = true, action }) {
+export function Header({ title, subtitle, mark, icon, hue = "blue", back = true, action }) {
   return (
     <HeaderBar>
       {back && <BackButton />}
@@ -48,15 +48,18 @@ export function Header({ title, subtitle, icon, hue = "blue", back = true, actio
           kind="title"
           role="heading"
           aria-level={1}
-          numberOfLines={2}
+          numberOfLines={title.includes(" ") ? 2 : 1}
           maxFontSizeMultiplier={HEADER_TEXT_GROWTH}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text kind="meta" numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_GROWTH}>
-            {subtitle}
-          </Text>
+          <Row justifyContent="space-between">
+            <Text kind="meta" numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_GROWTH}>
+              {subtitle}
+            </Text>
+            {mark}
+          </Row>
         )}
       </Fill>
       {action}

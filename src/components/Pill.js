@@ -27,6 +27,7 @@ const TARGET = {
   minHeight: TOUCH_SIZE,
   minWidth: TOUCH_SIZE,
   maxWidth: "100%",
+  paddingVertical: 3,
   justifyContent: "center",
 };
 

@@ -12,10 +12,10 @@ export function createFieldWalker(names) {
   let focused = null;
 
   function reveal(name) {
-    const { scroller, top, height } = view;
-    frames.get(name)?.measureLayout(scroller.getInnerViewRef(), (_x, y, _width, fieldHeight) => {
-      const wanted = Math.min(y - ROOM_ABOVE, Math.max(top, y + fieldHeight + ROOM_BELOW - height));
-      if (wanted !== top) scroller.scrollTo({ y: Math.max(0, wanted) });
+    frames.get(name)?.measureLayout(view.scroller.getInnerViewRef(), (_x, y, _width, height) => {
+      const lowest = y + height + ROOM_BELOW - view.height;
+      view.top = Math.max(0, Math.min(y - ROOM_ABOVE, Math.max(view.top, lowest)));
+      view.scroller?.scrollTo({ y: view.top, animated: false });
     });
   }
 

@@ -64,13 +64,14 @@ export function createFormStore({ schema, defaultValues, walker, haptics }) {
       getValues: () => get().values,
 
       change(changes) {
-        take(changes);
+        take(changes, { typingIn: null });
         check();
       },
 
-      /** The check waits a moment, so that it never stands between a key and its letter. */
+      /** A field with no error is checked a moment later, so that nothing delays its letter. */
       type(name, text) {
         take({ [name]: text }, { typingIn: name, hasPaused: false });
+        if (name in get().errors) check();
         clearTimeout(timer);
         timer = setTimeout(() => {
           check();

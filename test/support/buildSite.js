@@ -9,6 +9,6 @@ export default function buildSite() {
   execFileSync(
     process.execPath,
     ["node_modules/expo/bin/cli", "export", "dev", "--platform", "web"],
-    { env, stdio: "pipe" },
+    { env, stdio: "pipe", encoding: "utf8" },
   );
 }

@@ -20,9 +20,9 @@ export function ChildForm({ householdId, id, opened }) {
   return (
     <Screen
       title={isSaved ? "Child" : "New child"}
-      subtitle={headName}
+      subtitle={headName || "New household"}
       icon="person"
-      action={<SavedMark word="Draft kept" />}
+      mark={<SavedMark word="Draft kept" />}
     >
       <Form form={form} buttons={buttons}>
         <IdentityCard headName={headName} isNew={typed.name === ""} />

@@ -6,7 +6,7 @@ import { countOf, formatCount } from "../../utils/text.js";
 import { dotted, ListCard } from "../ListCard.js";
 
 // Every file of a block starts alike. What tells them apart is the device tag and the time.
-const shortName = (fileName) => fileName.replace(/^survey_.*?_(?=[A-Z]{6}_)/, "…");
+const shortName = (fileName) => fileName.replace(/^survey_.*?_(?=[A-Z]{6}_)/, "");
 
 export function FileCard({ file }) {
   const go = useGo();

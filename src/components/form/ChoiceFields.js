@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { useError, useFormActions, useValue } from "../../hooks/useForm.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { OptionSheet } from "../OptionSheet.js";
@@ -11,9 +12,11 @@ const MOST_USED_CHIPS = 3;
 export function PillField({ options, ...field }) {
   const { change } = useFormActions();
   const value = useValue(field.name);
-  // A second tap takes back an answer that was never required.
-  const choose = (code) =>
+  function choose(code) {
+    Keyboard.dismiss();
+    // A second tap takes back an answer that was never required.
     change({ [field.name]: code === value && !field.required ? null : code });
+  }
   return (
     <Field {...field}>
       <PillGroup label={field.label} options={options} value={value} onChange={choose} />

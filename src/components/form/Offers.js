@@ -6,7 +6,7 @@ const MOST_OFFERS = 4;
 
 /** Chips that spare typing. `from(values)` gives `[{ label, fills }]`, where `fills` are field values. */
 export function Offers({ from }) {
-  const { change, stopTyping, getValues } = useFormActions();
+  const { change, getValues } = useFormActions();
   const labelsOf = (values) =>
     from(values)
       .slice(0, MOST_OFFERS)
@@ -14,10 +14,7 @@ export function Offers({ from }) {
   // As text, so that a key which leaves the same chips draws none of them again.
   const chips = JSON.parse(useFormState(({ values }) => JSON.stringify(labelsOf(values))));
 
-  function take(place) {
-    change(from(getValues())[place].fills);
-    stopTyping();
-  }
+  const take = (place) => change(from(getValues())[place].fills);
 
   return (
     chips.length > 0 && (

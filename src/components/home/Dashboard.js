@@ -91,6 +91,7 @@ export function Dashboard({ action, children }) {
       </Scroll>
       <Footer>
         <Button
+          grow
           kind="outline"
           icon="share-social"
           label="Export"

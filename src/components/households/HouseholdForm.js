@@ -58,7 +58,7 @@ export function HouseholdForm({ id, opened }) {
       title="Household"
       subtitle={`${HOUSEHOLD_STATES.labelOf(standing.state)} · ${opened.blockName}`}
       icon="home"
-      action={<SavedMark />}
+      mark={<SavedMark />}
     >
       <Form form={form} buttons={<Buttons id={id} household={household} />}>
         <Notice

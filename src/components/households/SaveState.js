@@ -3,6 +3,7 @@ import { useServices } from "../../hooks/useApp.js";
 import { useSaveState } from "../../hooks/useAutosave.js";
 import { messageOf } from "../../utils/errors.js";
 import { ErrorText } from "../ErrorText.js";
+import { HEADER_TEXT_GROWTH } from "../Header.js";
 import { Text } from "../Text.js";
 
 export function SavedMark({ word = "Saved" }) {
@@ -11,7 +12,7 @@ export function SavedMark({ word = "Saved" }) {
   const isSaved = useSaveState((state) => state !== before && state.status === "saved");
   return (
     isSaved && (
-      <Text kind="tag" hue="green" maxFontSizeMultiplier={1.3}>
+      <Text kind="tag" hue="green" flexShrink={0} maxFontSizeMultiplier={HEADER_TEXT_GROWTH}>
         ✓ {word}
       </Text>
     )
