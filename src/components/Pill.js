@@ -1,59 +1,70 @@
 import { styled } from "@tamagui/core";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet, Text } from "react-native";
+import { COLORS, HUES } from "../theme/colors.js";
+import { FONT_FAMILIES, sized } from "../theme/fonts.js";
 import { TOUCH_SIZE } from "../theme/index.js";
 import { Wrap } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
-import { Text } from "./Text.js";
 
-const Face = styled(Text, {
-  paddingHorizontal: 11,
-  paddingVertical: 9,
-  borderRadius: "$round",
-  borderWidth: 1.5,
-  borderColor: "$hint",
-  backgroundColor: "$surface",
-  textAlign: "center",
-  variants: {
-    small: { true: { paddingHorizontal: 12, paddingVertical: 6, borderWidth: 1 } },
-    offer: {
-      true: { color: "$blueInk", backgroundColor: "$blueTint", borderColor: "$bannerBorder" },
-    },
-    chosen: { true: { color: "$surface", backgroundColor: "$primary", borderColor: "$primary" } },
+// Not styled() parts: a form has dozens of pills, and Tamagui would work out each one's styles anew.
+const styles = StyleSheet.create({
+  // A thumb high, though the pill inside it is slimmer.
+  target: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: "100%",
+    paddingVertical: 3,
+    justifyContent: "center",
   },
+  face: {
+    paddingHorizontal: 11,
+    paddingVertical: 9,
+    borderRadius: 24,
+    borderWidth: 1.5,
+    borderColor: COLORS.hint,
+    backgroundColor: COLORS.surface,
+    color: COLORS.text,
+    fontFamily: FONT_FAMILIES.semibold,
+    textAlign: "center",
+    ...sized(14),
+  },
+  small: { paddingVertical: 6, borderWidth: 1 },
+  offer: {
+    color: HUES.blue.ink,
+    backgroundColor: HUES.blue.tint,
+    borderColor: COLORS.bannerBorder,
+  },
+  chosen: { color: COLORS.surface, backgroundColor: COLORS.primary, borderColor: COLORS.primary },
 });
 
-// The target is a thumb high, though the pill inside it is slimmer.
-const TARGET = {
-  minHeight: TOUCH_SIZE,
-  minWidth: TOUCH_SIZE,
-  maxWidth: "100%",
-  paddingVertical: 3,
-  justifyContent: "center",
-};
-
-export const Pill = ({ label, chosen, small, role = "radio", spokenAs = label, hint, onPress }) => (
+export const Pill = ({
+  label,
+  chosen,
+  small,
+  offer,
+  role = "radio",
+  spokenAs = label,
+  hint,
+  onPress,
+}) => (
   <Tappable
-    accessibilityHint={hint}
     role={role}
     label={spokenAs}
+    accessibilityHint={hint}
     aria-checked={role === "button" ? undefined : chosen}
     onPress={onPress}
-    style={TARGET}
+    style={styles.target}
   >
-    <Face kind="label" small={small} chosen={chosen}>
+    <Text
+      style={[styles.face, small && styles.small, offer && styles.offer, chosen && styles.chosen]}
+    >
       {label}
-    </Face>
+    </Text>
   </Tappable>
 );
 
 /** Something offered, which one tap fills in. */
-export const Chip = ({ label, spokenAs = label, onPress }) => (
-  <Tappable label={spokenAs} onPress={onPress} style={TARGET}>
-    <Face kind="label" small offer>
-      {label}
-    </Face>
-  </Tappable>
-);
+export const Chip = (pill) => <Pill small offer role="button" {...pill} />;
 
 export const PillGroup = ({ label, options, value, onChange }) => (
   <Chips role="radiogroup" aria-label={label}>

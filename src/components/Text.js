@@ -1,8 +1,6 @@
 import { styled, Text as TamaguiText } from "@tamagui/core";
+import { sized } from "../theme/fonts.js";
 import { byHue } from "../theme/index.js";
-
-// Lines are half as high again as their letters, so that no Indian script's vowel sign is clipped.
-const sized = (fontSize) => ({ fontSize, lineHeight: Math.ceil(fontSize * 1.5) });
 
 export const Text = styled(TamaguiText, {
   fontFamily: "$body",

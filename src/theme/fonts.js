@@ -16,3 +16,6 @@ export const FONT_FAMILIES = {
   semibold: family("Inter_600SemiBold"),
   bold: family("Inter_700Bold"),
 };
+
+// Lines are half as high again as their letters, so that no Indian script's vowel sign is clipped.
+export const sized = (fontSize) => ({ fontSize, lineHeight: Math.ceil(fontSize * 1.5) });

@@ -16,17 +16,20 @@ export const toAsciiDigits = (text) =>
 const VISIBLE_PART = /[^\s\u200B\u200E\u200F\u2060](?:[^]*[^\s\u200B\u200E\u200F\u2060])?/;
 
 const NEEDS_MORE_THAN_TRIM = /[\0\u200B\u200E\u200F\u2060]/;
+const BEYOND_ASCII = /[^ -~]/;
 
 // SQLite's text functions stop at a NUL.
 const visiblePart = (text) => VISIBLE_PART.exec(text.replaceAll("\0", ""))?.[0] ?? "";
 
-export const cleanText = (text) =>
-  (NEEDS_MORE_THAN_TRIM.test(text) ? visiblePart(text) : text.trim()).normalize("NFC");
+export function cleanText(text) {
+  // On Android each normalize() is a call into Java.
+  if (!BEYOND_ASCII.test(text)) return text.trim();
+  return (NEEDS_MORE_THAN_TRIM.test(text) ? visiblePart(text) : text.trim()).normalize("NFC");
+}
 
 /** The same for two names that differ only in case, spacing, full stops or commas. */
 export const foldName = (name) =>
-  name
-    .normalize("NFC")
+  cleanText(name)
     .toLowerCase()
     .replace(/[\s.,]+/g, "");
 

@@ -18,8 +18,14 @@ export const findImport = (sql, seq) => firstRow(sql, `${FILES} WHERE seq = ?`, 
 export const listImports = (sql, page, fromSeq) =>
   sql.all(`${FILES} WHERE seq >= ? ORDER BY seq DESC ${pageSql(page)}`, [fromSeq]);
 
+/** A cut file stops counting once a whole one of its name has come. */
 export const countImports = (sql) =>
-  firstRow(sql, "SELECT count(*) AS files, ifnull(sum(cut_short), 0) AS cutShort FROM imports");
+  firstRow(
+    sql,
+    `SELECT count(*) AS files, count(*) FILTER (WHERE cut_short AND file_name NOT IN (
+      SELECT file_name FROM imports WHERE NOT cut_short AND refusal IS NULL)) AS cutShort
+    FROM imports`,
+  );
 
 export const insertImport = async (sql, file) =>
   (await insertRecord(sql, "imports", file)).lastInsertRowId;

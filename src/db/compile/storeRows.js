@@ -14,7 +14,7 @@ const VERSIONS_COMPARED = 8;
 const once = (select) => `(${select} LIMIT -1 OFFSET 0)`;
 
 const ARRIVED = once("SELECT value AS arrived FROM json_each($rows)");
-const cellAt = (at) => `(arrived ->> '$[${at}]')`;
+const cellAt = (at) => `json_extract(arrived, '$[${at}]')`;
 
 const ARRIVALS = once(
   `SELECT arrived, ${cellAt(AT.ChildID)} AS child, ${cellAt(LINE)} AS line FROM ${ARRIVED}`,
@@ -28,9 +28,11 @@ const INSERT_REPEATS = `
   INSERT INTO repeated_rows SELECT ${FIRST_KEY} + line, version
   FROM ${once(`SELECT line, (${SAME_VERSION}) AS version FROM ${ARRIVALS}`)} WHERE version IS NOT NULL`;
 
+// OR FAIL spares a journal for the statement: the whole file is rolled back anyway.
 const INSERT_VERSIONS = `
-  INSERT INTO imported_rows (seq, ${CELLS})
-  SELECT ${FIRST_KEY} + ${cellAt(LINE)}, ${COLUMNS.map((_, at) => cellAt(at)).join(", ")} FROM ${ARRIVED}`;
+  INSERT OR FAIL INTO imported_rows (seq, ${CELLS})
+  SELECT ${FIRST_KEY} + ${cellAt(LINE)}, ${COLUMNS.map((_, at) => cellAt(at)).join(", ")}
+  FROM ${once("SELECT jsonb(value) AS arrived FROM json_each($rows)")}`;
 
 const INSERT_NEW_CHILDREN = `${INSERT_VERSIONS}
   WHERE NOT EXISTS (SELECT 1 FROM imported_rows WHERE child_id = ${cellAt(AT.ChildID)})`;

@@ -181,6 +181,9 @@ describe("a file's result", () => {
       /cut short: ask for it again\.\s+Accepted: 1[^]*Line 3 · Child b · "Absent"/,
     );
     expect(await officer.compile.overview()).toMatchObject({ files: 1, cutShort: 1 });
+
+    await officer.pick([{ name: "cut.csv", content: csvOf([row("a"), row("c")]) }]);
+    expect(await officer.compile.overview()).toMatchObject({ files: 2, cutShort: 0 });
   });
 
   test("gives a name once where the name is what is wrong", async () => {
