@@ -45,6 +45,11 @@ export default {
         ...neverTransformed,
       ],
     },
-    { ...inNode, displayName: "browser", globalSetup: "<rootDir>/test/support/buildSite.js", testMatch: ["<rootDir>/test/browser/**/*.test.js"] },
+    {
+      ...inNode,
+      displayName: "browser",
+      globalSetup: "<rootDir>/test/support/buildSite.js",
+      testMatch: ["<rootDir>/test/browser/**/*.test.js"],
+    },
   ],
 };

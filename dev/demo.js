@@ -39,11 +39,11 @@ async function demoSurveyor(services, households = 48) {
 }
 
 /** A block's files as they really come: with a correction, a house visited twice and a few mishaps. */
-function blockFiles() {
+function blockFiles(householdsEach) {
   const rounds = TEACHERS.map(([surveyorName, deviceTag], teacher) => [
     ...sampleHouseholds({
       seed: teacher + 1,
-      households: 60,
+      households: householdsEach,
       vary: (number) => ({
         surveyorName,
         deviceTag,
@@ -76,14 +76,18 @@ function blockFiles() {
   }));
 }
 
-async function demoOfficer(services) {
-  await setUpLogin(services, { ...TEST_LOGINS.officer, area: TEST_LOGINS.surveyor.area });
-  for (const { name, text } of blockFiles()) {
+export async function importBlockFiles(services, householdsEach) {
+  for (const { name, text } of blockFiles(householdsEach)) {
     const { uri } = await services.outbox.write(name, (append) => append(text));
     await services.imports.addPicked([
       { name, uri, size: await services.device.files.sizeOf(uri) },
     ]);
   }
+}
+
+async function demoOfficer(services) {
+  await setUpLogin(services, { ...TEST_LOGINS.officer, area: TEST_LOGINS.surveyor.area });
+  await importBlockFiles(services, 60);
 }
 
 /** Each fills a fresh install with invented data. */

@@ -1,0 +1,49 @@
+import fs from "node:fs";
+import { DEMOS, importBlockFiles } from "../dev/demo.js";
+import { TEST_LOGINS, TEST_PIN } from "../dev/logins.js";
+import { EVERY_ROW } from "../src/config/limits.js";
+import { MIGRATIONS } from "../src/db/migrations/index.js";
+import { BLANK_CHILD } from "../src/schemas/child.js";
+import { createServices } from "../src/services/index.js";
+import { createNodeDevice } from "../test/stand-ins/node/index.js";
+import { contentsOf, FORMATS_FOLDER } from "../test/support/storedFormat.js";
+
+// Keeps a database, a backup and exports of this release, which every later one must open whole.
+
+const folder = `${FORMATS_FOLDER}/schema-${MIGRATIONS.length}`;
+if (fs.existsSync(folder))
+  throw new Error(`${folder} exists, and a released format is never made again.`);
+
+const device = createNodeDevice({ folder });
+const services = createServices(device);
+const { round, children, exports, profile, decisions, compile, pairs, access, backups } = services;
+const keep = (name, { uri }) => fs.copyFileSync(uri, `${folder}/${name}`);
+const keepJson = (name, value) =>
+  fs.writeFileSync(`${folder}/${name}`, `${JSON.stringify(value)}\n`);
+
+await DEMOS.surveyor(services, 12);
+const [draft] = await round.list(EVERY_ROW, { group: "toFinish" });
+await children.keepUnfinished(
+  { householdId: draft.id, id: device.crypto.uuid() },
+  { ...BLANK_CHILD, name: "মমতা", dob: "04/03" },
+);
+keep("survey.csv", await exports.create({ format: "csv", scope: "all" }));
+keep("survey.xlsx", await exports.create({ format: "xlsx", scope: "all" }));
+
+await profile.edit({ ...TEST_LOGINS.surveyor.profile, role: "officer", currentPin: TEST_PIN });
+await importBlockFiles(services, 8);
+await decisions.decideChange("replace", (await decisions.changes(EVERY_ROW))[0].seq);
+await decisions.decideGone("leave_out");
+const [right, misspelt] = await compile.blocks();
+await compile.mergeBlock(misspelt.blockKey, right.blockKey);
+await pairs.search();
+const [{ first, second }] = await pairs.list(EVERY_ROW);
+await decisions.decidePair([first.ChildID, second.ChildID], second.ChildID);
+
+const { code, confirm } = await access.offerRecoveryCode(TEST_PIN);
+await confirm(code);
+keepJson("contents.json", await contentsOf(services, TEST_PIN));
+keep("backup.dehleez", await backups.create());
+await services.session.close();
+keepJson("keys.json", { pin: TEST_PIN, code, keystore: [...device.secrets.entries] });
+fs.rmSync(device.files.cacheDir, { recursive: true });
