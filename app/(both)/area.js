@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { areaOf, AreaPicker } from "../../src/components/area/AreaPicker.js";
+import { AreaPicker } from "../../src/components/area/AreaPicker.js";
 import { Button } from "../../src/components/Button.js";
 import { Card } from "../../src/components/Card.js";
 import { Notice } from "../../src/components/Notice.js";
 import { Footer, Screen, Scroll } from "../../src/components/Screen.js";
 import { useAsk, useHome, useProfile, useServices, useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
+import { areaOf, inSameBlock } from "../../src/utils/areas.js";
 import { countOf } from "../../src/utils/text.js";
 
 export default function Area() {
@@ -19,11 +20,8 @@ export default function Area() {
   const isOfficer = profile.role === "officer";
 
   async function agreesAboutDrafts() {
-    const isSame =
-      area.districtCode === profile.activeDistrictCode &&
-      area.blockCode === profile.activeBlockCode;
     const { draft } = await round.counts();
-    if (isOfficer || isSame || draft === 0) return true;
+    if (isOfficer || inSameBlock(area, areaOf(profile)) || draft === 0) return true;
     return ask({
       title: "Change the area?",
       message: `You have ${countOf(draft, "draft household")}. Drafts keep their original area. Only new households will be in ${area.blockName}.`,

@@ -2,7 +2,6 @@ import { Bar } from "../../src/components/Bar.js";
 import { Button } from "../../src/components/Button.js";
 import { Card } from "../../src/components/Card.js";
 import { EmptyState } from "../../src/components/EmptyState.js";
-import { dotted } from "../../src/components/ListCard.js";
 import { Loaded } from "../../src/components/Loaded.js";
 import { PrintButtons } from "../../src/components/reports/PrintButtons.js";
 import { ReportTables } from "../../src/components/reports/ReportTables.js";
@@ -12,7 +11,7 @@ import { ROUTES } from "../../src/config/routes.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
 import { useQuery } from "../../src/hooks/useQuery.js";
-import { countOfChildren, formatRate } from "../../src/utils/text.js";
+import { countOfChildren, dotted, formatRate } from "../../src/utils/text.js";
 
 function OutOfSchool({ totals: { outOfSchool, ofSchoolAge } }) {
   const go = useGo();

@@ -1,10 +1,9 @@
 import { QuestionList } from "../../src/components/compile/QuestionList.js";
 import { Details } from "../../src/components/Details.js";
-import { dotted } from "../../src/components/ListCard.js";
-import { addressOf } from "../../src/components/reports/ChildCard.js";
+import { addressOf } from "../../src/components/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { formatTimestamp } from "../../src/utils/dates.js";
-import { countOf } from "../../src/utils/text.js";
+import { countOf, dotted } from "../../src/utils/text.js";
 
 const VERDICTS = [
   { verdict: "keep", one: "Keep", all: "Keep all", effect: "they stay in the totals." },

@@ -1,9 +1,9 @@
 import { Button } from "../../src/components/Button.js";
 import { EmptyState } from "../../src/components/EmptyState.js";
 import { ListCard } from "../../src/components/ListCard.js";
-import { addressOf } from "../../src/components/reports/ChildCard.js";
 import { Screen } from "../../src/components/Screen.js";
 import { VirtualList } from "../../src/components/VirtualList.js";
+import { addressOf } from "../../src/components/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { usePagedQuery } from "../../src/hooks/usePagedQuery.js";
 

@@ -4,7 +4,6 @@ import { Card } from "../../src/components/Card.js";
 import { SideBySide } from "../../src/components/compile/SideBySide.js";
 import { EmptyState } from "../../src/components/EmptyState.js";
 import { Wrap } from "../../src/components/Layout.js";
-import { dotted } from "../../src/components/ListCard.js";
 import { Loaded } from "../../src/components/Loaded.js";
 import { Notice } from "../../src/components/Notice.js";
 import { Screen } from "../../src/components/Screen.js";
@@ -14,6 +13,7 @@ import { useRunJob, useServices } from "../../src/hooks/useApp.js";
 import { usePagedQuery } from "../../src/hooks/usePagedQuery.js";
 import { useQuery } from "../../src/hooks/useQuery.js";
 import { formatDate } from "../../src/utils/dates.js";
+import { dotted } from "../../src/utils/text.js";
 
 const TABS = [
   { code: false, label: "To decide" },

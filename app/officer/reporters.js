@@ -1,15 +1,16 @@
 import { useState } from "react";
 import { EmptyState } from "../../src/components/EmptyState.js";
-import { countsText } from "../../src/components/export/PastExport.js";
-import { dotted, ListCard } from "../../src/components/ListCard.js";
+import { ListCard } from "../../src/components/ListCard.js";
 import { Screen } from "../../src/components/Screen.js";
 import { Tabs } from "../../src/components/Tabs.js";
 import { VirtualList } from "../../src/components/VirtualList.js";
+import { countsText } from "../../src/components/wording.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
 import { useQuery } from "../../src/hooks/useQuery.js";
 import { formatDate } from "../../src/utils/dates.js";
+import { dotted, NOT_GIVEN } from "../../src/utils/text.js";
 
 const TABS = [
   { code: "surveyor", label: "By surveyor" },
@@ -27,7 +28,7 @@ function ReporterList({ by }) {
   const renderRow = (row) => (
     <ListCard
       hue="blue"
-      title={dotted(row.name || "Not given", row.shownWithin)}
+      title={dotted(row.name || NOT_GIVEN, row.shownWithin)}
       lines={[
         countsText({ householdCount: row.households, childCount: row.children }),
         row.lastSurveyedOn ? `Last survey ${formatDate(row.lastSurveyedOn)}` : "Only drafts",

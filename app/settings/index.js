@@ -1,8 +1,8 @@
-import { WHOLE_DISTRICT } from "../../src/components/area/AreaPicker.js";
-import { dotted, ListCard } from "../../src/components/ListCard.js";
+import { ListCard } from "../../src/components/ListCard.js";
 import { Loaded } from "../../src/components/Loaded.js";
 import { Screen, Scroll } from "../../src/components/Screen.js";
 import { Heading } from "../../src/components/Text.js";
+import { WHOLE_DISTRICT } from "../../src/components/wording.js";
 import { ROLES } from "../../src/config/answers.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { useProfile, useServices } from "../../src/hooks/useApp.js";
@@ -10,6 +10,7 @@ import { useGo } from "../../src/hooks/useGo.js";
 import { useQuery } from "../../src/hooks/useQuery.js";
 import { useShare } from "../../src/hooks/useShare.js";
 import { formatTimestamp } from "../../src/utils/dates.js";
+import { dotted } from "../../src/utils/text.js";
 
 function SafeKeeping({ hasCode }) {
   const { backups, profile } = useServices();

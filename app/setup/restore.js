@@ -4,10 +4,10 @@ import { CodeField, NewPinFields } from "../../src/components/access/PinFields.j
 import { Button } from "../../src/components/Button.js";
 import { Card } from "../../src/components/Card.js";
 import { EmptyState } from "../../src/components/EmptyState.js";
-import { dotted, ListCard } from "../../src/components/ListCard.js";
+import { ListCard } from "../../src/components/ListCard.js";
 import { Screen, Scroll } from "../../src/components/Screen.js";
 import { useRunJob, useServices, useSession } from "../../src/hooks/useApp.js";
-import { formatBytes } from "../../src/utils/text.js";
+import { dotted, formatBytes } from "../../src/utils/text.js";
 
 export default function Restore() {
   const { filePicker } = useServices().device;

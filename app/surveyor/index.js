@@ -1,15 +1,13 @@
 import { ChildCounts } from "../../src/components/home/ChildCounts.js";
 import { Dashboard } from "../../src/components/home/Dashboard.js";
 import { RoundAlerts } from "../../src/components/home/RoundAlerts.js";
-import {
-  NewHouseholdButton,
-  NO_HOUSEHOLDS,
-} from "../../src/components/households/NewHouseholdButton.js";
+import { NewHouseholdButton } from "../../src/components/households/NewHouseholdButton.js";
 import { Wrap } from "../../src/components/Layout.js";
 import { Loaded } from "../../src/components/Loaded.js";
 import { Notice } from "../../src/components/Notice.js";
 import { Heading, Text } from "../../src/components/Text.js";
 import { CountTile, TileGrid } from "../../src/components/Tiles.js";
+import { NO_HOUSEHOLDS } from "../../src/components/wording.js";
 import { HOUSEHOLD_STATES } from "../../src/config/answers.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { useServices, useSession } from "../../src/hooks/useApp.js";

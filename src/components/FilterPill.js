@@ -1,17 +1,15 @@
 import { useState } from "react";
+import { NOT_GIVEN } from "../utils/text.js";
 import { OptionSheet } from "./OptionSheet.js";
 import { Pill } from "./Pill.js";
 
 const ANY = { code: null, label: "All" };
 
-export const asOptions = (names) =>
-  names.map((name) => ({ code: name, label: name || "Not given" }));
-
 /** A pill that opens a sheet of `getOptions()`. `shown` is the chosen option's label, if not its code. */
 export function FilterPill({
   label,
   value = null,
-  shown = value || "Not given",
+  shown = value || NOT_GIVEN,
   getOptions,
   onChange,
 }) {

@@ -85,6 +85,3 @@ export function ListCard({
     </View>
   );
 }
-
-/** "No. 12 · Dubra", from the parts that are given. */
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

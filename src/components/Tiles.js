@@ -7,6 +7,7 @@ import { IconSquare } from "./Icon.js";
 import { Wrap } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
+import { onTwoLines } from "./wording.js";
 
 const Face = styled(CardFrame, {
   flexGrow: 1,
@@ -17,9 +18,6 @@ const Face = styled(CardFrame, {
 const HALF_GAP = 4;
 
 export const TileGrid = styled(XStack, { flexWrap: "wrap", margin: -HALF_GAP });
-
-/** Breaks a label before its last word, so that only large text makes its cell wider than its share. */
-export const onTwoLines = (label) => label.replace(/ (\S+)$/, "\n$1");
 
 const Tile = ({ label, hue, across, onPress, ...face }) => (
   <Tappable

@@ -1,4 +1,6 @@
+import { EDUCATION_STATUSES, SPECIAL_NEEDS } from "./answers.js";
 import { defineCodeList } from "./codeList.js";
+import { MAX_CHILD_AGE } from "./limits.js";
 
 export const AGE_BANDS = defineCodeList(
   [
@@ -18,3 +20,12 @@ export const READY_LISTS = defineCodeList([
   ["due_to_start", "Five-year-olds due to start school", { kind: "notEnrolled", ages: [5, 5] }],
   ["from_drafts", "From drafts", { kind: "fromDraft" }],
 ]);
+
+/** No form takes such an age, but a retyped file can hold one, and a table must still add up. */
+export const OVER_AGE = { code: `${MAX_CHILD_AGE + 1}+`, label: `Over ${MAX_CHILD_AGE}` };
+
+/** The four main counts, each with the `filter` that lists the children behind it. */
+export const STATUS_COUNTS = [
+  ...EDUCATION_STATUSES.options.map((status) => ({ ...status, filter: { status: status.code } })),
+  { ...SPECIAL_NEEDS, filter: { specialNeeds: "yes" } },
+];

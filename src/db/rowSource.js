@@ -1,7 +1,6 @@
 import { EDUCATION_STATUSES, SPECIAL_NEEDS, YES_NO } from "../config/answers.js";
-import { AGE_BANDS } from "../config/childLists.js";
+import { AGE_BANDS, OVER_AGE } from "../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../config/limits.js";
-import { OVER_AGE } from "../config/overAge.js";
 import { REASONS } from "../config/reasons.js";
 import { COLUMNS } from "../formats/columns.js";
 import { COMPILED_ROWS } from "./compile/compiledRows.js";

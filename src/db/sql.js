@@ -40,6 +40,10 @@ export const firstColumn = async (sql, query, params) =>
 export const firstValue = async (sql, query, params) =>
   (await firstColumn(sql, query, params))[0] ?? null;
 
+/** Many values cross from SQLite far quicker as one JSON text than as rows. */
+export const firstJson = async (sql, query, params) =>
+  JSON.parse(await firstValue(sql, query, params));
+
 const storedValues = (record) =>
   Object.values(record).map((value) => (typeof value === "boolean" ? Number(value) : value));
 

@@ -1,8 +1,7 @@
 import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../config/answers.js";
-import { AGE_BANDS } from "../config/childLists.js";
+import { AGE_BANDS, OVER_AGE } from "../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../config/limits.js";
-import { OVER_AGE } from "../config/overAge.js";
-import { countOf, foldName, formatCount, formatRate } from "../utils/text.js";
+import { countOf, foldName, formatCount, formatRate, NOT_GIVEN } from "../utils/text.js";
 import { markup } from "./markup.js";
 import { sheetsOf } from "./sheets.js";
 import { tableOf } from "./table.js";
@@ -40,7 +39,7 @@ function figuresOf([heading, share], figures, rows, totals) {
     share: Math.max(figure.heading.length, 6) + 2,
     style: "number",
   }));
-  const cellsOf = (row) => [row.name || "Not given", ...figures.map(({ cell }) => cell(row))];
+  const cellsOf = (row) => [row.name || NOT_GIVEN, ...figures.map(({ cell }) => cell(row))];
   const groups = [rows, [{ ...totals, name: "Total" }]].map((part) => ({
     rows: part.map(cellsOf),
   }));

@@ -1,4 +1,5 @@
 import { deleteChild, insertChild, listChildren, updateChild } from "../db/children.js";
+import { applyEdit, findEditable, NO_VISIT_OUTCOME } from "../db/householdStates.js";
 import { childSuggestions } from "../db/suggestions.js";
 import { deleteUnfinished, listUnfinished, putUnfinished } from "../db/unfinishedChildren.js";
 import { BLANK_CHILD, childSchema, differ, storedChild, typedChild } from "../schemas/child.js";
@@ -6,7 +7,6 @@ import { noRoomForChild } from "../schemas/household.js";
 import { parseOrRefuse } from "../schemas/rules.js";
 import { ageOn, timestampOf, todayOf } from "../utils/dates.js";
 import { AppError } from "../utils/errors.js";
-import { applyEdit, findEditable, NO_VISIT_OUTCOME } from "./householdRules.js";
 
 /** `untouched` is the form before any typing: the saved child, or a new one with a sibling's parents. */
 async function findInFamily(sql, { householdId, id }) {

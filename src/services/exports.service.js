@@ -11,9 +11,9 @@ import { findProfile } from "../db/profile.js";
 import { listSecondLooks, secondLookAggregates } from "../db/secondLooks.js";
 import { scanSelection, selectionOfKeys } from "../db/selection.js";
 import { COLUMNS } from "../formats/columns.js";
+import { worksheetProblem } from "../formats/export/worksheetLimit.js";
 import { timestampOf } from "../utils/dates.js";
 import { AppError } from "../utils/errors.js";
-import { worksheetProblem } from "./rowFiles.service.js";
 
 const FIRST_ROWS = { offset: 0, limit: 3 };
 const FIRST_DOUBTS = { offset: 0, limit: 20 };

@@ -5,6 +5,14 @@ import {
   firstFreeNumber,
   insertHousehold,
 } from "../db/households.js";
+import {
+  applyEdit,
+  complete,
+  findEditable,
+  findNumberClash,
+  NO_VISIT_OUTCOME,
+  requireNoneUnfinished,
+} from "../db/householdStates.js";
 import { findProfile } from "../db/profile.js";
 import { householdSuggestions } from "../db/suggestions.js";
 import { deleteAllUnfinished, listUnfinished } from "../db/unfinishedChildren.js";
@@ -15,18 +23,10 @@ import {
   visitSchema,
 } from "../schemas/household.js";
 import { parseOrRefuse } from "../schemas/rules.js";
+import { areaOf, inSameBlock } from "../utils/areas.js";
 import { timestampOf } from "../utils/dates.js";
 import { AppError } from "../utils/errors.js";
 import { numbersAfter } from "../utils/householdNumbers.js";
-import {
-  applyEdit,
-  complete,
-  findEditable,
-  findNumberClash,
-  inSameBlock,
-  NO_VISIT_OUTCOME,
-  requireNoneUnfinished,
-} from "./householdRules.js";
 
 const holds = (household, values) =>
   Object.entries(values).every(([field, value]) => household[field] === value);
@@ -38,10 +38,7 @@ async function newHousehold(sql, id) {
     throw new AppError("no_area", "Choose your district and block first.");
   return {
     id,
-    districtCode: profile.activeDistrictCode,
-    districtName: profile.activeDistrictName,
-    blockCode: profile.activeBlockCode,
-    blockName: profile.activeBlockName,
+    ...areaOf(profile),
     surveyorId: profile.id,
     deviceTag: profile.deviceTag,
   };

@@ -1,11 +1,6 @@
+import { applyEdit, complete, findEditable, findNumberClash } from "../db/householdStates.js";
+import { inSameBlock } from "../utils/areas.js";
 import { AppError } from "../utils/errors.js";
-import {
-  applyEdit,
-  complete,
-  findEditable,
-  findNumberClash,
-  inSameBlock,
-} from "./householdRules.js";
 
 const RULE_BREACHES = ["invalid", "number_taken"];
 

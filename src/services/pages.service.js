@@ -9,11 +9,10 @@ import { sourceOf } from "../db/rowSource.js";
 import { grandTotals } from "../db/selection.js";
 import { fileNameOf } from "../formats/fileNames.js";
 import { timestampOf } from "../utils/dates.js";
-import { AppError } from "../utils/errors.js";
+import { AppError, nothingToExport } from "../utils/errors.js";
 import { groupBy } from "../utils/groupBy.js";
 import { createCheckpoint } from "../utils/progress.js";
 import { countOfChildren, foldName, formatCount } from "../utils/text.js";
-import { nothingToExport } from "./rowFiles.service.js";
 
 async function printableRows(sql, selection) {
   const count = await countRows(sql, selection);

@@ -21,7 +21,7 @@ export function createPairService({ device: { clock }, db }) {
       if ((await countOpenPairs(sql)) !== null) return;
       const checkpoint = createCheckpoint(clock, progress);
       await checkpoint(0);
-      const { findLikelyPairs } = await import("../utils/likelyPairs.js");
+      const { findLikelyPairs } = await import("../utils/pairs/likelyPairs.js");
       const keys = await listLookalikeKeys(sql);
       for (let done = 0; done < keys.length; done += GROUPS_AT_A_TIME) {
         await checkpoint(done, keys.length);

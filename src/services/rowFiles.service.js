@@ -1,19 +1,12 @@
-import { LOW_STORAGE_BYTES, WORKSHEET_ROWS } from "../config/limits.js";
+import { LOW_STORAGE_BYTES } from "../config/limits.js";
 import { findProfile } from "../db/profile.js";
 import { joinRows, openCursor, totalsByBlock } from "../db/selection.js";
 import { createCsv } from "../formats/export/csv.js";
+import { worksheetProblem } from "../formats/export/worksheetLimit.js";
 import { fileNameOf } from "../formats/fileNames.js";
 import { timestampOf } from "../utils/dates.js";
-import { AppError } from "../utils/errors.js";
+import { AppError, nothingToExport } from "../utils/errors.js";
 import { createCheckpoint } from "../utils/progress.js";
-import { countOfChildren } from "../utils/text.js";
-
-export const nothingToExport = () => new AppError("nothing_to_export", "Nothing to export.");
-
-/** Why this many children cannot go into a worksheet, whose first row is the header. */
-export const worksheetProblem = (childCount) =>
-  childCount >= WORKSHEET_ROWS &&
-  `A worksheet holds ${WORKSHEET_ROWS.toLocaleString("en-US")} rows, too few for ${countOfChildren(childCount)}. Choose CSV.`;
 
 const FORMATS = {
   csv: (_sql, { columns }) => createCsv({ columns }),

@@ -19,3 +19,5 @@ export const messageOf = (error) =>
   error instanceof AppError
     ? error.message
     : "Something went wrong on this phone. What you saved before is safe. Please try again.";
+
+export const nothingToExport = () => new AppError("nothing_to_export", "Nothing to export.");

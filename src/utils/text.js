@@ -54,3 +54,9 @@ export function formatBytes(bytes) {
   const [size, unit] = megabytes < 1024 ? [megabytes, "MB"] : [megabytes / 1024, "GB"];
   return `${Math.floor(size * 10) / 10} ${unit}`;
 }
+
+/** "No. 12 · Dubra", from the parts that are given. */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** Shown in place of a name that was left empty. */
+export const NOT_GIVEN = "Not given";

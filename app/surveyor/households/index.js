@@ -4,13 +4,11 @@ import { IconButton } from "../../../src/components/Button.js";
 import { EmptyState } from "../../../src/components/EmptyState.js";
 import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
 import { HouseholdFilters } from "../../../src/components/households/HouseholdFilters.js";
-import {
-  NewHouseholdButton,
-  NO_HOUSEHOLDS,
-} from "../../../src/components/households/NewHouseholdButton.js";
+import { NewHouseholdButton } from "../../../src/components/households/NewHouseholdButton.js";
 import { SwipeToDelete } from "../../../src/components/households/SwipeToDelete.js";
 import { Footer, Screen } from "../../../src/components/Screen.js";
 import { VirtualList } from "../../../src/components/VirtualList.js";
+import { NO_HOUSEHOLDS } from "../../../src/components/wording.js";
 import { ROUTES } from "../../../src/config/routes.js";
 import { useServices } from "../../../src/hooks/useApp.js";
 import { useFilter } from "../../../src/hooks/useFilter.js";

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { areaOf, AreaPicker } from "../../../src/components/area/AreaPicker.js";
+import { AreaPicker } from "../../../src/components/area/AreaPicker.js";
 import { Button } from "../../../src/components/Button.js";
 import { Card } from "../../../src/components/Card.js";
 import { EmptyState } from "../../../src/components/EmptyState.js";
-import { asOptions, FilterPill } from "../../../src/components/FilterPill.js";
+import { FilterPill } from "../../../src/components/FilterPill.js";
 import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
 import { Wrap } from "../../../src/components/Layout.js";
-import { dotted } from "../../../src/components/ListCard.js";
+import { asOptions } from "../../../src/components/options.js";
 import { Chip } from "../../../src/components/Pill.js";
 import { Footer, Screen } from "../../../src/components/Screen.js";
 import { VirtualList } from "../../../src/components/VirtualList.js";
@@ -14,7 +14,8 @@ import { EVERY_ROW } from "../../../src/config/limits.js";
 import { useProfile, useServices } from "../../../src/hooks/useApp.js";
 import { useMove } from "../../../src/hooks/useMove.js";
 import { useQuery } from "../../../src/hooks/useQuery.js";
-import { countOf, formatCount } from "../../../src/utils/text.js";
+import { areaOf } from "../../../src/utils/areas.js";
+import { countOf, dotted, formatCount } from "../../../src/utils/text.js";
 import { toggled } from "../../../src/utils/toggled.js";
 
 export default function Move() {

@@ -8,8 +8,7 @@ import { AskSheet } from "../form/AskSheet.js";
 import { Label } from "../form/Field.js";
 import { OptionSheet } from "../OptionSheet.js";
 import { Select } from "../Select.js";
-
-export const WHOLE_DISTRICT = "Whole district";
+import { WHOLE_DISTRICT } from "../wording.js";
 
 const asOption = ({ code, name, state, wholeDistrict }) => ({
   code,
@@ -107,10 +106,3 @@ export const AreaPicker = ({ area, blockIsOptional, onChange }) => (
     />
   </>
 );
-
-export const areaOf = (profile) => ({
-  districtCode: profile.activeDistrictCode,
-  districtName: profile.activeDistrictName,
-  blockCode: profile.activeBlockCode,
-  blockName: profile.activeBlockName,
-});

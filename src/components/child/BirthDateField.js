@@ -1,17 +1,15 @@
 import { Keyboard } from "react-native";
 import { MAX_CHILD_AGE } from "../../config/limits.js";
 import { useServices } from "../../hooks/useApp.js";
-import { useFormActions, useFormState } from "../../hooks/useForm.js";
+import { useBirth } from "../../hooks/useBirth.js";
+import { useFormActions } from "../../hooks/useForm.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { useToday } from "../../hooks/useToday.js";
 import {
   ageSchema,
   asTypedDate,
   firstOfJanuaryAtAge,
-  validBirthDate,
   withSlashes,
 } from "../../schemas/birthDate.js";
-import { ageOn } from "../../utils/dates.js";
 import { countOf } from "../../utils/text.js";
 import { Announced } from "../Announced.js";
 import { IconButton } from "../Button.js";
@@ -20,13 +18,6 @@ import { Field } from "../form/Field.js";
 import { FieldInput } from "../form/TextField.js";
 import { Fill, Row, Wrap } from "../Layout.js";
 import { Chip } from "../Pill.js";
-
-/** The date of birth and the age, both null until a valid date is typed. */
-export function useBirth() {
-  const today = useToday();
-  const dob = useFormState(({ values }) => validBirthDate(values.dob, today));
-  return { today, dob, age: dob && ageOn(dob, today) };
-}
 
 function PickButton() {
   const { datePicker } = useServices().device;

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { EDUCATION_STATUSES, SCHOOL_TYPES } from "../../config/answers.js";
 import { MAX_CHILD_AGE, SCHOOL_CLASS } from "../../config/limits.js";
 import { COMPLETED_SCHOOL } from "../../config/reasons.js";
+import { useBirth } from "../../hooks/useBirth.js";
 import { useValue } from "../../hooks/useForm.js";
 import { firstOfJanuaryAtAge } from "../../schemas/birthDate.js";
 import { earliestLeavingYear, highestClassAt, reasonsFor } from "../../schemas/child.js";
@@ -11,7 +12,6 @@ import { PillField, SheetField } from "../form/ChoiceFields.js";
 import { completions, Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
 import { Chip, Chips } from "../Pill.js";
-import { useBirth } from "./BirthDateField.js";
 
 /** The numbers `from` to `to`. A chosen one outside them stays in view, beside its error. */
 function NumberField({ from, to, ...field }) {

@@ -1,15 +1,14 @@
 import { YStack } from "@tamagui/stacks";
+import { STATUS_COUNTS } from "../../config/childLists.js";
 import { ROUTES } from "../../config/routes.js";
 import { useGo } from "../../hooks/useGo.js";
 import { TOUCH_SIZE } from "../../theme/index.js";
-import { countOfChildren, formatCount } from "../../utils/text.js";
+import { countOfChildren, dotted, formatCount } from "../../utils/text.js";
 import { Badge } from "../Badge.js";
-import { STATUS_COUNTS } from "../home/ChildCounts.js";
 import { Wrap } from "../Layout.js";
-import { dotted } from "../ListCard.js";
 import { Tappable } from "../Tappable.js";
 import { Text } from "../Text.js";
-import { onTwoLines } from "../Tiles.js";
+import { onTwoLines } from "../wording.js";
 
 const CELL = {
   minWidth: "25%",

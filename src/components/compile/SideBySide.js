@@ -2,8 +2,8 @@ import { styled } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
 import { COLUMNS } from "../../formats/columns.js";
 import { Row } from "../Layout.js";
-import { shownCell } from "../reports/RecordCards.js";
 import { Text } from "../Text.js";
+import { shownCell } from "../wording.js";
 
 const Line = styled(YStack, {
   paddingHorizontal: 8,

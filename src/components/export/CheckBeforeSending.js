@@ -7,8 +7,8 @@ import { useGo } from "../../hooks/useGo.js";
 import { countOf, formatCount } from "../../utils/text.js";
 import { Card } from "../Card.js";
 import { Notice } from "../Notice.js";
-import { addressOf } from "../reports/ChildCard.js";
 import { Text } from "../Text.js";
+import { addressOf } from "../wording.js";
 
 const DOUBTS = {
   leftBeforeTheEnd: (row) =>

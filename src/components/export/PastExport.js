@@ -3,13 +3,10 @@ import { useServices } from "../../hooks/useApp.js";
 import { useExport } from "../../hooks/useExport.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { formatDate, formatTimestamp } from "../../utils/dates.js";
-import { countOf, countOfChildren } from "../../utils/text.js";
 import { Button } from "../Button.js";
-import { dotted, ListCard } from "../ListCard.js";
+import { ListCard } from "../ListCard.js";
 import { OptionSheet } from "../OptionSheet.js";
-
-export const countsText = ({ householdCount, childCount }) =>
-  dotted(countOf(householdCount, "household"), countOfChildren(childCount));
+import { countsText } from "../wording.js";
 
 function scopeText({ scope, fromDate, toDate, blockKey }) {
   if (blockKey) return "One block";

@@ -6,9 +6,9 @@ import { useSheet } from "../../hooks/useSheet.js";
 import { formatDate } from "../../utils/dates.js";
 import { Label } from "../form/Field.js";
 import { Loaded } from "../Loaded.js";
+import { blockOption } from "../options.js";
 import { OptionSheet } from "../OptionSheet.js";
 import { PillGroup } from "../Pill.js";
-import { blockOption } from "../reports/ChildFilters.js";
 import { Select } from "../Select.js";
 
 function DateSelect({ label, value, onChange }) {

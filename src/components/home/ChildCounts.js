@@ -1,14 +1,8 @@
-import { EDUCATION_STATUSES, SPECIAL_NEEDS } from "../../config/answers.js";
+import { STATUS_COUNTS } from "../../config/childLists.js";
 import { ROUTES } from "../../config/routes.js";
 import { useGo } from "../../hooks/useGo.js";
 import { Heading } from "../Text.js";
 import { CountTile, TileGrid } from "../Tiles.js";
-
-/** The spec's four counts, each with the `filter` that lists the children behind it. */
-export const STATUS_COUNTS = [
-  ...EDUCATION_STATUSES.options.map((status) => ({ ...status, filter: { status: status.code } })),
-  { ...SPECIAL_NEEDS, filter: { specialNeeds: "yes" } },
-];
 
 const TILES = [
   ...STATUS_COUNTS,

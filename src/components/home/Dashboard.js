@@ -5,7 +5,6 @@ import { ROUTES } from "../../config/routes.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { useQuery } from "../../hooks/useQuery.js";
-import { WHOLE_DISTRICT } from "../area/AreaPicker.js";
 import { Button, IconButton } from "../Button.js";
 import { HEADER_TEXT_GROWTH, HeaderBar } from "../Header.js";
 import { Icon, IconSquare } from "../Icon.js";
@@ -15,6 +14,7 @@ import { Footer, Screen, Scroll } from "../Screen.js";
 import { Tappable } from "../Tappable.js";
 import { Heading, Text } from "../Text.js";
 import { ShortcutTile, TileGrid } from "../Tiles.js";
+import { WHOLE_DISTRICT } from "../wording.js";
 
 const Banner = styled(Row, {
   paddingHorizontal: 14,

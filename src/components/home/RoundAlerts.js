@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { BACKUP_REMINDER_DAYS } from "../../config/limits.js";
 import { ROUTES } from "../../config/routes.js";
 import { useGo } from "../../hooks/useGo.js";
-import { countOf } from "../../utils/text.js";
+import { countOf, dotted } from "../../utils/text.js";
 import { SaveFailure } from "../households/SaveState.js";
-import { dotted, ListCard } from "../ListCard.js";
+import { ListCard } from "../ListCard.js";
 import { Notice } from "../Notice.js";
 
 /** What a surveyor should see first: the form to continue, and what is waiting. */

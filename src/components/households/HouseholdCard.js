@@ -1,7 +1,7 @@
 import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../../config/answers.js";
 import { formatTimestamp } from "../../utils/dates.js";
-import { countOfChildren } from "../../utils/text.js";
-import { dotted, ListCard } from "../ListCard.js";
+import { countOfChildren, dotted } from "../../utils/text.js";
+import { ListCard } from "../ListCard.js";
 
 export function HouseholdCard({ household, ...card }) {
   const { householdNo, headName, village, childCount, visitNote, updatedAt } = household;

@@ -3,7 +3,8 @@ import { orderedFirst } from "../../utils/orderedFirst.js";
 import { formatCount } from "../../utils/text.js";
 import { toggled } from "../../utils/toggled.js";
 import { FilterBar } from "../FilterBar.js";
-import { asOptions, FilterPill } from "../FilterPill.js";
+import { FilterPill } from "../FilterPill.js";
+import { asOptions } from "../options.js";
 import { Pill, PillStrip } from "../Pill.js";
 
 const GROUPS = {

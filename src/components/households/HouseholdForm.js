@@ -1,8 +1,9 @@
 import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../../config/answers.js";
 import { ROUTES } from "../../config/routes.js";
 import { useServices } from "../../hooks/useApp.js";
+import { useDeleteHousehold } from "../../hooks/useDeleteHousehold.js";
 import { useGo } from "../../hooks/useGo.js";
-import { useDeleteHousehold, useHousehold } from "../../hooks/useHousehold.js";
+import { useHousehold } from "../../hooks/useHousehold.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { Announced } from "../Announced.js";
 import { Button } from "../Button.js";

@@ -3,8 +3,6 @@ import { useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { Button } from "../Button.js";
 
-export const NO_HOUSEHOLDS = "No households yet — tap New household.";
-
 export function NewHouseholdButton() {
   const { crypto } = useServices().device;
   const go = useGo();

@@ -2,7 +2,7 @@ import { styled } from "@tamagui/core";
 import { useRef } from "react";
 import { Swipeable } from "react-native-gesture-handler";
 import { useAction } from "../../hooks/useAction.js";
-import { useDeleteHousehold } from "../../hooks/useHousehold.js";
+import { useDeleteHousehold } from "../../hooks/useDeleteHousehold.js";
 import { Text } from "../Text.js";
 import { HouseholdCard } from "./HouseholdCard.js";
 

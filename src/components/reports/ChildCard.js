@@ -1,9 +1,7 @@
 import { EDUCATION_STATUSES, SPECIAL_NEEDS, YES_NO } from "../../config/answers.js";
-import { countOf } from "../../utils/text.js";
-import { dotted, ListCard } from "../ListCard.js";
-
-export const addressOf = (row) =>
-  dotted(row.Village, row.Habitation, row.HouseholdNo && `No. ${row.HouseholdNo}`);
+import { countOf, dotted } from "../../utils/text.js";
+import { ListCard } from "../ListCard.js";
+import { addressOf } from "../wording.js";
 
 /** Who, how old, where and why, from a row of either source. */
 export function ChildCard({ row, note, onPress }) {

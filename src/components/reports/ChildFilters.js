@@ -4,9 +4,10 @@ import { REASONS } from "../../config/reasons.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useFirstRead } from "../../hooks/useQuery.js";
 import { orderedFirst } from "../../utils/orderedFirst.js";
+import { dotted } from "../../utils/text.js";
 import { FilterBar } from "../FilterBar.js";
-import { asOptions, FilterPill } from "../FilterPill.js";
-import { dotted } from "../ListCard.js";
+import { FilterPill } from "../FilterPill.js";
+import { asOptions, blockOption } from "../options.js";
 import { Pill, PillStrip } from "../Pill.js";
 
 /** The filters that open a sheet. Each has its `options` at hand, or can `load` its names. */
@@ -32,12 +33,6 @@ function useChoices(filter) {
         : filter[choice.name] || undefined,
     }));
 }
-
-export const blockOption = ({ blockKey, block, district }) => ({
-  code: blockKey,
-  label: block,
-  hint: district,
-});
 
 /** What a filtered list is called, on the screen and on paper. */
 export function useListTitle(filter) {

@@ -1,5 +1,6 @@
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useSheet } from "../../hooks/useSheet.js";
+import { NOT_GIVEN } from "../../utils/text.js";
 import { Button } from "../Button.js";
 import { OptionSheet } from "../OptionSheet.js";
 import { Footer } from "../Screen.js";
@@ -9,7 +10,7 @@ const SUMMARY = { title: "One-page summary", page: { kind: "summary" } };
 
 const registerOption = ({ name, within, block }) => ({
   code: `${name} ${within}`,
-  label: name || "Not given",
+  label: name || NOT_GIVEN,
   hint: block,
   output: { title: "Village register", page: { kind: "register", village: name, block: within } },
 });

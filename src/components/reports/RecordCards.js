@@ -1,14 +1,8 @@
 import { EDUCATION_STATUSES } from "../../config/answers.js";
 import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../formats/columns.js";
-import { formatDate, formatTimestamp } from "../../utils/dates.js";
 import { Card } from "../Card.js";
 import { Details } from "../Details.js";
-
-/** A cell as a person reads it. */
-export function shownCell(row, { name, kind }) {
-  if (kind === "timestamp") return row[name] ? formatTimestamp(row[name]) : "From a draft";
-  return kind === "date" ? formatDate(row[name]) : row[name];
-}
+import { shownCell } from "../wording.js";
 
 const detailsOf = (row, columns) =>
   columns

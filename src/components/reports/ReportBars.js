@@ -1,9 +1,8 @@
 import { YStack } from "@tamagui/stacks";
 import { EDUCATION_STATUSES } from "../../config/answers.js";
-import { formatCount, formatRate } from "../../utils/text.js";
+import { dotted, formatCount, formatRate } from "../../utils/text.js";
 import { Bar } from "../Bar.js";
 import { Row } from "../Layout.js";
-import { dotted } from "../ListCard.js";
 import { Text } from "../Text.js";
 
 const BarLine = ({ name, figure, note, ...bar }) => (

@@ -1,12 +1,10 @@
 import { useState } from "react";
-import { AGE_BANDS } from "../../config/childLists.js";
-import { OVER_AGE } from "../../config/overAge.js";
+import { AGE_BANDS, OVER_AGE } from "../../config/childLists.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useQuery } from "../../hooks/useQuery.js";
-import { formatCount } from "../../utils/text.js";
+import { dotted, formatCount, NOT_GIVEN } from "../../utils/text.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
-import { dotted } from "../ListCard.js";
 import { Loaded } from "../Loaded.js";
 import { Text } from "../Text.js";
 import { CountBar, RateBar, StatusBar } from "./ReportBars.js";
@@ -45,7 +43,7 @@ const TABLES = [
     title: "Villages by out-of-school rate",
     hue: "red",
     Line: RateBar,
-    nameOf: ({ name, block }) => dotted(name || "Not given", block),
+    nameOf: ({ name, block }) => dotted(name || NOT_GIVEN, block),
   },
 ];
 
@@ -61,7 +59,7 @@ function Table({ grouping, title, note, hue, Line, nameOf = ({ name }) => name }
             {rows.slice(0, shown).map((row) => (
               <Line
                 key={`${row.name} ${row.within}`}
-                name={nameOf(row) || "Not given"}
+                name={nameOf(row) || NOT_GIVEN}
                 row={row}
                 rows={rows}
                 hue={hue}

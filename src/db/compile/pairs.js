@@ -1,7 +1,6 @@
 import { groupBy } from "../../utils/groupBy.js";
-import { fieldsSql, firstValue, foldSql, pageSql } from "../sql.js";
+import { fieldsSql, firstJson, firstValue, foldSql, pageSql } from "../sql.js";
 import { importedRowsWhere } from "./compiledRows.js";
-import { firstJson } from "./firstJson.js";
 import { findHeld } from "./questions.js";
 import { unsettleRows } from "./settle.js";
 

@@ -1,8 +1,7 @@
 import { COLUMNS } from "../../formats/columns.js";
 import { groupBy } from "../../utils/groupBy.js";
-import { firstRow, foldSql } from "../sql.js";
+import { firstJson, firstRow, foldSql } from "../sql.js";
 import { countsSql } from "./counted.js";
-import { firstJson } from "./firstJson.js";
 import { importsOf } from "./places.js";
 import { standingsOf } from "./versions.js";
 import { HOUSEHOLDS_AT_A_TIME, settleNextHouseholds } from "./visits.js";

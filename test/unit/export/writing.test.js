@@ -1,4 +1,4 @@
-import { worksheetProblem } from "../../../src/services/rowFiles.service.js";
+import { worksheetProblem } from "../../../src/formats/export/worksheetLimit.js";
 import { injectFaults } from "../../stand-ins/faults.js";
 import { phoneOf } from "../../support/phone.js";
 import {

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { areAlikeNames, readName } from "../../../src/utils/alikeNames.js";
+import { areAlikeNames, readName } from "../../../src/utils/pairs/alikeNames.js";
 
 const bothWays = (a, b) => [
   areAlikeNames(readName(a), readName(b)),

@@ -1,5 +1,5 @@
-import * as alikeNames from "../../../src/utils/alikeNames.js";
-import { findLikelyPairs } from "../../../src/utils/likelyPairs.js";
+import * as alikeNames from "../../../src/utils/pairs/alikeNames.js";
+import { findLikelyPairs } from "../../../src/utils/pairs/likelyPairs.js";
 import { plantGroups, score } from "./planted.js";
 import { REGIONS } from "./regions.js";
 

@@ -1,6 +1,6 @@
 import { HABITATIONS } from "../../../dev/sample/names.js";
 import { createRandom } from "../../../dev/sample/random.js";
-import { findLikelyPairs } from "../../../src/utils/likelyPairs.js";
+import { findLikelyPairs } from "../../../src/utils/pairs/likelyPairs.js";
 
 function withSlip(random, word) {
   if (!/^[a-z]{4,}$/i.test(word)) return word;

@@ -1,11 +1,6 @@
-import { listChildren } from "../db/children.js";
-import {
-  findHousehold,
-  findNumberHolder,
-  firstFreeNumber,
-  updateHousehold,
-} from "../db/households.js";
-import { listUnfinished } from "../db/unfinishedChildren.js";
+import { listChildren } from "./children.js";
+import { findHousehold, findNumberHolder, firstFreeNumber, updateHousehold } from "./households.js";
+import { listUnfinished } from "./unfinishedChildren.js";
 import { childSchema, typedChild } from "../schemas/child.js";
 import { householdSchema, typedHousehold } from "../schemas/household.js";
 import { parseOrRefuse } from "../schemas/rules.js";
@@ -16,9 +11,6 @@ import { numbersBeside } from "../utils/householdNumbers.js";
 // A household's changes of state, for use inside a transaction.
 
 export const NO_VISIT_OUTCOME = { visitOutcome: null, visitNote: "" };
-
-export const inSameBlock = (one, other) =>
-  one.districtCode === other.districtCode && one.blockCode === other.blockCode;
 
 export async function findEditable(sql, id) {
   const household = await findHousehold(sql, id);

@@ -1,7 +1,7 @@
 import { areAlikeNames, canBeRelatives, nameDistance, readName } from "./alikeNames.js";
 import { pairCandidates } from "./pairCandidates.js";
 import { remembered } from "./remembered.js";
-import { foldName, toAsciiDigits } from "./text.js";
+import { foldName, toAsciiDigits } from "../text.js";
 
 // Four records of one child give all six pairs; hundreds give a chain, not every combination.
 const MOST_PAIRS_LED = 3;

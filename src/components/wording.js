@@ -1,0 +1,23 @@
+import { formatDate, formatTimestamp } from "../utils/dates.js";
+import { countOf, countOfChildren, dotted } from "../utils/text.js";
+
+// Words that more than one screen shows.
+
+export const WHOLE_DISTRICT = "Whole district";
+
+export const NO_HOUSEHOLDS = "No households yet — tap New household.";
+
+export const addressOf = (row) =>
+  dotted(row.Village, row.Habitation, row.HouseholdNo && `No. ${row.HouseholdNo}`);
+
+/** A cell as a person reads it. */
+export function shownCell(row, { name, kind }) {
+  if (kind === "timestamp") return row[name] ? formatTimestamp(row[name]) : "From a draft";
+  return kind === "date" ? formatDate(row[name]) : row[name];
+}
+
+export const countsText = ({ householdCount, childCount }) =>
+  dotted(countOf(householdCount, "household"), countOfChildren(childCount));
+
+/** Breaks a label before its last word, so that only large text makes its cell wider than its share. */
+export const onTwoLines = (label) => label.replace(/ (\S+)$/, "\n$1");
