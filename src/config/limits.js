@@ -11,6 +11,7 @@ export const SCHOOL_AGE = 6;
 export const MIN_AGE_OVER_CLASS = 4;
 export const MIN_AGE_AT_LEAVING = 5;
 
+export const DEVICE_TAG_LENGTH = 6;
 export const PIN_LENGTH = { min: 4, max: 6 };
 export const ATTEMPTS_BEFORE_LOCKOUT = 5;
 export const LOCKOUT_MS = 60_000;

@@ -1,5 +1,4 @@
-import { COMPILED_ROWS } from "./compile/compiledRows.js";
-import { selectedSql } from "./selection.js";
+import { blockSelection, selectedSql } from "./selection.js";
 import { allOf, fieldsSql, firstRow, insertRecord, pageSql } from "./sql.js";
 import { SURVEYED_ROWS } from "./surveyedRows.js";
 
@@ -32,11 +31,7 @@ function surveyorScope({ repeatOf, scope, fromDate, toDate }) {
 /** The children that an export of this scope holds. */
 export const exportSelection = (request) =>
   request.role === "officer"
-    ? {
-        source: COMPILED_ROWS,
-        isTallied: true,
-        ...allOf([request.blockKey && ["block_key = $block", { $block: request.blockKey }]]),
-      }
+    ? blockSelection(request.blockKey)
     : { source: SURVEYED_ROWS, ...allOf([surveyorScope(request)]) };
 
 export const findExport = (sql, id) =>

@@ -1,11 +1,11 @@
 import { HOUSEHOLD_COLUMNS } from "../formats/columns.js";
 import { DOOR_ORDER } from "./childRows.js";
 import { fieldsSql, foldSql } from "./sql.js";
-import { BLOCK_KEY, surveyedCellSql } from "./surveyedRows.js";
+import { BLOCK_KEY, surveyedCellsSql } from "./surveyedRows.js";
 
 // A row is a child, so a surveyor's register reads the households themselves to miss none.
 const HOUSEHOLDS = `(
-  SELECT ${HOUSEHOLD_COLUMNS.map((column) => `${surveyedCellSql(column)} AS ${column.column}`).join(", ")},
+  SELECT ${surveyedCellsSql(HOUSEHOLD_COLUMNS)},
     ${BLOCK_KEY} AS block_key, member_count, visit_outcome, visit_note
   FROM households h)`;
 

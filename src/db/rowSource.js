@@ -39,7 +39,7 @@ const LEARNING_ELSEWHERE = REASONS.options
   .filter((reason) => reason.notOutOfSchool)
   .map(({ label }) => literal(label));
 
-export const OF_SCHOOL_AGE = `${AGE} BETWEEN ${SCHOOL_AGE} AND ${MAX_CHILD_AGE}`;
+const OF_SCHOOL_AGE = `${AGE} BETWEEN ${SCHOOL_AGE} AND ${MAX_CHILD_AGE}`;
 export const OUT_OF_SCHOOL = `NOT ${hasStatus("enrolled")} AND ${OF_SCHOOL_AGE} AND reason NOT IN (${LEARNING_ELSEWHERE.join(", ")})`;
 
 /** Every figure that the app shows is one of these, over a source's rows or its tallies. */

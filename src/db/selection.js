@@ -1,10 +1,20 @@
+import { COMPILED_ROWS } from "./compile/compiledRows.js";
 import { TOTALS } from "./rowSource.js";
-import { firstRow, firstValue, literal } from "./sql.js";
+import { allOf, firstRow, firstValue, literal } from "./sql.js";
 
-// A selection is `{ source, where, params }`: some of a row source's children. One that says
-// `isTallied` chooses by nothing that the tallies lack, and its file order is that of its keys.
+// A selection is `{ source, where, params }`: some of a row source's children.
 
-export const FILE_ORDER = "entry_order, row_key";
+const FILE_ORDER = "entry_order, row_key";
+
+/**
+ * All that an officer counts, or one block of it. Whole blocks are ready counted in the tallies, and
+ * their file order is that of their keys.
+ */
+export const blockSelection = (blockKey = null) => ({
+  source: COMPILED_ROWS,
+  isWholeBlocks: true,
+  ...allOf([blockKey && ["block_key = $block", { $block: blockKey }]]),
+});
 
 export const selectedSql = ({ source, where }) => `(${source.rows}) WHERE (${where})`;
 
@@ -66,7 +76,7 @@ async function talliedCursor(sql, selection) {
 
 /** Hands out a selection's keys in order, a page at a time. `householdCount` is right after the last. */
 export const openCursor = (sql, selection) =>
-  (selection.isTallied ? talliedCursor : scannedCursor)(sql, selection);
+  (selection.isWholeBlocks ? talliedCursor : scannedCursor)(sql, selection);
 
 export const selectionOfKeys = (source, keys) => ({
   source,
@@ -89,10 +99,10 @@ export const joinRows = (sql, source, { keys, firstPlace }, columns, { lineSql, 
     [firstPlace, JSON.stringify(keys)],
   );
 
-export const totalsByBlock = (sql, { source, where, params, isTallied }) =>
+export const totalsByBlock = (sql, { source, where, params, isWholeBlocks }) =>
   sql.all(
     `SELECT block_key AS blockKey, district, block, ${TOTALS}
-    FROM (${isTallied ? source.tallies : source.rows}) WHERE ${where}
+    FROM (${isWholeBlocks ? source.tallies : source.rows}) WHERE ${where}
     GROUP BY block_key ORDER BY district COLLATE NOCASE, block COLLATE NOCASE`,
     params,
   );

@@ -8,7 +8,10 @@ export const labelSql = (column, list) =>
     .map(({ code, label }) => `WHEN ${literal(code)} THEN ${literal(label)}`)
     .join(" ")} ELSE '' END`;
 
-/** The same for two names that differ only in case or spacing. */
+/**
+ * The same for two names that differ only in spaces or the case of A to Z. The indexes of villages
+ * repeat this text. `foldName` folds more, so never compare the result of one with the other's.
+ */
 export const foldSql = (column) => `replace(lower(${column}), ' ', '')`;
 
 /** Whether `column` holds the text bound as `containing(text)`, in any case. */

@@ -36,7 +36,7 @@ const STORED_IN = {
   DeviceTag: "h.device_tag",
 };
 
-export function surveyedCellSql({ name, kind, list, hasOtherText }) {
+function cellSql({ name, kind, list, hasOtherText }) {
   const stored = STORED_IN[name];
   if (hasOtherText) {
     return `iif(${stored} = ${literal(OTHER)} AND ${stored}_other <> '',
@@ -46,8 +46,9 @@ export function surveyedCellSql({ name, kind, list, hasOtherText }) {
   return `coalesce(${kind === "integer" ? `CAST(${stored} AS TEXT)` : stored}, '')`;
 }
 
-const cellsSql = (columns) =>
-  columns.map((column) => `${surveyedCellSql(column)} AS ${column.column}`).join(", ");
+/** These columns in the file's spelling, from households `h` and children `c`. */
+export const surveyedCellsSql = (columns) =>
+  columns.map((column) => `${cellSql(column)} AS ${column.column}`).join(", ");
 
 // One block code can stand under two districts.
 export const BLOCK_KEY = "h.district_code || '/' || h.block_code";
@@ -58,8 +59,8 @@ const TALLIED = COLUMNS.filter(({ name }) => ["Status", "CWSN", "Age", "Reason"]
 export const SURVEYED_ROWS = {
   rows: `
     SELECT c.seq AS row_key, ${BLOCK_KEY} AS block_key, 1 AS n,
-      ${cellsSql(COLUMNS)}, h.seq AS entry_order, h.state, h.member_count,
+      ${surveyedCellsSql(COLUMNS)}, h.seq AS entry_order, h.state, h.member_count,
       c.mother_name, c.father_name, ${labelSql("c.school_type", SCHOOL_TYPES)} AS school_type
     FROM children c JOIN households h ON h.id = c.household_id`,
-  tallies: `SELECT ${cellsSql(TALLIED)}, n FROM child_tallies c`,
+  tallies: `SELECT ${surveyedCellsSql(TALLIED)}, n FROM child_tallies c`,
 };

@@ -6,15 +6,13 @@ import { forgetPairSearch } from "../db/compile/pairs.js";
 import { countQuestions } from "../db/compile/questions.js";
 import { listReporters } from "../db/compile/reporters.js";
 import { findProfile } from "../db/profile.js";
-import { grandTotals, totalsByBlock } from "../db/selection.js";
+import { blockSelection, grandTotals, totalsByBlock } from "../db/selection.js";
 import { foldName } from "../utils/text.js";
-
-const EVERYTHING = { source: COMPILED_ROWS, where: "1", isTallied: true };
 
 async function listBlocks(sql) {
   const { activeDistrictName, activeBlockName } = await findProfile(sql);
   const differs = (name, own) => own !== null && foldName(name) !== foldName(own);
-  return (await totalsByBlock(sql, EVERYTHING)).map((totals) => ({
+  return (await totalsByBlock(sql, blockSelection())).map((totals) => ({
     ...totals,
     isOutsideArea:
       differs(totals.district, activeDistrictName) || differs(totals.block, activeBlockName),

@@ -18,12 +18,12 @@ import { AppError } from "../utils/errors.js";
 const FIRST_ROWS = { offset: 0, limit: 3 };
 const FIRST_DOUBTS = { offset: 0, limit: 20 };
 
-/** A screen keeps every choice that was made, so this drops those that the role and scope lack. */
 async function countDraftsToSurvey(sql) {
   const { draft, noChildren } = await countHouseholds(sql);
   return draft - noChildren;
 }
 
+/** A screen keeps every choice that was made, so this drops those that the role and scope lack. */
 async function planOf(
   sql,
   { format, scope = "all", fromDate, toDate, blockKey = null, finalise = false },

@@ -20,8 +20,6 @@ import { timestampOf, todayOf } from "../utils/dates.js";
 import { createCheckpoint } from "../utils/progress.js";
 import { formatCount } from "../utils/text.js";
 
-// Smaller pieces take less memory, and more database calls.
-const PIECE_BYTES = 360 * 1024;
 // A commit writes out most pages of the ID indexes, so small files share one.
 const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
 const NAMED_SENDERS = 2;
@@ -67,7 +65,6 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
       { size, open: () => files.openReader(uri) },
       {
         onPiece,
-        pieceBytes: PIECE_BYTES,
         today: todayOf(clock),
         utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()),
       },

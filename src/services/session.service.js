@@ -7,7 +7,7 @@ import { newDeviceTag } from "../security/deviceTag.js";
 import { timestampOf } from "../utils/dates.js";
 import { AppError } from "../utils/errors.js";
 
-const LOSSES = { lost_key: "lost_key", unreadable: "damaged" };
+const LOSS_OF_ERROR = { lost_key: "lost_key", unreadable: "damaged" };
 
 function explainUnfinishedWipe(cause) {
   const message = "The wipe has begun but could not finish. Wipe again to remove the rest.";
@@ -68,14 +68,14 @@ export function createSessionService({ device, db, keyring, vault, access, outbo
   });
 
   async function lossOf({ id }) {
-    if (!(await keyring.hasPin(id))) return LOSSES.lost_key;
+    if (!(await keyring.hasPin(id))) return LOSS_OF_ERROR.lost_key;
     db.attach(openInUse);
     try {
       await db.read(findProfile);
       return null;
     } catch (error) {
       await db.close();
-      if (error.code in LOSSES) return LOSSES[error.code];
+      if (error.code in LOSS_OF_ERROR) return LOSS_OF_ERROR[error.code];
       throw error;
     }
   }

@@ -3,7 +3,7 @@ import { COLORS, HUES } from "./colors.js";
 import { FONT_FAMILIES } from "./fonts.js";
 
 export const TOUCH_SIZE = 48;
-export const CONTENT_WIDTH = 720;
+const CONTENT_WIDTH = 720;
 
 const hueTokens = Object.entries(HUES).flatMap(([hue, { tint, edge, fill, ink }]) => [
   [`${hue}Tint`, tint],

@@ -4,7 +4,7 @@ import { isExists } from "date-fns/isExists";
 // since a Date would move them into whatever zone the phone is in.
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
-export const MONTH_NAMES = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+const MONTH_NAMES = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
 
 export const twoDigits = (number) => String(number).padStart(2, "0");
 

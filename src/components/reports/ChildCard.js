@@ -4,7 +4,7 @@ import { ListCard } from "../ListCard.js";
 import { addressOf } from "../wording.js";
 
 /** Who, how old, where and why, from a row of either source. */
-export function ChildCard({ row, note, onPress }) {
+export function ChildCard({ row, onPress }) {
   const status = EDUCATION_STATUSES.withLabel(row.Status);
   return (
     <ListCard
@@ -13,7 +13,7 @@ export function ChildCard({ row, note, onPress }) {
       lines={[
         dotted(row.Gender, countOf(Number(row.Age), "year"), row.Class && `Class ${row.Class}`),
         addressOf(row),
-        note ?? dotted(row.Reason, row.DisabilityType),
+        dotted(row.Reason, row.DisabilityType),
       ]}
       badges={[
         status,

@@ -1,8 +1,7 @@
 import { groupBy } from "../../utils/groupBy.js";
 import { foldName } from "../../utils/text.js";
 
-export const blockKeyOf = (district, block) =>
-  JSON.stringify([foldName(district), foldName(block)]);
+const blockKeyOf = (district, block) => JSON.stringify([foldName(district), foldName(block)]);
 
 /** Works out again which block each spelling counts as. A block is shown as most of its rows spell it. */
 export async function refreshBlocks(sql) {

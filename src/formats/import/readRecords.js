@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { MAX_IMPORT_CELL_LENGTH, MAX_TEXT_LENGTH } from "../../config/limits.js";
+import { DEVICE_TAG_LENGTH, MAX_IMPORT_CELL_LENGTH, MAX_TEXT_LENGTH } from "../../config/limits.js";
 import { AT, HEADER, OTHER_PREFIX } from "../columns.js";
 import { isBlank, typedText, visibleText } from "./cellText.js";
 import { readText } from "./readText.js";
@@ -8,7 +8,6 @@ import { createRowCutter } from "./rowCutter.js";
 
 // Long strings outlive quick garbage collections, so a piece is decoded and parsed in parts.
 const TEXT_BYTES = 60 * 1024;
-const DEVICE_TAG_LENGTH = 6;
 const LONGEST_TYPED_CELL = OTHER_PREFIX.length + MAX_TEXT_LENGTH;
 const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
 

@@ -3,6 +3,8 @@ import { createOrderSurvey, UNKNOWN_ORDER } from "./dateOrder.js";
 import { readRecords } from "./readRecords.js";
 import { DATE_DOUBTS } from "./rejections.js";
 
+// Smaller pieces take less memory, and more database calls.
+const PIECE_BYTES = 360 * 1024;
 const DOUBTS = new Set(Object.values(DATE_DOUBTS));
 
 /**
@@ -14,7 +16,7 @@ const DOUBTS = new Set(Object.values(DATE_DOUBTS));
  */
 export async function readSurveyFile(
   file,
-  { onPiece, today, utcOffsetMinutes, pieceBytes = 256 * 1024 },
+  { onPiece, today, utcOffsetMinutes, pieceBytes = PIECE_BYTES },
 ) {
   let order = UNKNOWN_ORDER;
   let bytesChecked = 0;
