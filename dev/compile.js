@@ -2,13 +2,13 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { EVERY_ROW } from "../src/config/limits.js";
 import { CUT_SHORT } from "../src/formats/importReport.js";
 import { createServices } from "../src/services/index.js";
 import { createNodeDevice } from "../test/stand-ins/node/index.js";
 import { setUpLogin, TEST_LOGINS } from "./logins.js";
 
 const USAGE = "Usage: node dev/compile.js FILE... [--out FILE.csv|FILE.xlsx] [--json]";
-const EVERYTHING = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 function readArguments() {
   const options = { out: { type: "string" }, json: { type: "boolean" } };
@@ -29,7 +29,7 @@ async function resultOf({ imports }, seq) {
     await imports.get(seq);
   const rejected = [];
   for (const { reason } of reasons) {
-    for (const [line] of await imports.rejections(EVERYTHING, { seq, reason }))
+    for (const [line] of await imports.rejections(EVERY_ROW, { seq, reason }))
       rejected.push({ line, reason });
   }
   rejected.sort((a, b) => a.line - b.line);
@@ -39,7 +39,7 @@ async function resultOf({ imports }, seq) {
 
 async function possibleDuplicates({ pairs }) {
   await pairs.search();
-  return (await pairs.list(EVERYTHING)).map(({ first, second }) => [first.ChildID, second.ChildID]);
+  return (await pairs.list(EVERY_ROW)).map(({ first, second }) => [first.ChildID, second.ChildID]);
 }
 
 function printInWords(files, totals) {

@@ -1,7 +1,6 @@
+import { EVERY_ROW } from "../../src/config/limits.js";
 import { findRecoveryKey } from "../../src/db/profile.js";
 import { recoveryKeyOf } from "../../src/security/recoveryCode.js";
-
-export const EVERYTHING = { offset: 0, limit: 10_000 };
 
 const orNullFor = (code) => (error) => {
   if (error.code !== code) throw error;
@@ -28,7 +27,7 @@ async function workingCode({ device, services }, codes) {
 
 async function householdsOf({ round, households }) {
   const found = {};
-  for (const { id } of await round.list(EVERYTHING)) {
+  for (const { id } of await round.list(EVERY_ROW)) {
     const { headName, state, children, unfinished } = await households.get(id);
     found[id] = {
       headName,
@@ -59,10 +58,10 @@ export async function observe(phone, known) {
       known.map(({ code }) => code),
     ),
     households: await householdsOf(services),
-    exports: (await services.exports.history(EVERYTHING))
+    exports: (await services.exports.history(EVERY_ROW))
       .map(({ childCount, finalised }) => ({ role, childCount, finalised: Boolean(finalised) }))
       .reverse(),
-    imports: (await services.imports.list(EVERYTHING))
+    imports: (await services.imports.list(EVERY_ROW))
       .map(({ fileName, accepted, duplicates }) => ({ fileName, accepted, duplicates }))
       .reverse(),
     surveyedCount: (await services.round.overview()).totals.children,

@@ -1,10 +1,10 @@
 import { createRandom } from "../../dev/sample/random.js";
 import { createServices } from "../../src/services/index.js";
 import { createNodeDevice } from "../stand-ins/node/index.js";
+import { makeFallible } from "../support/fallible.js";
 import { countTargets, interrupt } from "./interrupt.js";
 import { judge } from "./judge.js";
 import { emptyPhone } from "./model.js";
-import { makeFallible } from "./phone.js";
 import { planStep } from "./steps/index.js";
 
 const FIRST_DAY = "2027-01-02T09:00:00+05:30";

@@ -1,6 +1,7 @@
 import { sampleHouseholds } from "../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../dev/sample/rows.js";
 import { storeHouseholds } from "../../dev/sample/store.js";
+import { EVERY_ROW } from "../../src/config/limits.js";
 import { phoneOf } from "./phone.js";
 
 const PLAIN_CHILD = {
@@ -72,6 +73,6 @@ export const fileOf = (households, name = "survey.csv") => ({
 
 /** Every household on the phone, with its children, the last saved first. */
 export async function storedHouseholds({ services }) {
-  const listed = await services.round.list({ offset: 0, limit: 100 });
+  const listed = await services.round.list(EVERY_ROW);
   return Promise.all(listed.map(({ id }) => services.households.get(id)));
 }

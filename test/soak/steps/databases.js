@@ -1,9 +1,9 @@
 import assert from "node:assert";
 import fs from "node:fs";
-import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../earlierRelease.js";
+import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../support/earlierRelease.js";
+import { everythingOn } from "../../support/fallible.js";
 import { emptyPhone, newData, putInUse } from "../model.js";
 import { profileOf } from "../observe.js";
-import { everythingOn } from "../phone.js";
 import { anyHousehold, anyPin, anyProfile } from "./answers.js";
 
 const MOST_SET_ASIDE = 2;

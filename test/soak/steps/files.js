@@ -3,9 +3,9 @@ import fs from "node:fs";
 import { strFromU8, unzipSync } from "fflate";
 import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { filesUnder } from "../../support/fallible.js";
 import { childrenOf, householdsWhere, importedChildren } from "../model.js";
-import { EVERYTHING } from "../observe.js";
-import { filesUnder } from "../phone.js";
 
 const MOST_IMPORTS = 5;
 
@@ -19,7 +19,7 @@ function textOf(path) {
 }
 
 async function requireLoggedFile({ folder, services }, childIds) {
-  const [{ fileName }] = await services.exports.history(EVERYTHING);
+  const [{ fileName }] = await services.exports.history(EVERY_ROW);
   const path = filesUnder(folder).find((each) => each.endsWith(fileName));
   assert(path, "An export was logged without its file");
   const text = textOf(path);
@@ -67,7 +67,7 @@ export const FILE_STEPS = {
 
   async undo({ model: { data }, phone, random }) {
     if (data?.role !== "officer" || data.imports.length === 0) return null;
-    const { seq, fileName } = random.pick(await phone.services.imports.list(EVERYTHING));
+    const { seq, fileName } = random.pick(await phone.services.imports.list(EVERY_ROW));
     return {
       run: ({ imports }) => imports.undo(seq),
       apply: (model) =>

@@ -1,4 +1,5 @@
-import { ALL, cancellingAt, day, DRAFT, DROPOUT, newOfficer, row } from "./officer.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { cancellingAt, day, DRAFT, DROPOUT, newOfficer, row } from "./officer.js";
 
 let officer;
 beforeEach(async () => {
@@ -7,11 +8,11 @@ beforeEach(async () => {
 
 const inClass = (Class, SurveyedAt) => [row("a", { Class, SurveyedAt })];
 const offered = async () =>
-  (await officer.decisions.changes(ALL)).map((change) => change.offered.Class);
+  (await officer.decisions.changes(EVERY_ROW)).map((change) => change.offered.Class);
 const held = async () => (await officer.counted()).map(({ Class }) => Class);
 
 async function decideFirst(verdict) {
-  const [{ seq }] = await officer.decisions.changes(ALL);
+  const [{ seq }] = await officer.decisions.changes(EVERY_ROW);
   await officer.decisions.decideChange(verdict, seq);
 }
 
@@ -20,7 +21,7 @@ test("other answers are kept aside beside the held ones, and change no total", a
   const result = await officer.receive([row("a", { ...DROPOUT, SurveyedAt: day(12) })], "new.csv");
   expect(result).toMatchObject({ accepted: 0, duplicates: 1, changed: 1 });
   expect(await officer.totals()).toMatchObject({ enrolled: 1, dropout: 0 });
-  expect(await officer.decisions.changes(ALL)).toMatchObject([
+  expect(await officer.decisions.changes(EVERY_ROW)).toMatchObject([
     { fileName: "new.csv", held: { Status: "Enrolled" }, offered: { Status: "Dropout" } },
   ]);
 });
@@ -87,7 +88,7 @@ describe("with class 6 held and class 7 offered", () => {
   });
 
   test("a second tap on a decided change does nothing", async () => {
-    const [{ seq }] = await officer.decisions.changes(ALL);
+    const [{ seq }] = await officer.decisions.changes(EVERY_ROW);
     await officer.decisions.decideChange("keep", seq);
     await officer.decisions.decideChange("replace", seq);
     expect(await held()).toEqual(["6"]);

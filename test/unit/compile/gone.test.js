@@ -1,4 +1,5 @@
-import { ALL, day, DRAFT, newOfficer, row } from "./officer.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { day, DRAFT, newOfficer, row } from "./officer.js";
 
 let officer;
 beforeEach(async () => {
@@ -6,12 +7,14 @@ beforeEach(async () => {
 });
 
 const visit = (SurveyedAt, ids) => [...ids].map((id) => row(id, { SurveyedAt }));
-const asked = async () => (await officer.decisions.gone(ALL)).map(({ ChildID }) => ChildID);
+const asked = async () => (await officer.decisions.gone(EVERY_ROW)).map(({ ChildID }) => ChildID);
 
 test("a child that a later visit lacks is asked about, and counts until then", async () => {
   await officer.receive(visit(day(10), "ab"));
   await officer.receive(visit(day(12), "a"));
-  expect(await officer.decisions.gone(ALL)).toMatchObject([{ ChildID: "b", revisitedAt: day(12) }]);
+  expect(await officer.decisions.gone(EVERY_ROW)).toMatchObject([
+    { ChildID: "b", revisitedAt: day(12) },
+  ]);
   expect(await officer.countedIds()).toEqual(["a", "b"]);
 });
 
@@ -48,7 +51,7 @@ describe.each([day(10), DRAFT])("after a first visit at %p", (firstTime) => {
   });
 
   test("each verdict is remembered when the same files come again", async () => {
-    const [{ seq }] = await officer.decisions.gone(ALL);
+    const [{ seq }] = await officer.decisions.gone(EVERY_ROW);
     await officer.decisions.decideGone("leave_out", seq);
     expect(await asked()).toEqual(["c"]);
     await officer.decisions.decideGone("keep");
@@ -60,7 +63,7 @@ describe.each([day(10), DRAFT])("after a first visit at %p", (firstTime) => {
 
   test("a child taken back counts, and is not asked about again", async () => {
     await officer.decisions.decideGone("leave_out");
-    const leftOut = await officer.decisions.leftOut(ALL);
+    const leftOut = await officer.decisions.leftOut(EVERY_ROW);
     await officer.decisions.takeBack(leftOut.find(({ id }) => id === "b"));
     expect([await asked(), await officer.countedIds()]).toEqual([[], ["a", "b"]]);
   });

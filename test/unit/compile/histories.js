@@ -1,4 +1,5 @@
-import { ALL, day, DRAFT, DROPOUT, row } from "./officer.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { day, DRAFT, DROPOUT, row } from "./officer.js";
 
 const HOUSEHOLDS = ["h1", "h2", "h3"];
 const NAMES = ["Puja Mahato", "Sunita Mahato", "Kalpana Mahato"];
@@ -35,11 +36,11 @@ export async function decideSomething(random, { decisions, compile, pairs, count
   const blocks = await compile.blocks();
   const offers = [
     [
-      await decisions.changes(ALL),
+      await decisions.changes(EVERY_ROW),
       (change) => decisions.decideChange(random.pick(["keep", "replace"]), oneOrAll(change)),
     ],
     [
-      await decisions.gone(ALL),
+      await decisions.gone(EVERY_ROW),
       (child) => decisions.decideGone(random.pick(["keep", "leave_out"]), oneOrAll(child)),
     ],
     [
@@ -51,12 +52,12 @@ export async function decideSomething(random, { decisions, compile, pairs, count
             : { kind: "household", id: HouseholdID },
         ),
     ],
-    [await decisions.leftOut(ALL), decisions.takeBack],
+    [await decisions.leftOut(EVERY_ROW), decisions.takeBack],
     [
-      await pairs.list(ALL),
+      await pairs.list(EVERY_ROW),
       (pair) => decisions.decidePair(idsOf(pair), random.pick([...idsOf(pair), null])),
     ],
-    [await pairs.list(ALL, true), (pair) => decisions.reopenPair(idsOf(pair))],
+    [await pairs.list(EVERY_ROW, true), (pair) => decisions.reopenPair(idsOf(pair))],
     [blocks.slice(1), ({ blockKey }) => compile.mergeBlock(blockKey, blocks[0].blockKey)],
   ].filter(([subjects]) => subjects.length > 0);
   if (offers.length === 0) return;

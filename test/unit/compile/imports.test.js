@@ -1,7 +1,8 @@
 import fs from "node:fs";
 import { csvOf } from "../../../dev/sample/rows.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { injectFaults } from "../../stand-ins/faults.js";
-import { ALL, cancellingAt, day, DRAFT, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
+import { cancellingAt, day, DRAFT, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
 
 const SEVERAL_PIECES = sampleRows({ children: 2500 });
 const fileOf = (name, rows) => ({ name, content: csvOf(rows) });
@@ -104,7 +105,7 @@ describe("whole or not at all", () => {
       { fileName: "4.csv", accepted: 1 },
       { fileName: "5.csv", refusal: expect.stringContaining("empty") },
     ]);
-    expect(await officer.imports.list(ALL)).toHaveLength(5);
+    expect(await officer.imports.list(EVERY_ROW)).toHaveLength(5);
     expect(await officer.countedIds()).toEqual(["a", "b", "c"]);
   });
 
@@ -123,7 +124,7 @@ describe("whole or not at all", () => {
     ];
     await expect(officer.pick(files, cancellingAt(3))).rejects.toMatchObject({ code: "cancelled" });
     expect(await officer.countedIds()).toEqual(["a"]);
-    expect(await officer.imports.list(ALL)).toMatchObject([{ fileName: "1.csv" }]);
+    expect(await officer.imports.list(EVERY_ROW)).toMatchObject([{ fileName: "1.csv" }]);
     const { list, cacheDir } = officer.device.files;
     expect(await list(`${cacheDir}DocumentPicker/`)).toEqual([]);
   });

@@ -1,4 +1,5 @@
-import { ALL, day, DROPOUT, newOfficer, row } from "./officer.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { day, DROPOUT, newOfficer, row } from "./officer.js";
 
 const CHILD = { kind: "child", id: "a" };
 const HOUSEHOLD = { kind: "household", id: "h1" };
@@ -19,7 +20,7 @@ describe.each([
   test("is listed once, and can be taken back", async () => {
     await officer.decisions.leaveOut(subject);
     expect(await officer.countedIds()).toEqual(others);
-    expect(await officer.decisions.leftOut(ALL)).toMatchObject([
+    expect(await officer.decisions.leftOut(EVERY_ROW)).toMatchObject([
       { ...subject, HeadName: "Gopal Mahato" },
     ]);
     await officer.decisions.takeBack(subject);

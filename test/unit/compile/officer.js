@@ -2,10 +2,9 @@ import fs from "node:fs";
 import Papa from "papaparse";
 import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { HEADER } from "../../../src/formats/columns.js";
-import { phoneOf } from "../../support/phone.js";
-
-export const ALL = { offset: 0, limit: 100_000 };
+import { importFiles, phoneOf } from "../../support/phone.js";
 
 /** A survey time on this day of December 2026. */
 export const day = (date, time = "10:15:20") =>
@@ -52,12 +51,7 @@ export async function newOfficer(options) {
   const { device, services } = await phoneOf("officer", options);
   const { imports, decisions, lists, compile, pairs } = services;
 
-  /** Picks `[{ name, content }]` together, and gives their results in the order they went in. */
-  async function pick(files, progress) {
-    device.filePicker.willPick(files);
-    const added = await imports.addPicked(await imports.pick(), progress);
-    return Promise.all(added.map(imports.get));
-  }
+  const pick = (files, progress) => importFiles({ device, services }, files, progress);
 
   async function combined(request) {
     const { uri } = await services.exports.create({ format: "csv", ...request });
@@ -65,7 +59,7 @@ export async function newOfficer(options) {
     return { content, rows: Papa.parse(content, { header: true, skipEmptyLines: true }).data };
   }
 
-  const counted = () => lists.page(ALL, {});
+  const counted = () => lists.page(EVERY_ROW, {});
   const unnumbered = (records) => records.map(({ seq: _seq, ...record }) => record);
 
   async function everythingShown() {
@@ -74,12 +68,12 @@ export async function newOfficer(options) {
       counted: await counted(),
       overview: await compile.overview(),
       merges: await compile.merges(),
-      files: unnumbered(await imports.list(ALL)),
-      changes: unnumbered(await decisions.changes(ALL)),
-      gone: unnumbered(await decisions.gone(ALL)),
-      leftOut: await decisions.leftOut(ALL),
-      pairs: await pairs.list(ALL),
-      decidedPairs: await pairs.list(ALL, true),
+      files: unnumbered(await imports.list(EVERY_ROW)),
+      changes: unnumbered(await decisions.changes(EVERY_ROW)),
+      gone: unnumbered(await decisions.gone(EVERY_ROW)),
+      leftOut: await decisions.leftOut(EVERY_ROW),
+      pairs: await pairs.list(EVERY_ROW),
+      decidedPairs: await pairs.list(EVERY_ROW, true),
     };
   }
 

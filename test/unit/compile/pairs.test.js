@@ -1,4 +1,5 @@
-import { ALL, cancellingAt, day, newOfficer, row } from "./officer.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
+import { cancellingAt, day, newOfficer, row } from "./officer.js";
 
 const puja = (id, cells) => row(id, { HouseholdID: `h-${id}`, ChildName: "Puja Mahato", ...cells });
 
@@ -59,7 +60,7 @@ describe("a pair", () => {
     await officer.decisions.decidePair(["b", "a"], droppedId);
     await officer.receive([puja("a"), puja("b")]);
     expect([await officer.pairs.openCount(), await officer.countedIds()]).toEqual([0, counted]);
-    expect(await officer.pairs.list(ALL, true)).toMatchObject([
+    expect(await officer.pairs.list(EVERY_ROW, true)).toMatchObject([
       { first: { ChildID: "a" }, second: { ChildID: "b" }, droppedId },
     ]);
     await officer.decisions.reopenPair(["a", "b"]);
@@ -81,7 +82,10 @@ describe("a pair", () => {
   test("counts its other record when the kept one is undone", async () => {
     await officer.decisions.decidePair(["a", "b"], "a");
     await officer.imports.undo(second.seq);
-    expect([await officer.countedIds(), await officer.pairs.list(ALL, true)]).toEqual([["a"], []]);
+    expect([await officer.countedIds(), await officer.pairs.list(EVERY_ROW, true)]).toEqual([
+      ["a"],
+      [],
+    ]);
   });
 
   test("with a third record never loses the child", async () => {

@@ -1,9 +1,10 @@
 import { createRandom } from "../../../dev/sample/random.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { settle } from "../../../src/db/compile/settle.js";
 import { unsettleHouseholds } from "../../../src/db/compile/visits.js";
 import { AT } from "../../../src/formats/columns.js";
 import { decideSomething, tangledFiles } from "./histories.js";
-import { ALL, newOfficer, row } from "./officer.js";
+import { newOfficer, row } from "./officer.js";
 
 // Set SEEDS to some hundreds after a change to src/db/compile.
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 8) }, (_, at) => at + 1);
@@ -19,7 +20,7 @@ async function live(seed, check) {
     await officer.receive(rows, name);
     await check?.(officer, files);
     while (random.chance(65)) {
-      const received = await officer.imports.list(ALL);
+      const received = await officer.imports.list(EVERY_ROW);
       if (received.length > 2 && random.chance(25))
         await officer.imports.undo(random.pick(received).seq);
       else await decideSomething(random, officer);

@@ -1,5 +1,6 @@
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { COLUMNS } from "../../../src/formats/columns.js";
-import { ALL, cancellingAt, day, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
+import { cancellingAt, day, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
 
 let officer;
 beforeEach(async () => {
@@ -14,7 +15,7 @@ test("a child that another file also brought stays, as that file had it", async 
     { ChildID: "a" },
     { ChildID: "b", Status: "Dropout" },
   ]);
-  expect(await officer.imports.list(ALL)).toMatchObject([
+  expect(await officer.imports.list(EVERY_ROW)).toMatchObject([
     { accepted: 2, duplicates: 0, changed: 0 },
   ]);
 });
@@ -86,7 +87,7 @@ test("undoing a very large file leaves the same schema, with whole indexes", asy
   const cells = COLUMNS.map(({ column }) => column).join();
   await officer.db.write((sql) =>
     sql.exec(`
-      WITH copies (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM copies LIMIT 50000)
+      WITH copies (n) AS (SELECT 1 UNION EVERY_ROW SELECT n + 1 FROM copies LIMIT 50000)
       INSERT INTO imported_rows (seq, ${cells})
       SELECT seq + n, ${cells.replace("child_id", "n")} FROM imported_rows, copies WHERE child_id = 'a'`),
   );

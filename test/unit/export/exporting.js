@@ -5,7 +5,7 @@ import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
 import { storeHouseholds } from "../../../dev/sample/store.js";
 import { AT } from "../../../src/formats/columns.js";
-import { phoneOf } from "../../support/phone.js";
+import { importFiles, phoneOf } from "../../support/phone.js";
 
 export const FORMATS = ["csv", "xlsx"];
 export const FIRST_PAGE = { offset: 0, limit: 50 };
@@ -48,11 +48,8 @@ export async function edit({ services: { households } }, id, changes) {
 export const stateOf = async ({ services }, id) => (await services.households.get(id)).state;
 
 /** Imports a file's bytes or text, and gives its result. */
-export async function receive({ services: { imports }, device }, content) {
-  device.filePicker.willPick([{ name: "survey.csv", content }]);
-  const [seq] = await imports.addPicked(await imports.pick());
-  return imports.get(seq);
-}
+export const receive = async (phone, content) =>
+  (await importFiles(phone, [{ name: "survey.csv", content }]))[0];
 
 /** A phone of either role that holds sample children in two blocks, with the `rows` to expect. */
 export async function phoneWithSample(role, children) {

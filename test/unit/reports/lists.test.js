@@ -1,10 +1,9 @@
 import fs from "node:fs";
 import Papa from "papaparse";
 import * as XLSX from "xlsx";
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { folded, hasSpecialNeeds, idsOf, isAged, isOutOfSchool } from "./counting.js";
 import { phoneWith, ROLES, survey } from "./seeded.js";
-
-const EVERYTHING = { offset: 0, limit: 10_000 };
 
 const FILTERS = [
   [{}, () => true],
@@ -51,7 +50,7 @@ describe.each(ROLES)("a %s's list", (role) => {
   test.each(FILTERS)("with %j holds and counts the right children", async (filter, isIn) => {
     const expected = idsOf(app.rows.filter(isIn));
     expect(expected).not.toEqual([]);
-    expect(idsOf(await app.lists.page(EVERYTHING, filter))).toEqual(expected);
+    expect(idsOf(await app.lists.page(EVERY_ROW, filter))).toEqual(expected);
     expect(await app.lists.count(filter)).toBe(expected.length);
   });
 
@@ -109,7 +108,7 @@ test("an officer narrows a list by block and by surveyor", async () => {
   }));
   const { lists, rows, keyOf } = await phoneWith("officer", households);
   expect(await lists.surveyors({})).toEqual(["Anima Roy", "Tapan Das"]);
-  const found = await lists.page(EVERYTHING, { block: await keyOf("Para"), surveyor: "Tapan Das" });
+  const found = await lists.page(EVERY_ROW, { block: await keyOf("Para"), surveyor: "Tapan Das" });
   expect(found).not.toEqual([]);
   expect(idsOf(found)).toEqual(
     idsOf(rows.filter((row) => row.Block === "Para" && row.SurveyorName !== "Anima Roy")),

@@ -1,8 +1,9 @@
 import { sampleHouseholds } from "../../../dev/sample/households.js";
-import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
+import { rowsOf } from "../../../dev/sample/rows.js";
 import { storeHouseholds } from "../../../dev/sample/store.js";
 import { HEADER } from "../../../src/formats/columns.js";
-import { phoneOf } from "../../support/phone.js";
+import { importFiles, phoneOf } from "../../support/phone.js";
+import { fileOf } from "../../support/seeded.js";
 
 export const ROLES = ["surveyor", "officer"];
 
@@ -29,8 +30,7 @@ export async function phoneWith(role, households, options) {
   if (role === "surveyor") {
     await storeHouseholds(services.db, households);
   } else {
-    device.filePicker.willPick([{ name: "survey.csv", content: csvOf(cells) }]);
-    await services.imports.addPicked(await services.imports.pick());
+    await importFiles({ device, services }, [fileOf(households)]);
   }
   return {
     ...services,

@@ -4,7 +4,7 @@ import { TEST_PIN } from "../../../dev/logins.js";
 import { createRandom } from "../../../dev/sample/random.js";
 import { MIGRATIONS } from "../../../src/db/migrations/index.js";
 import { firstColumn } from "../../../src/db/sql.js";
-import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../soak/earlierRelease.js";
+import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../support/earlierRelease.js";
 import { scratchFolder } from "../../support/phone.js";
 import {
   emptyPhone,

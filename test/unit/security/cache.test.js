@@ -1,4 +1,4 @@
-import { filesUnder } from "../../soak/phone.js";
+import { filesUnder } from "../../support/fallible.js";
 import { RECEIVED_CSV, usedPhone } from "./phones.js";
 
 const HOUR = 60 * 60_000;

@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { TEST_LOGINS, TEST_PIN } from "../../../dev/logins.js";
-import { everythingOn } from "../../soak/phone.js";
+import { everythingOn } from "../../support/fallible.js";
 import {
   databaseUri,
   emptyPhone,

@@ -1,11 +1,11 @@
 import fs from "node:fs";
 import { TEST_LOGINS, TEST_PIN } from "../../../dev/logins.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { MIGRATIONS } from "../../../src/db/migrations/index.js";
 import { firstValue } from "../../../src/db/sql.js";
 import { typedHousehold } from "../../../src/schemas/household.js";
-import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../soak/earlierRelease.js";
-import { EVERYTHING } from "../../soak/observe.js";
-import { everythingOn } from "../../soak/phone.js";
+import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../support/earlierRelease.js";
+import { everythingOn } from "../../support/fallible.js";
 import {
   databaseUri,
   DRAFT,
@@ -52,7 +52,7 @@ test("after one damaged page, the rest is read on a new connection", async () =>
   flipByte(await databaseUri(phone), (page - 1) * PAGE + 50);
   await phone.restart();
   const open = jest.spyOn(phone.device.database, "open");
-  expect(await outcomeOf(phone.services.exports.history(EVERYTHING))).toBe("unreadable");
+  expect(await outcomeOf(phone.services.exports.history(EVERY_ROW))).toBe("unreadable");
   expect(await showsDraft(phone)).toBe(true);
   expect(open).toHaveBeenCalledTimes(1);
 });

@@ -5,7 +5,7 @@ import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
 import { storeHouseholds } from "../../../dev/sample/store.js";
 import { typedChild } from "../../../src/schemas/child.js";
-import { filesUnder, makeFallible } from "../../soak/phone.js";
+import { filesUnder, makeFallible } from "../../support/fallible.js";
 import { freshPhone } from "../../support/phone.js";
 
 export const OTHER_PIN = "1357";

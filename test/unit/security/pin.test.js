@@ -1,6 +1,6 @@
 import { TEST_LOGINS, TEST_PIN } from "../../../dev/logins.js";
 import { accessSchema } from "../../../src/schemas/access.js";
-import { everythingOn } from "../../soak/phone.js";
+import { everythingOn } from "../../support/fallible.js";
 import {
   emptyPhone,
   hashOf,

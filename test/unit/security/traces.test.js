@@ -3,7 +3,7 @@ import fs from "node:fs";
 import { TEST_LOGINS } from "../../../dev/logins.js";
 import { typedChild } from "../../../src/schemas/child.js";
 import { typedHousehold } from "../../../src/schemas/household.js";
-import { filesUnder } from "../../soak/phone.js";
+import { filesUnder } from "../../support/fallible.js";
 import { DRAFT, fullPhone, HOUSEHOLDS, RECEIVED, RECEIVED_CSV, usedPhone } from "./phones.js";
 
 const { profile } = TEST_LOGINS.surveyor;

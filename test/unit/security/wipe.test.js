@@ -1,6 +1,6 @@
 import fs from "node:fs";
 import { typedHousehold } from "../../../src/schemas/household.js";
-import { everythingOn } from "../../soak/phone.js";
+import { everythingOn } from "../../support/fallible.js";
 import {
   databaseUri,
   DRAFT,

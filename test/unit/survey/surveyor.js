@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from "../../../dev/logins.js";
+import { EVERY_ROW } from "../../../src/config/limits.js";
 import { phoneOf } from "../../support/phone.js";
 import { CHILD, HOUSEHOLD } from "./answers.js";
 
@@ -49,7 +50,7 @@ export async function surveyor(options) {
     completed,
     finalise: () => exports.create({ format: "csv", scope: "new", finalise: true }),
     firstChild: async (id) => ({ householdId: id, id: (await households.get(id)).children[0].id }),
-    numbers: async (filter, page = { offset: 0, limit: 100 }) =>
+    numbers: async (filter, page = EVERY_ROW) =>
       (await round.list(page, filter)).map(({ householdNo }) => householdNo),
   };
 }
