@@ -1,11 +1,11 @@
 import { Button } from "../../src/components/Button.js";
 import { Card } from "../../src/components/Card.js";
+import { ChoiceSheet } from "../../src/components/ChoiceSheet.js";
 import { BlockTotals } from "../../src/components/compile/BlockTotals.js";
 import { EmptyState } from "../../src/components/EmptyState.js";
 import { ListCard } from "../../src/components/ListCard.js";
 import { Loaded } from "../../src/components/Loaded.js";
 import { blockOption } from "../../src/components/options.js";
-import { OptionSheet } from "../../src/components/OptionSheet.js";
 import { Screen } from "../../src/components/Screen.js";
 import { Text } from "../../src/components/Text.js";
 import { VirtualList } from "../../src/components/VirtualList.js";
@@ -77,7 +77,7 @@ export default function Blocks() {
         }
       />
       {misspelt && (
-        <OptionSheet
+        <ChoiceSheet
           title={`${misspelt.block} is the same as`}
           options={query.data
             .filter(({ blockKey }) => blockKey !== misspelt.blockKey)

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { NOT_GIVEN } from "../utils/text.js";
-import { OptionSheet } from "./OptionSheet.js";
+import { ChoiceSheet } from "./ChoiceSheet.js";
 import { Pill } from "./Pill.js";
 
 const ANY = { code: null, label: "All" };
@@ -26,7 +26,7 @@ export function FilterPill({
         onPress={async () => setOptions(await getOptions())}
       />
       {options && (
-        <OptionSheet
+        <ChoiceSheet
           title={label}
           options={[ANY, ...options]}
           value={value}

@@ -3,7 +3,7 @@ import { YStack } from "@tamagui/stacks";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGo } from "../hooks/useGo.js";
 import { IconButton } from "./Button.js";
-import { IconSquare } from "./Icon.js";
+import { HueIcon } from "./Icon.js";
 import { Column, Fill, Row } from "./Layout.js";
 import { Text } from "./Text.js";
 
@@ -42,7 +42,7 @@ export function Header({ title, subtitle, mark, icon, hue = "blue", back = true,
   return (
     <HeaderBar>
       {back && <BackButton />}
-      <IconSquare name={icon} hue={hue} />
+      <HueIcon name={icon} hue={hue} />
       <Fill>
         <Text
           kind="title"

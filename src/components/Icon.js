@@ -16,7 +16,7 @@ const Square = styled(View, {
   variants: { hue: byHue((hue) => ({ backgroundColor: `$${hue}Fill` })) },
 });
 
-export const IconSquare = ({ name, hue }) => (
+export const HueIcon = ({ name, hue }) => (
   <Square hue={hue}>
     <Icon name={name} size={18} color={COLORS.surface} />
   </Square>

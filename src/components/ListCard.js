@@ -1,7 +1,7 @@
 import { styled, View } from "@tamagui/core";
 import { byHue } from "../theme/index.js";
 import { Badge } from "./Badge.js";
-import { Icon, IconSquare } from "./Icon.js";
+import { HueIcon, Icon } from "./Icon.js";
 import { Fill, Row, Wrap } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
@@ -52,7 +52,7 @@ export function ListCard({
   const tags = badges.filter(Boolean);
   const card = (
     <Frame hue={hue} paddingLeft={icon ? 12 : 62}>
-      {icon && <IconSquare name={icon} hue={hue} />}
+      {icon && <HueIcon name={icon} hue={hue} />}
       <Fill>
         <Text kind="name">{title}</Text>
         {details.length > 0 && <Text kind="meta">{details.join("\n")}</Text>}

@@ -3,7 +3,7 @@ import { XStack } from "@tamagui/stacks";
 import { byHue } from "../theme/index.js";
 import { formatCount } from "../utils/text.js";
 import { CardFrame } from "./Card.js";
-import { IconSquare } from "./Icon.js";
+import { HueIcon } from "./Icon.js";
 import { Wrap } from "./Layout.js";
 import { Tappable } from "./Tappable.js";
 import { Text } from "./Text.js";
@@ -40,7 +40,7 @@ export const CountTile = ({ label, count, icon, hue, across = 2, onPress }) => (
   >
     <Text kind="meta">{label}</Text>
     <Wrap rowGap={4} flexDirection={across > 2 ? "column" : "row"}>
-      <IconSquare name={icon} hue={hue} />
+      <HueIcon name={icon} hue={hue} />
       <Text kind="figure" hue={hue}>
         {formatCount(count)}
       </Text>
@@ -50,7 +50,7 @@ export const CountTile = ({ label, count, icon, hue, across = 2, onPress }) => (
 
 export const ShortcutTile = ({ label, icon, hue, onPress }) => (
   <Tile label={label} hue={hue} across={3} onPress={onPress} minHeight={92} alignItems="center">
-    <IconSquare name={icon} hue={hue} />
+    <HueIcon name={icon} hue={hue} />
     <Text kind="tag" color="$text" textAlign="center">
       {onTwoLines(label)}
     </Text>

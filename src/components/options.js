@@ -1,6 +1,6 @@
 import { NOT_GIVEN } from "../utils/text.js";
 
-// Records as the `{ code, label, hint }` that an OptionSheet lists.
+// Records as the `{ code, label, hint }` that a ChoiceSheet lists.
 
 export const asOptions = (names) => names.map((name) => ({ code: name, label: name || NOT_GIVEN }));
 

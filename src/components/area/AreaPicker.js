@@ -4,9 +4,9 @@ import { useServices } from "../../hooks/useApp.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { areaNameSchema } from "../../schemas/area.js";
 import { Button } from "../Button.js";
+import { ChoiceSheet } from "../ChoiceSheet.js";
 import { AskSheet } from "../form/AskSheet.js";
 import { Label } from "../form/Field.js";
-import { OptionSheet } from "../OptionSheet.js";
 import { Select } from "../Select.js";
 import { WHOLE_DISTRICT } from "../wording.js";
 
@@ -42,7 +42,7 @@ function PlacePicker({
         onPress={async () => setOptions(adjust((await areas.list(districtCode)).map(asOption)))}
       />
       {options && (
-        <OptionSheet
+        <ChoiceSheet
           searchable
           title={label}
           options={options}

@@ -4,8 +4,8 @@ import { useExport } from "../../hooks/useExport.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { formatDate, formatTimestamp } from "../../utils/dates.js";
 import { Button } from "../Button.js";
+import { ChoiceSheet } from "../ChoiceSheet.js";
 import { ListCard } from "../ListCard.js";
-import { OptionSheet } from "../OptionSheet.js";
 import { countsText } from "../wording.js";
 
 function scopeText({ scope, fromDate, toDate, blockKey }) {
@@ -33,7 +33,7 @@ export function PastExport({ log }) {
     >
       <Button kind="outline" label="Export again" onPress={sheet.open} />
       {sheet.shown && (
-        <OptionSheet
+        <ChoiceSheet
           title="Export again"
           options={EXPORT_FORMATS.options}
           onChoose={({ code }) => share((progress) => exports.again(log.id, code, progress))}

@@ -4,10 +4,10 @@ import { useServices } from "../../hooks/useApp.js";
 import { useQuery } from "../../hooks/useQuery.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { formatDate } from "../../utils/dates.js";
+import { ChoiceSheet } from "../ChoiceSheet.js";
 import { Label } from "../form/Field.js";
 import { Loaded } from "../Loaded.js";
 import { blockOption } from "../options.js";
-import { OptionSheet } from "../OptionSheet.js";
 import { PillGroup } from "../Pill.js";
 import { Select } from "../Select.js";
 
@@ -67,7 +67,7 @@ export function OfficerScope({ request: { blockKey }, onChange }) {
               onPress={sheet.open}
             />
             {sheet.shown && (
-              <OptionSheet
+              <ChoiceSheet
                 title="Blocks"
                 options={options}
                 value={blockKey}

@@ -1,7 +1,7 @@
 import { Keyboard } from "react-native";
 import { useError, useFormActions, useValue } from "../../hooks/useForm.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { OptionSheet } from "../OptionSheet.js";
+import { ChoiceSheet } from "../ChoiceSheet.js";
 import { Chip, PillGroup, Chips } from "../Pill.js";
 import { Select } from "../Select.js";
 import { Field } from "./Field.js";
@@ -50,7 +50,7 @@ export function SheetField({ options, mostUsed = [], ...field }) {
         onPress={sheet.open}
       />
       {sheet.shown && (
-        <OptionSheet
+        <ChoiceSheet
           title={label}
           options={[...new Set([...usual, ...options])]}
           value={value}

@@ -7,7 +7,7 @@ import { useGo } from "../../hooks/useGo.js";
 import { useQuery } from "../../hooks/useQuery.js";
 import { Button, IconButton } from "../Button.js";
 import { HEADER_TEXT_GROWTH, HeaderBar } from "../Header.js";
-import { Icon, IconSquare } from "../Icon.js";
+import { HueIcon, Icon } from "../Icon.js";
 import { Fill, Row } from "../Layout.js";
 import { Notice } from "../Notice.js";
 import { Footer, Screen, Scroll } from "../Screen.js";
@@ -50,7 +50,7 @@ function AreaBanner({ profile, onPress }) {
   return (
     <Tappable label={`${block}, ${district}. Change area`} onPress={onPress}>
       <Banner>
-        <IconSquare name="location" hue="blue" />
+        <HueIcon name="location" hue="blue" />
         <Fill>
           <Text kind="name" hue="blue">
             {block}

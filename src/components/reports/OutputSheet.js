@@ -1,6 +1,6 @@
 import { useServices } from "../../hooks/useApp.js";
 import { useExport } from "../../hooks/useExport.js";
-import { OptionSheet } from "../OptionSheet.js";
+import { ChoiceSheet } from "../ChoiceSheet.js";
 
 const ON_PAPER = [
   { code: "pdf", label: "Share as PDF" },
@@ -26,7 +26,7 @@ export function OutputSheet({ title, page, onClose }) {
   }
 
   return (
-    <OptionSheet
+    <ChoiceSheet
       title={title}
       options={page.kind === "list" ? [...ON_PAPER, ...AS_FILES] : ON_PAPER}
       onChoose={send}

@@ -2,7 +2,7 @@ import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { NOT_GIVEN } from "../../utils/text.js";
 import { Button } from "../Button.js";
-import { OptionSheet } from "../OptionSheet.js";
+import { ChoiceSheet } from "../ChoiceSheet.js";
 import { Footer } from "../Screen.js";
 import { OutputSheet } from "./OutputSheet.js";
 
@@ -30,7 +30,7 @@ export function PrintButtons() {
         <Button grow icon="print" label="Summary" onPress={() => output.open(SUMMARY)} />
       )}
       {villages.shown && (
-        <OptionSheet
+        <ChoiceSheet
           title="Which village?"
           options={villages.shown}
           onChoose={(village) => output.open(village.output)}

@@ -49,7 +49,7 @@ function matching(folded, search) {
 }
 
 /** Chooses one of `options`: `[{ code, label, hint }]`. */
-export function OptionSheet({
+export function ChoiceSheet({
   title,
   options,
   value,
