@@ -1,0 +1,86 @@
+import { TEST_PIN } from "../../dev/logins.js";
+import { injectFaults } from "../stand-ins/faults.js";
+import { enterPin } from "../support/flows.js";
+import { phoneOf } from "../support/phone.js";
+import { openApp } from "../support/screenUser.js";
+import { DROPOUT, fileOf, householdsLike, LOW_VISION, NEVER_ENROLLED } from "../support/seeded.js";
+
+const FILE = fileOf(
+  householdsLike([
+    { children: [LOW_VISION, DROPOUT] },
+    { blockName: "Para", children: [NEVER_ENROLLED, {}] },
+  ]),
+);
+
+async function atCompile() {
+  const phone = await phoneOf("officer");
+  return { phone, user: await openApp(phone) };
+}
+
+async function withFileImported() {
+  const { phone, user } = await atCompile();
+  await user.pickFiles("Import CSV files", [FILE]);
+  await user.tap("Back");
+  return { phone, user };
+}
+
+test("every count on Compile opens the children behind it", async () => {
+  const { user } = await withFileImported();
+  const behind = {
+    "Enrolled: 2": ["1a", "2b"],
+    "Dropout: 1": ["1b"],
+    "Never enrolled: 1": ["2a"],
+    "Special needs: 1": ["1a"],
+    "Out of school: 2": ["1b", "2a"],
+    "Hura, Enrolled: 1": ["1a"],
+    "Para, Enrolled: 1": ["2b"],
+    "Para, Dropout: 0": [],
+  };
+  for (const [count, children] of Object.entries(behind)) {
+    await user.tap(count);
+    const listed = user.labelsLike(/^Child \d/).map((label) => label.slice(6, 8));
+    expect(listed.sort()).toEqual(children);
+    await user.tap("Back");
+  }
+});
+
+test("Files received says when each came, from whom and what it added", async () => {
+  const { user } = await withFileImported();
+  await user.wait(60_000);
+  await user.pickFiles("Import CSV files", [FILE]);
+  for (const name of ["Back", "Files received"]) await user.tap(name);
+
+  expect(user.labelsLike(/accepted/)).toEqual([
+    "Anima Roy, 0 accepted · 4 duplicates, survey.csv, 5 Jan 2027, 10:33 am",
+    "Anima Roy, 4 accepted, survey.csv, 5 Jan 2027, 10:32 am",
+  ]);
+});
+
+test("a double tap makes one import", async () => {
+  const { phone, user } = await atCompile();
+  phone.device.filePicker.willPick([FILE]);
+  phone.device.filePicker.willPick([FILE]);
+  await user.doubleTap("Import CSV files");
+
+  await user.seeDetails({ "Rows accepted": 4 });
+  expect(await phone.services.imports.list({ offset: 0, limit: 10 })).toHaveLength(1);
+});
+
+test("an import under way outlasts the lock", async () => {
+  const { phone, user } = await atCompile();
+  let goOn;
+  const held = new Promise((resolve) => (goOn = resolve));
+  injectFaults(phone.device).intercept(({ name, proceed }) =>
+    name === "reader.read" ? held.then(proceed) : proceed(),
+  );
+  await user.pickFiles("Import CSV files", [FILE]);
+  await user.seeControl("Cancel");
+  await user.leaveApp(() => user.wait(5 * 60_000));
+  await user.see("Enter your PIN");
+  goOn();
+  await user.wait(1000);
+  await user.seeNo("Rows accepted");
+
+  await enterPin(user, TEST_PIN);
+  await user.seeDetails({ "Rows accepted": 4 });
+});
