@@ -87,7 +87,7 @@ test("undoing a very large file leaves the same schema, with whole indexes", asy
   const cells = COLUMNS.map(({ column }) => column).join();
   await officer.db.write((sql) =>
     sql.exec(`
-      WITH copies (n) AS (SELECT 1 UNION EVERY_ROW SELECT n + 1 FROM copies LIMIT 50000)
+      WITH copies (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM copies LIMIT 50000)
       INSERT INTO imported_rows (seq, ${cells})
       SELECT seq + n, ${cells.replace("child_id", "n")} FROM imported_rows, copies WHERE child_id = 'a'`),
   );
