@@ -66,6 +66,15 @@ export function createAutosaveService() {
       return report(pending.size === 0 ? "saved" : "waiting");
     });
 
+  /** `save` replaces any that is waiting for the same household or child. */
+  function schedule({ id, householdId = id }, save) {
+    if (retired.has(id) || retired.has(householdId)) return;
+    pending.set(id, { householdId, save });
+    if (!isRetrying()) report("waiting");
+    saveIn(AFTER_TYPING_MS);
+    latest ??= setTimeout(flushAndRetry, AT_LEAST_EVERY_MS);
+  }
+
   function dropWhere(isDropped) {
     for (const [id, entry] of pending) if (isDropped(id, entry)) pending.delete(id);
     if (pending.size > 0) return;
@@ -79,22 +88,28 @@ export function createAutosaveService() {
 
   return {
     flushAndRetry,
-
-    /** `save` replaces any that is waiting for the same household or child. */
-    schedule({ id, householdId = id }, save) {
-      if (retired.has(id) || retired.has(householdId)) return;
-      pending.set(id, { householdId, save });
-      if (!isRetrying()) report("waiting");
-      saveIn(AFTER_TYPING_MS);
-      latest ??= setTimeout(flushAndRetry, AT_LEAST_EVERY_MS);
-    },
+    schedule,
+    drop,
 
     async flush() {
       await flushAndRetry();
       if (isRetrying()) throw state.error;
     },
 
-    drop,
+    /** `drop`, and then `clear()`. If that fails, the form still shows its typing, so it waits again. */
+    async dropAndClear(dropped, clear) {
+      const before = [...pending];
+      drop(dropped);
+      const forgotten = before.filter(([id]) => !pending.has(id));
+      try {
+        await clear();
+      } catch (error) {
+        for (const [id, { householdId, save }] of forgotten)
+          if (!pending.has(id)) schedule({ id, householdId }, save);
+        throw error;
+      }
+    },
+
     dropAll() {
       retired.clear();
       dropWhere(() => true);

@@ -99,19 +99,18 @@ export function createChildService({ device: { clock, crypto }, db, autosave }) 
     },
 
     /** Throws away what is half typed. A saved child stays as it was saved. */
-    discard({ id }) {
-      autosave.drop(id);
-      return db.write((sql) => deleteUnfinished(sql, id));
-    },
+    discard: ({ id }) =>
+      autosave.dropAndClear(id, () => db.write((sql) => deleteUnfinished(sql, id))),
 
     async remove(child) {
-      autosave.drop(child.id);
-      await db.write(async (sql) => {
-        await findEditable(sql, child.householdId);
-        await deleteUnfinished(sql, child.id);
-        const { changes } = await deleteChild(sql, child.id);
-        if (changes > 0) await applyEdit(sql, clock, child.householdId);
-      });
+      await autosave.dropAndClear(child.id, () =>
+        db.write(async (sql) => {
+          await findEditable(sql, child.householdId);
+          await deleteUnfinished(sql, child.id);
+          const { changes } = await deleteChild(sql, child.id);
+          if (changes > 0) await applyEdit(sql, clock, child.householdId);
+        }),
+      );
       autosave.retire(child.id);
     },
   };

@@ -144,24 +144,26 @@ export function createHouseholdService({ device: { clock }, db, autosave }) {
 
     reset(id) {
       const wasTypedIn = autosave.isWaiting(id);
-      autosave.drop(id);
-      return db.write(async (sql) => {
-        if (!wasTypedIn && !(await findHousehold(sql, id))) return;
-        await storeDraft(sql, id, BLANK_HOUSEHOLD);
-        await deleteChildren(sql, id);
-        await deleteAllUnfinished(sql, id);
-        await applyEdit(sql, clock, id, NO_VISIT_OUTCOME);
-        resetIds.add(id);
-      });
+      return autosave.dropAndClear(id, () =>
+        db.write(async (sql) => {
+          if (!wasTypedIn && !(await findHousehold(sql, id))) return;
+          await storeDraft(sql, id, BLANK_HOUSEHOLD);
+          await deleteChildren(sql, id);
+          await deleteAllUnfinished(sql, id);
+          await applyEdit(sql, clock, id, NO_VISIT_OUTCOME);
+          resetIds.add(id);
+        }),
+      );
     },
 
     async remove(id) {
-      autosave.drop(id);
-      await db.write(async (sql) => {
-        if (!(await findHousehold(sql, id))) return;
-        await findEditable(sql, id);
-        await deleteHousehold(sql, id);
-      });
+      await autosave.dropAndClear(id, () =>
+        db.write(async (sql) => {
+          if (!(await findHousehold(sql, id))) return;
+          await findEditable(sql, id);
+          await deleteHousehold(sql, id);
+        }),
+      );
       autosave.retire(id);
     },
 

@@ -1,5 +1,6 @@
 import { BLANK_CHILD } from "../../../src/schemas/child.js";
 import { BLANK_HOUSEHOLD } from "../../../src/schemas/household.js";
+import { diskFullError } from "../../../src/utils/errors.js";
 import { CHILD, HOUSEHOLD } from "./answers.js";
 import { expectRefusal, surveyor } from "./surveyor.js";
 
@@ -142,4 +143,19 @@ test("a save that an export overtakes is reported, and holds up no other form", 
   expect(app.autosave.state().error.code).toBe("read_only");
   await app.autosave.flush();
   expect(app.autosave.state()).toEqual({ status: "idle" });
+});
+
+test.each([
+  ["a reset", ({ householdId }) => households.reset(householdId)],
+  ["deleting the household", ({ householdId }) => households.remove(householdId)],
+  ["deleting the child", (child) => children.remove(child)],
+  ["discarding the child", (child) => children.discard(child)],
+])("when %s fails, what was last typed is still saved", async (_, clear) => {
+  const child = app.newChild(await app.draft());
+  households.saveSoon(child.householdId, { ...HOUSEHOLD, headName: "Just Typed" });
+  children.keepSoon(child, HALF_TYPED);
+  jest.spyOn(app.db, "write").mockRejectedValueOnce(diskFullError());
+  await expectRefusal(clear(child), "disk_full");
+  expect((await households.open(child.householdId)).typed.headName).toBe("Just Typed");
+  expect((await children.open(child)).typed).toEqual(HALF_TYPED);
 });
