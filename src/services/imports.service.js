@@ -122,11 +122,11 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     addFiles,
     pick: () => filePicker.pick({ multiple: true }),
 
-    /** The picker's copies are plain text, so they go whatever happens. */
+    /** The picker's copies are plain text, so they go at once. The sweep takes any that will not. */
     addPicked: (picked, progress) =>
-      addFiles(picked, progress).finally(async () => {
-        for (const { uri } of picked) await files.remove(uri);
-      }),
+      addFiles(picked, progress).finally(() =>
+        Promise.allSettled(picked.map(({ uri }) => files.remove(uri))),
+      ),
 
     undo: (seq, progress) =>
       db.write(async (sql) => {
