@@ -13,7 +13,7 @@ export const HOUSEHOLD = {
   "Mother tongue": "Bengali",
 };
 
-export const ENROLLED = {
+const ENROLLED = {
   "Education status": "Enrolled",
   "School name": "Dubra Primary School",
   "School type": "Government",
