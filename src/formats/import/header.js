@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { MAX_IMPORT_ROW_BYTES } from "../../config/limits.js";
-import { HEADER } from "../columns.js";
+import { FOLLOW_UP_COLUMNS, HEADER } from "../columns.js";
 import { visibleText } from "./cellText.js";
 import { refuse } from "./refusals.js";
 
@@ -14,6 +14,8 @@ const STATUS = /enrolled$|^dropout$/i;
 
 const looseName = (name) => name.toLowerCase().replace(/[^a-z]/g, "");
 const LOOSE_NAMES = new Set(HEADER.map(looseName));
+
+const FOLLOW_UP_HEADER = FOLLOW_UP_COLUMNS.map(({ name }) => name).join();
 
 const isCloser = (one, other) =>
   !other || (one.known - other.known || one.filled - other.filled) > 0;
@@ -45,6 +47,7 @@ function differenceOf({ names, known }) {
 
 function separatorOf(header) {
   const difference = differenceOf(header);
+  if (header.names.join() === FOLLOW_UP_HEADER) throw refuse.followUpList(difference);
   if (difference) throw refuse.wrongHeader(header.line, difference);
   return header.separator;
 }

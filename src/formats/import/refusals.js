@@ -23,6 +23,11 @@ export const refuse = {
   cutInHeader: () => refusal("This file is cut short before its first row:", "ask for it again."),
   wrongHeader: (line, difference) =>
     refusal(`The header on line ${line} is not that of a survey file: ${difference}.`),
+  followUpList: (difference) =>
+    refusal(
+      `This is a shared list, not a survey file: ${difference}.`,
+      "Ask for a file from the Export screen.",
+    ),
   rowBeforeHeader: (line, firstName) =>
     refusal(`Line ${line} is a child's row, with no header starting "${firstName}" above it.`),
   unclosedQuote: (line) =>

@@ -118,3 +118,8 @@ describe("limits", () => {
     expect(await read(csvOf([tall]))).toEqual(refusedFor(/line 2 .* 64 KB/));
   });
 });
+
+test("a shared list is refused as that, with where the right file comes from", async () => {
+  const header = HEADER_LINE.replace("Religion,Community,", "");
+  expect(await read(`${header}\r\n`)).toEqual(refusedFor(/shared list.*"Religion".*Export screen/));
+});
