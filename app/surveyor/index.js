@@ -10,7 +10,7 @@ import { CountTile, TileGrid } from "../../src/components/Tiles.js";
 import { NO_HOUSEHOLDS } from "../../src/components/wording.js";
 import { HOUSEHOLD_STATES } from "../../src/config/answers.js";
 import { ROUTES } from "../../src/config/routes.js";
-import { useServices, useSession } from "../../src/hooks/useApp.js";
+import { useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
 import { useQuery } from "../../src/hooks/useQuery.js";
 import { formatCount } from "../../src/utils/text.js";
@@ -45,8 +45,7 @@ function Overview({ overview }) {
 }
 
 export default function SurveyorHome() {
-  const openForm = useSession((session) => session.openForm);
-  const query = useQuery(useServices().round.overview, openForm);
+  const query = useQuery(useSession((session) => session.readRound));
   return (
     <Dashboard action={<NewHouseholdButton />}>
       <Loaded query={query}>{(overview) => <Overview overview={overview} />}</Loaded>

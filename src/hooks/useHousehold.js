@@ -6,7 +6,7 @@ import { useAsk, useServices, useTell } from "./useApp.js";
 import { useSaveOnLeaving } from "./useAutosave.js";
 import { useForm } from "./useForm.js";
 import { useGo } from "./useGo.js";
-import { useQuery } from "./useQuery.js";
+import { useKnownQuery } from "./useQuery.js";
 
 /** What the form shows besides its fields, which a save of those fields leaves the same. */
 function standingOf(household) {
@@ -32,7 +32,7 @@ export function useHousehold(id, opened) {
     [households, id],
   );
   const [atOpening] = useState(() => standingOf(opened.household));
-  const standing = useQuery(readStanding).data ?? atOpening;
+  const standing = useKnownQuery(atOpening, readStanding).data ?? atOpening;
   const [wasCompleted, setWasCompleted] = useState(atOpening.state === "completed");
 
   const childCount = standing.children.length;

@@ -52,6 +52,8 @@ export const createSessionStore = (services, dialogs) =>
       editProfile: thenReload(profile.edit),
       reopen: startAfterClosing(thenReload(session.reopen)),
       setOpenForm: (openForm) => set({ openForm }),
+      // Home reads through this, so that it is not drawn again under each form that opens.
+      readRound: () => services.round.overview(get().openForm),
 
       lock() {
         if (get().status !== "unlocked") return;
