@@ -1,5 +1,6 @@
 import { startBrowser } from "../test/support/browser.js";
 import buildSite from "../test/support/buildSite.js";
+import { untilStill } from "../test/support/layout.js";
 import { TOURS } from "../test/support/tours.js";
 
 const FOLDER = "docs/pictures";
@@ -16,7 +17,6 @@ const IN_THE_DOCS = [
   "changes",
   "pairs",
 ];
-const SETTLE_MS = 600;
 
 buildSite();
 const browser = await startBrowser();
@@ -25,7 +25,7 @@ try {
     const user = await browser.openPhone({ path, deviceScaleFactor: 1.5 });
     await walk(user, async (stop) => {
       if (!IN_THE_DOCS.includes(stop)) return;
-      await user.page.waitForTimeout(SETTLE_MS);
+      await user.page.evaluate(untilStill);
       await user.page.screenshot({ path: `${FOLDER}/${stop}.png` });
       console.log(`${FOLDER}/${stop}.png`);
     });

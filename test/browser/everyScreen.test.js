@@ -1,6 +1,6 @@
 import axe from "axe-core";
 import { startBrowser } from "../support/browser.js";
-import { atSize, layoutFaults, SIZES } from "../support/layout.js";
+import { atSize, layoutFaults, SIZES, untilStill } from "../support/layout.js";
 import { TOURS } from "../support/tours.js";
 
 let browser;
@@ -23,6 +23,7 @@ test.each(TOURS)(
 
     await walk(user, async (stop) => {
       await page.getByLabel("Loading").first().waitFor({ state: "hidden" });
+      await page.evaluate(untilStill);
       const note = (where) => (fault) => problems.push(`${stop}, ${where}: ${fault}`);
       (await seriousViolations(page)).forEach(note("axe"));
       for (const size of SIZES)

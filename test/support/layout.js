@@ -19,6 +19,16 @@ const redrawn = (page) =>
     () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
   );
 
+/** Runs in the page. Frames are counted and not time, so that a slow machine waits longer. */
+export async function untilStill() {
+  const STILL_FRAMES = 15;
+  let frames = 0;
+  const watcher = new MutationObserver(() => (frames = 0));
+  watcher.observe(document.body, { subtree: true, childList: true, attributes: true });
+  while (frames++ < STILL_FRAMES) await new Promise(requestAnimationFrame);
+  watcher.disconnect();
+}
+
 /** Gives what `look()` gives while the page is at that size. */
 export async function atSize(page, { viewport, textScale }, look) {
   const before = page.viewportSize();
