@@ -1,5 +1,5 @@
 import { ExpoRoot } from "expo-router";
-import { AppProvider } from "./src/components/AppProvider.js";
+import { AppProvider } from "./src/components/shell/AppProvider.js";
 
 const routes = require.context("./app");
 

@@ -8,7 +8,8 @@ const LAYERS = [
   ["src/components", "src/hooks", "src/store", "src/theme"],
   ["src/services"],
   ["src/security", "src/db", "src/formats", "src/print"],
-  ["src/schemas", "src/config", "src/utils"],
+  ["src/domain"],
+  ["src/config", "src/utils"],
 ];
 const PLAIN_NODE = LAYERS.slice(2).flat();
 
@@ -26,6 +27,15 @@ const INTERFACE_MODULES = {
 const NOT_ON_HERMES = ["toSorted", "groupBy", "throwIfAborted"].map((property) => ({
   property,
   message: "The phone's JavaScript engine lacks it.",
+}));
+
+const READ_HOOK = "/^use\\w*Read(With)?$/";
+const DROPPED_READ_ERRORS = [
+  `MemberExpression[property.name='data'][object.callee.name=${READ_HOOK}]`,
+  `VariableDeclarator[id.type='ObjectPattern'][init.callee.name=${READ_HOOK}]`,
+].map((selector) => ({
+  selector,
+  message: "Keep the query, and hand it to Loaded or ReadFailure.",
 }));
 
 export default [
@@ -49,6 +59,7 @@ export default [
     rules: {
       "no-console": "error",
       "no-restricted-properties": ["error", ...NOT_ON_HERMES],
+      "no-restricted-syntax": ["error", ...DROPPED_READ_ERRORS],
       "import/no-restricted-paths": [
         "error",
         {
@@ -58,6 +69,15 @@ export default [
               from: LAYERS.slice(0, above + 1).flat(),
             })),
             { target: LAYERS.slice(0, 2).flat(), from: ["src/db", "src/security", "src/print"] },
+            { target: "src/db", from: "src/formats" },
+            { target: "src/formats", from: "src/db" },
+            { target: "src/utils", from: "src/config" },
+            {
+              target: ["src/!(db)/**", "src/db/!(migrations)/**"],
+              from: "src/db/migrations",
+              except: ["./index.js"],
+              message: "A released migration never changes, and live code must be free to.",
+            },
             { target: ["App.js", ...LAYERS.flat()], from: "src/device" },
             { target: ["App.js", "app", "src"], from: ["dev", "test", "bench", "scripts"] },
           ],

@@ -9,6 +9,8 @@ export default {
     "bench/harness/side.js",
     "bench/baselines/plainImportCommand.js",
   ],
+  // A released migration is never edited, not even to drop an export.
+  ignoreIssues: { "src/db/migrations/**": ["exports"] },
   ignoreDependencies: [
     // Named in the options of Jest's transforms.
     "@babel/plugin-transform-dynamic-import",

@@ -1,9 +1,9 @@
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { FailureScreen } from "../src/components/access/Failure.js";
-import { DialogHost } from "../src/components/DialogHost.js";
-import { JobCover } from "../src/components/JobCover.js";
-import { SCREEN_OPTIONS } from "../src/components/PlainStack.js";
+import { FailureScreen } from "../src/components/account/Failure.js";
+import { DialogHost } from "../src/components/shell/DialogHost.js";
+import { JobCover } from "../src/components/shell/JobCover.js";
+import { SCREEN_OPTIONS } from "../src/components/shell/PlainStack.js";
 import { useHome, useServices, useSession } from "../src/hooks/useApp.js";
 import { useStartUp } from "../src/hooks/useStartUp.js";
 

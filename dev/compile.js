@@ -37,9 +37,12 @@ async function resultOf({ imports }, seq) {
   return { name: fileName, accepted, duplicates, changed, rejected, refused: refusal };
 }
 
-async function possibleDuplicates({ pairs }) {
-  await pairs.search();
-  return (await pairs.list(EVERY_ROW)).map(({ first, second }) => [first.ChildID, second.ChildID]);
+async function duplicateIds({ possibleDuplicates }) {
+  await possibleDuplicates.search();
+  return (await possibleDuplicates.list(EVERY_ROW)).map(({ first, second }) => [
+    first.ChildID,
+    second.ChildID,
+  ]);
 }
 
 function printInWords(files, totals) {
@@ -70,7 +73,7 @@ async function compile(services, { picked, out, format, json }) {
 
   if (json)
     console.log(
-      JSON.stringify({ files, totals, possibleDuplicates: await possibleDuplicates(services) }),
+      JSON.stringify({ files, totals, possibleDuplicates: await duplicateIds(services) }),
     );
   else printInWords(files, totals);
   if (files.some(({ refused }) => refused)) process.exitCode = 1;

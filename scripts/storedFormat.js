@@ -3,7 +3,7 @@ import { DEMOS, importBlockFiles } from "../dev/demo.js";
 import { TEST_LOGINS, TEST_PIN } from "../dev/logins.js";
 import { EVERY_ROW } from "../src/config/limits.js";
 import { MIGRATIONS } from "../src/db/migrations/index.js";
-import { BLANK_CHILD } from "../src/schemas/child.js";
+import { BLANK_CHILD } from "../src/domain/schemas/child.js";
 import { createServices } from "../src/services/index.js";
 import { createNodeDevice } from "../test/stand-ins/node/index.js";
 import { contentsOf, FORMATS_FOLDER } from "../test/support/storedFormat.js";
@@ -16,13 +16,23 @@ if (fs.existsSync(folder))
 
 const device = createNodeDevice({ folder });
 const services = createServices(device);
-const { round, children, exports, profile, decisions, compile, pairs, access, backups } = services;
+const {
+  householdList,
+  children,
+  exports,
+  profile,
+  decisions,
+  compile,
+  possibleDuplicates,
+  access,
+  backups,
+} = services;
 const keep = (name, { uri }) => fs.copyFileSync(uri, `${folder}/${name}`);
 const keepJson = (name, value) =>
   fs.writeFileSync(`${folder}/${name}`, `${JSON.stringify(value)}\n`);
 
 await DEMOS.surveyor(services, 12);
-const [draft] = await round.list(EVERY_ROW, { group: "toFinish" });
+const [draft] = await householdList.list(EVERY_ROW, { group: "toFinish" });
 await children.keepUnfinished(
   { householdId: draft.id, id: device.crypto.uuid() },
   { ...BLANK_CHILD, name: "মমতা", dob: "04/03" },
@@ -36,8 +46,8 @@ await decisions.decideChange("replace", (await decisions.changes(EVERY_ROW))[0].
 await decisions.decideGone("leave_out");
 const [right, misspelt] = await compile.blocks();
 await compile.mergeBlock(misspelt.blockKey, right.blockKey);
-await pairs.search();
-const [{ first, second }] = await pairs.list(EVERY_ROW);
+await possibleDuplicates.search();
+const [{ first, second }] = await possibleDuplicates.list(EVERY_ROW);
 await decisions.decidePair([first.ChildID, second.ChildID], second.ChildID);
 
 const { code, confirm } = await access.offerRecoveryCode(TEST_PIN);

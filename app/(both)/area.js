@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { AreaPicker } from "../../src/components/area/AreaPicker.js";
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Footer, Screen, Scroll } from "../../src/components/Screen.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Footer, Screen, Scroll } from "../../src/components/ui/Screen.js";
+import { areaOf, inSameBlock } from "../../src/domain/areas.js";
 import { useAsk, useHome, useProfile, useServices, useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { areaOf, inSameBlock } from "../../src/utils/areas.js";
 import { countOf } from "../../src/utils/text.js";
 
 export default function Area() {
-  const { round } = useServices();
+  const { householdList } = useServices();
   const profile = useProfile();
   const chooseArea = useSession((session) => session.chooseArea);
   const ask = useAsk();
@@ -20,7 +20,7 @@ export default function Area() {
   const isOfficer = profile.role === "officer";
 
   async function agreesAboutDrafts() {
-    const { draft } = await round.counts();
+    const { draft } = await householdList.counts();
     if (isOfficer || inSameBlock(area, areaOf(profile)) || draft === 0) return true;
     return ask({
       title: "Change the area?",

@@ -1,17 +1,18 @@
-import { Bar } from "../../src/components/Bar.js";
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { EmptyState } from "../../src/components/EmptyState.js";
-import { Loaded } from "../../src/components/Loaded.js";
 import { PrintButtons } from "../../src/components/reports/PrintButtons.js";
 import { ReportTables } from "../../src/components/reports/ReportTables.js";
-import { Screen, Scroll } from "../../src/components/Screen.js";
-import { Text } from "../../src/components/Text.js";
+import { Bar } from "../../src/components/ui/Bar.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { EmptyState } from "../../src/components/ui/EmptyState.js";
+import { Loaded } from "../../src/components/ui/Loaded.js";
+import { Screen, Scroll } from "../../src/components/ui/Screen.js";
+import { Text } from "../../src/components/ui/Text.js";
 import { ROUTES } from "../../src/config/routes.js";
+import { countOfChildren } from "../../src/domain/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { useQuery } from "../../src/hooks/useQuery.js";
-import { countOfChildren, dotted, formatRate } from "../../src/utils/text.js";
+import { useRead } from "../../src/hooks/useRead.js";
+import { dotted, formatRate } from "../../src/utils/text.js";
 
 function OutOfSchool({ totals: { outOfSchool, ofSchoolAge } }) {
   const go = useGo();
@@ -36,7 +37,7 @@ function OutOfSchool({ totals: { outOfSchool, ofSchoolAge } }) {
 }
 
 export default function Report() {
-  const query = useQuery(useServices().reports.totals);
+  const query = useRead(useServices().reports.totals);
   return (
     <Screen
       title="Report"

@@ -1,13 +1,13 @@
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { Explanation } from "../../src/components/access/Failure.js";
-import { Lockout } from "../../src/components/access/Lockout.js";
-import { CodeField, NewPinFields } from "../../src/components/access/PinFields.js";
-import { Card } from "../../src/components/Card.js";
-import { Loaded } from "../../src/components/Loaded.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Screen, Scroll } from "../../src/components/Screen.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { Explanation } from "../../src/components/account/Failure.js";
+import { Lockout } from "../../src/components/account/Lockout.js";
+import { CodeField, NewPinFields } from "../../src/components/account/PinFields.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Loaded } from "../../src/components/ui/Loaded.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Screen, Scroll } from "../../src/components/ui/Screen.js";
 import { useServices, useSession } from "../../src/hooks/useApp.js";
-import { useFirstRead } from "../../src/hooks/useQuery.js";
+import { useFirstRead } from "../../src/hooks/useRead.js";
 
 const WITHOUT_A_CODE = {
   title: "This phone has no recovery code",
@@ -27,6 +27,7 @@ export default function ForgotPin() {
           exists ? (
             <AccessForm
               parts={["code", "newPin", "pinAgain"]}
+              isATry
               button="Set new PIN"
               onValid={resetPin}
             >

@@ -1,10 +1,10 @@
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { BrandHeader } from "../../src/components/access/Brand.js";
-import { CurrentPinField } from "../../src/components/access/PinFields.js";
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { EmptyState } from "../../src/components/EmptyState.js";
-import { Screen } from "../../src/components/Screen.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { BrandHeader } from "../../src/components/account/Brand.js";
+import { CurrentPinField } from "../../src/components/account/PinFields.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { EmptyState } from "../../src/components/ui/EmptyState.js";
+import { Screen } from "../../src/components/ui/Screen.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";

@@ -1,22 +1,22 @@
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { ChoiceSheet } from "../../src/components/ChoiceSheet.js";
 import { BlockTotals } from "../../src/components/compile/BlockTotals.js";
-import { EmptyState } from "../../src/components/EmptyState.js";
-import { ListCard } from "../../src/components/ListCard.js";
-import { Loaded } from "../../src/components/Loaded.js";
-import { blockOption } from "../../src/components/options.js";
-import { Screen } from "../../src/components/Screen.js";
-import { Text } from "../../src/components/Text.js";
-import { VirtualList } from "../../src/components/VirtualList.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { ChoiceSheet } from "../../src/components/ui/ChoiceSheet.js";
+import { EmptyState } from "../../src/components/ui/EmptyState.js";
+import { ListCard } from "../../src/components/ui/ListCard.js";
+import { Loaded } from "../../src/components/ui/Loaded.js";
+import { blockOption } from "../../src/components/ui/options.js";
+import { Screen } from "../../src/components/ui/Screen.js";
+import { Text } from "../../src/components/ui/Text.js";
+import { VirtualList } from "../../src/components/ui/VirtualList.js";
 import { useServices } from "../../src/hooks/useApp.js";
-import { useQuery } from "../../src/hooks/useQuery.js";
+import { useRead } from "../../src/hooks/useRead.js";
 import { useSheet } from "../../src/hooks/useSheet.js";
 
 function Merges() {
   const { compile } = useServices();
   return (
-    <Loaded query={useQuery(compile.merges)}>
+    <Loaded query={useRead(compile.merges)}>
       {(merges) =>
         merges.map(({ ownKey, block, countsAs }) => (
           <ListCard
@@ -40,7 +40,7 @@ function Merges() {
 
 export default function Blocks() {
   const { compile } = useServices();
-  const query = useQuery(compile.blocks);
+  const query = useRead(compile.blocks);
   const { shown: misspelt, open, close } = useSheet();
 
   const renderRow = (block) => (

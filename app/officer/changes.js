@@ -1,6 +1,6 @@
 import { QuestionList } from "../../src/components/compile/QuestionList.js";
 import { SideBySide } from "../../src/components/compile/SideBySide.js";
-import { addressOf } from "../../src/components/wording.js";
+import { addressOf } from "../../src/domain/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
 
 const VERDICTS = [

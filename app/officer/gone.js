@@ -1,6 +1,6 @@
 import { QuestionList } from "../../src/components/compile/QuestionList.js";
-import { Details } from "../../src/components/Details.js";
-import { addressOf } from "../../src/components/wording.js";
+import { Details } from "../../src/components/ui/Details.js";
+import { addressOf } from "../../src/domain/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { formatTimestamp } from "../../src/utils/dates.js";
 import { countOf, dotted } from "../../src/utils/text.js";

@@ -1,16 +1,16 @@
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
 import { BlockTotals } from "../../src/components/compile/BlockTotals.js";
 import { CompileAlerts } from "../../src/components/compile/CompileAlerts.js";
 import { ChildCounts } from "../../src/components/home/ChildCounts.js";
 import { Dashboard } from "../../src/components/home/Dashboard.js";
-import { Loaded } from "../../src/components/Loaded.js";
-import { Notice } from "../../src/components/Notice.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Loaded } from "../../src/components/ui/Loaded.js";
+import { Notice } from "../../src/components/ui/Notice.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
 import { useImport } from "../../src/hooks/useImport.js";
-import { useQuery } from "../../src/hooks/useQuery.js";
+import { useRead } from "../../src/hooks/useRead.js";
 
 const BLOCKS_SHOWN = 8;
 
@@ -43,7 +43,7 @@ function Overview({ overview }) {
 }
 
 export default function Compile() {
-  const query = useQuery(useServices().compile.overview);
+  const query = useRead(useServices().compile.overview);
   const importFiles = useImport();
   return (
     <Dashboard

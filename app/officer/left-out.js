@@ -1,17 +1,17 @@
-import { Button } from "../../src/components/Button.js";
-import { EmptyState } from "../../src/components/EmptyState.js";
-import { ListCard } from "../../src/components/ListCard.js";
-import { Screen } from "../../src/components/Screen.js";
-import { VirtualList } from "../../src/components/VirtualList.js";
-import { addressOf } from "../../src/components/wording.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { EmptyState } from "../../src/components/ui/EmptyState.js";
+import { ListCard } from "../../src/components/ui/ListCard.js";
+import { Screen } from "../../src/components/ui/Screen.js";
+import { VirtualList } from "../../src/components/ui/VirtualList.js";
+import { addressOf } from "../../src/domain/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
-import { usePagedQuery } from "../../src/hooks/usePagedQuery.js";
+import { usePagedRead } from "../../src/hooks/useRead.js";
 
 const KINDS = { child: "Child", household: "Whole household", gone: "Gone from the household" };
 
 export default function LeftOut() {
   const { decisions } = useServices();
-  const query = usePagedQuery(decisions.leftOut);
+  const query = usePagedRead(decisions.leftOut);
 
   function renderRow({ kind, id, ...row }) {
     const name = (kind === "household" ? row.HeadName : row.ChildName) || "No name";

@@ -1,16 +1,16 @@
 import { useState } from "react";
-import { EmptyState } from "../../src/components/EmptyState.js";
-import { ListCard } from "../../src/components/ListCard.js";
-import { Screen } from "../../src/components/Screen.js";
-import { Tabs } from "../../src/components/Tabs.js";
-import { VirtualList } from "../../src/components/VirtualList.js";
-import { countsText } from "../../src/components/wording.js";
+import { EmptyState } from "../../src/components/ui/EmptyState.js";
+import { ListCard } from "../../src/components/ui/ListCard.js";
+import { Screen } from "../../src/components/ui/Screen.js";
+import { ViewPills } from "../../src/components/ui/ViewPills.js";
+import { VirtualList } from "../../src/components/ui/VirtualList.js";
 import { ROUTES } from "../../src/config/routes.js";
+import { countsText, NOT_GIVEN } from "../../src/domain/wording.js";
 import { useServices } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { useQuery } from "../../src/hooks/useQuery.js";
+import { useRead } from "../../src/hooks/useRead.js";
 import { formatDate } from "../../src/utils/dates.js";
-import { dotted, NOT_GIVEN } from "../../src/utils/text.js";
+import { dotted } from "../../src/utils/text.js";
 
 const TABS = [
   { code: "surveyor", label: "By surveyor" },
@@ -23,7 +23,7 @@ const FILTERS = {
 };
 
 function ReporterList({ by }) {
-  const query = useQuery(useServices().compile.reporters, by);
+  const query = useRead(useServices().compile.reporters, by);
   const go = useGo();
   const renderRow = (row) => (
     <ListCard
@@ -56,7 +56,7 @@ export default function Reporters() {
   const [by, setBy] = useState("surveyor");
   return (
     <Screen title="Who has reported" icon="walk">
-      <Tabs label="Group" options={TABS} value={by} onChange={setBy} />
+      <ViewPills label="Group" options={TABS} value={by} onChange={setBy} />
       <ReporterList key={by} by={by} />
     </Screen>
   );

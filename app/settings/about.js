@@ -1,10 +1,10 @@
 import manifest from "../../package.json";
-import { Logo } from "../../src/components/access/Brand.js";
-import { Card } from "../../src/components/Card.js";
-import { Fill, Row } from "../../src/components/Layout.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Screen, Scroll } from "../../src/components/Screen.js";
-import { Text } from "../../src/components/Text.js";
+import { Logo } from "../../src/components/account/Brand.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Fill, Row } from "../../src/components/ui/Layout.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Screen, Scroll } from "../../src/components/ui/Screen.js";
+import { Text } from "../../src/components/ui/Text.js";
 
 const CREDITS = [
   "Starter list of districts: india-state-district, by Suraj Aswal.",

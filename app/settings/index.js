@@ -1,13 +1,13 @@
-import { ListCard } from "../../src/components/ListCard.js";
-import { Loaded } from "../../src/components/Loaded.js";
-import { Screen, Scroll } from "../../src/components/Screen.js";
-import { Heading } from "../../src/components/Text.js";
-import { WHOLE_DISTRICT } from "../../src/components/wording.js";
+import { ListCard } from "../../src/components/ui/ListCard.js";
+import { Loaded, ReadFailure } from "../../src/components/ui/Loaded.js";
+import { Screen, Scroll } from "../../src/components/ui/Screen.js";
+import { Heading } from "../../src/components/ui/Text.js";
 import { ROLES } from "../../src/config/answers.js";
 import { ROUTES } from "../../src/config/routes.js";
+import { WHOLE_DISTRICT } from "../../src/domain/wording.js";
 import { useProfile, useServices } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { useQuery } from "../../src/hooks/useQuery.js";
+import { useRead } from "../../src/hooks/useRead.js";
 import { useShare } from "../../src/hooks/useShare.js";
 import { formatTimestamp } from "../../src/utils/dates.js";
 import { dotted } from "../../src/utils/text.js";
@@ -16,16 +16,20 @@ function SafeKeeping({ hasCode }) {
   const { backups, profile } = useServices();
   const go = useGo();
   const share = useShare();
-  const lastBackupAt = useQuery(profile.get).data?.lastBackupAt;
+  const saved = useRead(profile.get);
+  const lastBackupAt = saved.data?.lastBackupAt;
   const backUp = () => (hasCode ? share("Backing up", backups.create) : go.to(ROUTES.recovery));
   return (
     <>
+      <ReadFailure query={saved} what="The last backup's time" />
       <ListCard
         icon="archive"
         hue="teal"
         title="Back up now"
         lines={[
-          lastBackupAt ? `Last backup: ${formatTimestamp(lastBackupAt)}` : "No backup yet",
+          lastBackupAt
+            ? `Last backup: ${formatTimestamp(lastBackupAt)}`
+            : saved.data && "No backup yet",
           !hasCode && "Needs a recovery code first",
         ]}
         onPress={backUp}
@@ -44,7 +48,7 @@ function SafeKeeping({ hasCode }) {
 export default function Settings() {
   const profile = useProfile();
   const go = useGo();
-  const hasCode = useQuery(useServices().access.hasRecoveryCode);
+  const hasCode = useRead(useServices().access.hasRecoveryCode);
   const link = (route) => () => go.to(route);
   return (
     <Screen

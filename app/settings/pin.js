@@ -1,7 +1,7 @@
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { CurrentPinField, NewPinFields } from "../../src/components/access/PinFields.js";
-import { Card } from "../../src/components/Card.js";
-import { Screen } from "../../src/components/Screen.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { CurrentPinField, NewPinFields } from "../../src/components/account/PinFields.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Screen } from "../../src/components/ui/Screen.js";
 import { useServices, useTell } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
 

@@ -1,15 +1,14 @@
-import { useEffect } from "react";
-import { useStore } from "zustand";
-import { CurrentPinField } from "../../src/components/access/PinFields.js";
-import { ProfileFields } from "../../src/components/access/ProfileFields.js";
-import { Card } from "../../src/components/Card.js";
+import { useEffect, useState } from "react";
+import { CurrentPinField } from "../../src/components/account/PinFields.js";
+import { ProfileFields } from "../../src/components/account/ProfileFields.js";
 import { Form, Submit } from "../../src/components/form/Form.js";
-import { Screen } from "../../src/components/Screen.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Screen } from "../../src/components/ui/Screen.js";
+import { accessSchema } from "../../src/domain/schemas/access.js";
+import { useAccessForm } from "../../src/hooks/useAccessForm.js";
 import { useAsk, useProfile, useServices, useSession } from "../../src/hooks/useApp.js";
-import { useForm } from "../../src/hooks/useForm.js";
 import { useGo } from "../../src/hooks/useGo.js";
 import { useLeaveGuard } from "../../src/hooks/useLeaveGuard.js";
-import { accessSchema } from "../../src/schemas/access.js";
 import { cleanText } from "../../src/utils/text.js";
 
 const SAME_ROLE = accessSchema("profile");
@@ -21,15 +20,19 @@ export default function EditProfile() {
   const { profile } = useServices();
   const ask = useAsk();
   const go = useGo();
-  const form = useForm(SAME_ROLE, { name, designation, role, currentPin: "" });
-  const changesRole = useStore(form, ({ values }) => values.role !== role);
-  useEffect(
-    () => form.getState().checkAgainst(changesRole ? OTHER_ROLE : SAME_ROLE),
-    [form, changesRole],
-  );
+  const [chosenRole, setChosenRole] = useState(role);
+  const changesRole = chosenRole !== role;
+  const form = useAccessForm(changesRole ? OTHER_ROLE : SAME_ROLE, {
+    name,
+    designation,
+    role,
+    currentPin: "",
+  });
+  const { onChange } = form;
+  useEffect(() => onChange((values) => setChosenRole(values.role)), [onChange]);
 
   useLeaveGuard(async () => {
-    const [typed, saved] = [form.getState().values, await profile.get()];
+    const [typed, saved] = [form.getValues(), await profile.get()];
     const isSaved = ["name", "designation"].every(
       (field) => cleanText(typed[field]) === saved[field],
     );
@@ -52,7 +55,12 @@ export default function EditProfile() {
 
   return (
     <Screen title="Edit profile" icon="person">
-      <Form form={form} buttons={<Submit label="Save" onValid={save} />}>
+      <Form
+        form={form}
+        buttons={
+          <Submit label="Save" disabled={changesRole && form.lockout.data > 0} onValid={save} />
+        }
+      >
         <Card>
           <ProfileFields />
         </Card>

@@ -1,18 +1,19 @@
 import { useState } from "react";
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { CodeField, CurrentPinField } from "../../src/components/access/PinFields.js";
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Footer, Screen, Scroll } from "../../src/components/Screen.js";
-import { Text } from "../../src/components/Text.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { CodeField, CurrentPinField } from "../../src/components/account/PinFields.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { ReadFailure } from "../../src/components/ui/Loaded.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Footer, Screen, Scroll } from "../../src/components/ui/Screen.js";
+import { Text } from "../../src/components/ui/Text.js";
 import { useServices, useTell } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { useFirstRead } from "../../src/hooks/useQuery.js";
+import { useFirstRead } from "../../src/hooks/useRead.js";
 
 function AskPin({ onOffer }) {
   const { access } = useServices();
-  const hasCode = useFirstRead(access.hasRecoveryCode).data;
+  const hasCode = useFirstRead(access.hasRecoveryCode);
   const submit = async ({ currentPin }) => onOffer(await access.offerRecoveryCode(currentPin));
   return (
     <AccessForm parts={["currentPin"]} button="Show the code" onValid={submit}>
@@ -20,7 +21,8 @@ function AskPin({ onOffer }) {
         icon="key"
         text="A recovery code resets a forgotten PIN, and opens your backups on a new phone. Have pen and paper ready."
       />
-      {hasCode && (
+      <ReadFailure query={hasCode} what="Whether you have a code" />
+      {hasCode.data && (
         <Notice
           hue="amber"
           text="The old code will no longer reset your PIN. Backups made before today still need the old code."

@@ -1,16 +1,16 @@
 import { useState } from "react";
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { CurrentPinField } from "../../src/components/access/PinFields.js";
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { Details } from "../../src/components/Details.js";
-import { ListCard } from "../../src/components/ListCard.js";
-import { Loaded } from "../../src/components/Loaded.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Screen, Scroll } from "../../src/components/Screen.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { CurrentPinField } from "../../src/components/account/PinFields.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Details } from "../../src/components/ui/Details.js";
+import { ListCard } from "../../src/components/ui/ListCard.js";
+import { Loaded } from "../../src/components/ui/Loaded.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Screen, Scroll } from "../../src/components/ui/Screen.js";
 import { useServices, useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { useFirstRead } from "../../src/hooks/useQuery.js";
+import { useFirstRead } from "../../src/hooks/useRead.js";
 import { formatTimestamp } from "../../src/utils/dates.js";
 import { formatBytes } from "../../src/utils/text.js";
 
@@ -22,10 +22,10 @@ function TryAgain({ id }) {
     go.home();
   }
   return (
-    <AccessForm parts={["currentPin"]} button="Open the old data" onValid={submit}>
+    <AccessForm parts={["currentPin"]} setAsideId={id} button="Open the old data" onValid={submit}>
       <Notice text="If it opens, it takes the place of your present data, which is set aside in turn. Nothing is deleted." />
       <Card>
-        <CurrentPinField label="PIN of the old data" setAsideId={id} onDone={submit} />
+        <CurrentPinField label="PIN of the old data" onDone={submit} />
       </Card>
     </AccessForm>
   );

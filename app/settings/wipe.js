@@ -1,11 +1,11 @@
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { CurrentPinField } from "../../src/components/access/PinFields.js";
-import { Card } from "../../src/components/Card.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { CurrentPinField } from "../../src/components/account/PinFields.js";
 import { TextField } from "../../src/components/form/TextField.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Screen } from "../../src/components/Screen.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Screen } from "../../src/components/ui/Screen.js";
+import { WIPE_WORD } from "../../src/domain/schemas/access.js";
 import { useSession } from "../../src/hooks/useApp.js";
-import { WIPE_WORD } from "../../src/schemas/access.js";
 
 export default function Wipe() {
   const wipe = useSession((session) => session.wipe);

@@ -1,1 +1,1 @@
-export { PlainStack as default } from "../../src/components/PlainStack.js";
+export { PlainStack as default } from "../../src/components/shell/PlainStack.js";

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { AccessForm } from "../../src/components/access/AccessForm.js";
-import { CodeField, NewPinFields } from "../../src/components/access/PinFields.js";
-import { Button } from "../../src/components/Button.js";
-import { Card } from "../../src/components/Card.js";
-import { EmptyState } from "../../src/components/EmptyState.js";
-import { ListCard } from "../../src/components/ListCard.js";
-import { Screen, Scroll } from "../../src/components/Screen.js";
+import { AccessForm } from "../../src/components/account/AccessForm.js";
+import { CodeField, NewPinFields } from "../../src/components/account/PinFields.js";
+import { Button } from "../../src/components/ui/Button.js";
+import { Card } from "../../src/components/ui/Card.js";
+import { EmptyState } from "../../src/components/ui/EmptyState.js";
+import { ListCard } from "../../src/components/ui/ListCard.js";
+import { Screen, Scroll } from "../../src/components/ui/Screen.js";
 import { useRunJob, useServices, useSession } from "../../src/hooks/useApp.js";
 import { dotted, formatBytes } from "../../src/utils/text.js";
 

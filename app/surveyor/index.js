@@ -1,18 +1,18 @@
 import { ChildCounts } from "../../src/components/home/ChildCounts.js";
 import { Dashboard } from "../../src/components/home/Dashboard.js";
-import { RoundAlerts } from "../../src/components/home/RoundAlerts.js";
+import { SurveyorAlerts } from "../../src/components/home/SurveyorAlerts.js";
 import { NewHouseholdButton } from "../../src/components/households/NewHouseholdButton.js";
-import { Wrap } from "../../src/components/Layout.js";
-import { Loaded } from "../../src/components/Loaded.js";
-import { Notice } from "../../src/components/Notice.js";
-import { Heading, Text } from "../../src/components/Text.js";
-import { CountTile, TileGrid } from "../../src/components/Tiles.js";
-import { NO_HOUSEHOLDS } from "../../src/components/wording.js";
+import { Wrap } from "../../src/components/ui/Layout.js";
+import { Loaded } from "../../src/components/ui/Loaded.js";
+import { Notice } from "../../src/components/ui/Notice.js";
+import { Heading, Text } from "../../src/components/ui/Text.js";
+import { CountTile, TileGrid } from "../../src/components/ui/Tiles.js";
 import { HOUSEHOLD_STATES } from "../../src/config/answers.js";
 import { ROUTES } from "../../src/config/routes.js";
-import { useSession } from "../../src/hooks/useApp.js";
+import { NO_HOUSEHOLDS } from "../../src/domain/wording.js";
+import { useServices, useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
-import { useQuery } from "../../src/hooks/useQuery.js";
+import { useReadWith } from "../../src/hooks/useRead.js";
 import { formatCount } from "../../src/utils/text.js";
 
 function Overview({ overview }) {
@@ -20,7 +20,7 @@ function Overview({ overview }) {
   const { households, totals, completedToday } = overview;
   return (
     <>
-      <RoundAlerts overview={overview} />
+      <SurveyorAlerts overview={overview} />
       {households.all === 0 && <Notice hue="slate" icon="home" text={NO_HOUSEHOLDS} />}
       <Wrap justifyContent="space-between" alignItems="center" rowGap={0}>
         <Heading>Households</Heading>
@@ -45,7 +45,9 @@ function Overview({ overview }) {
 }
 
 export default function SurveyorHome() {
-  const query = useQuery(useSession((session) => session.readRound));
+  const { overview: read } = useServices().householdList;
+  const getOpenForm = useSession((session) => session.getOpenForm);
+  const query = useReadWith({ queryFn: () => read(getOpenForm()) }, read);
   return (
     <Dashboard action={<NewHouseholdButton />}>
       <Loaded query={query}>{(overview) => <Overview overview={overview} />}</Loaded>

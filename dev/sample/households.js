@@ -1,6 +1,7 @@
 import { DISABILITY_TYPES } from "../../src/config/disabilities.js";
 import { COMPLETED_SCHOOL, REASONS } from "../../src/config/reasons.js";
-import { ageOn, calendarDate, twoDigits } from "../../src/utils/dates.js";
+import { ageOn } from "../../src/domain/age.js";
+import { calendarDate, twoDigits } from "../../src/utils/dates.js";
 import { TEST_LOGINS } from "../logins.js";
 import { HABITATIONS, NAME_SETS, SCHOOL_KINDS, VILLAGES } from "./names.js";
 import { createRandom } from "./random.js";

@@ -9,7 +9,7 @@ import {
 import { DISABILITY_TYPES } from "../../src/config/disabilities.js";
 import { MOTHER_TONGUES } from "../../src/config/languages.js";
 import { REASONS } from "../../src/config/reasons.js";
-import { HEADER } from "../../src/formats/columns.js";
+import { HEADER } from "../../src/domain/columns.js";
 
 const labelOrOther = (list, code, text) =>
   code === "other" && text ? `Other: ${text}` : list.labelOf(code);

@@ -1,4 +1,4 @@
-import { insertRecord, updateRecord } from "../../src/db/sql.js";
+import { insertRecord, updateRecord } from "../../src/db/core/sql.js";
 
 /** Puts sample households straight into a surveyor's database, with their own dates and states. */
 export const storeHouseholds = (db, households) =>

@@ -7,7 +7,7 @@ const FONTS = ["Ionicons", "Inter_400Regular", "Inter_600SemiBold", "Inter_700Bo
 // expo-router imports this one for its native tabs on Android, and has no setting to leave it out.
 const ALLOWED_FONTS = [...FONTS, "MaterialSymbols_400Regular"];
 
-// Its presence shows that the sources are spelt as the search for dev code expects.
+// Its appLifecycle shows that the sources are spelt as the search for dev code expects.
 const ADAPTER = "/src/device/database.js";
 
 const failing = (checks) => Object.keys(checks).filter((fault) => !checks[fault]);

@@ -17,7 +17,7 @@ export const SHORTCUTS = {
     CHILDREN,
     REPORT,
     { label: "Who has reported", icon: "walk", hue: "blue", route: ROUTES.reporters },
-    { label: "Same child twice", icon: "copy", hue: "amber", route: ROUTES.pairs },
+    { label: "Same child twice", icon: "copy", hue: "amber", route: ROUTES.duplicates },
     { label: "Blocks", icon: "map", hue: "blue", route: ROUTES.blocks },
     { label: "Left out", icon: "remove-circle", hue: "amber", route: ROUTES.leftOut },
     SETTINGS,

@@ -17,7 +17,7 @@ export const ROUTES = {
   rejectedRows: "/officer/files/rejected",
   changes: "/officer/changes",
   gone: "/officer/gone",
-  pairs: "/officer/pairs",
+  duplicates: "/officer/duplicates",
   reporters: "/officer/reporters",
   blocks: "/officer/blocks",
   leftOut: "/officer/left-out",

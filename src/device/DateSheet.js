@@ -1,8 +1,8 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useEffect } from "react";
 import { create } from "zustand";
-import { Button } from "../components/Button.js";
-import { Sheet } from "../components/Sheet.js";
+import { Button } from "../components/ui/Button.js";
+import { Sheet } from "../components/ui/Sheet.js";
 
 // On iOS the picker is a view and not a dialog, so the app draws a sheet around it.
 

@@ -1,11 +1,11 @@
-import { validBirthDate } from "../schemas/birthDate.js";
-import { ageOn } from "../utils/dates.js";
-import { useFormState } from "./useForm.js";
+import { ageOn } from "../domain/age.js";
+import { validBirthDate } from "../domain/schemas/birthDate.js";
+import { useComputed } from "./useForm.js";
 import { useToday } from "./useToday.js";
 
 /** The date of birth and the age, both null until a valid date is typed. */
 export function useBirth() {
   const today = useToday();
-  const dob = useFormState(({ values }) => validBirthDate(values.dob, today));
+  const dob = useComputed((values) => validBirthDate(values.dob, today));
   return { today, dob, age: dob && ageOn(dob, today) };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { ROUTES } from "../config/routes.js";
-import { childSchema } from "../schemas/child.js";
+import { childSchema } from "../domain/schemas/child.js";
 import { useAsk, useServices } from "./useApp.js";
 import { useSaveOnLeaving } from "./useAutosave.js";
 import { useForm } from "./useForm.js";
@@ -20,7 +20,7 @@ export function useChild(householdId, id, opened) {
     opened.typed,
   );
   useEffect(
-    () => form.getState().onChange((typed) => children.keepSoon(child, typed)),
+    () => form.onChange((typed) => children.keepSoon(child, typed)),
     [form, children, child],
   );
   useSaveOnLeaving({ householdId, childId: id });

@@ -1,37 +1,56 @@
-import { createContext, use, useEffect, useState } from "react";
+import { createContext, use, useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { useWatch } from "react-hook-form";
 import { useStore } from "zustand";
-import { createFieldWalker } from "../store/fieldWalker.js";
-import { createFormStore } from "../store/form.store.js";
+import { createForm } from "../store/form.js";
 import { useServices } from "./useApp.js";
 
 export const FormContext = createContext(null);
 
-/** Makes a form's store. `defaultValues` names the fields in the order that the screen has them. */
-export function useForm(schema, defaultValues) {
+/** `defaultValues` names the fields in the order that the screen has them. */
+export function useForm(schema, defaultValues, fieldOf) {
   const { haptics } = useServices().device;
-  const [form] = useState(() =>
-    createFormStore({
-      schema,
-      defaultValues,
-      haptics,
-      walker: createFieldWalker(Object.keys(defaultValues)),
-    }),
-  );
-  useEffect(() => form.getState().checkAgainst(schema), [form, schema]);
+  const [form] = useState(() => createForm({ schema, defaultValues, haptics, fieldOf }));
+  useEffect(() => form.checkAgainst(schema), [form, schema]);
   return form;
 }
 
-export const useFormState = (select) => useStore(use(FormContext), select);
-
-export const useValue = (name) => useFormState(({ values }) => values[name]);
-
 /** The form's functions, which never change. */
-export const useFormActions = () => use(FormContext).getState();
+export const useFormActions = () => use(FormContext);
+
+export const useValue = (name) =>
+  useWatch({ control: useFormActions().methods.control, name, exact: true });
+
+/** What `compute(values)` gives. A key draws nothing unless it changes that. */
+export function useComputed(compute) {
+  const { methods, getValues } = useFormActions();
+  useWatch({ control: methods.control, compute });
+  // useWatch computes only when a value changes, and `compute` may depend on more.
+  return compute(getValues());
+}
+
+export const useTyping = (select) => useStore(useFormActions().typing, select);
+
+/** `select(errorOf)`. Each check covers the whole form, so useFormState would draw every field again. */
+export function useErrors(select) {
+  const { methods, typing } = useFormActions();
+  const subscribe = useCallback(
+    (callback) => {
+      const stops = [
+        methods.subscribe({ formState: { errors: true }, callback }),
+        typing.subscribe(callback),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [methods, typing],
+  );
+  const errorOf = (name) => methods.getFieldState(name).error ?? {};
+  return useSyncExternalStore(subscribe, () => select(errorOf, typing.getState()));
+}
 
 /** The field's error, once it is time to show it. */
 export const useError = (name) =>
-  useFormState(({ errors, hasTried, typingIn }) => {
-    const { type, message } = errors[name] ?? {};
+  useErrors((errorOf, { hasTried, typingIn }) => {
+    const { type, message } = errorOf(name);
     const isEarly = (type === "missing" && !hasTried) || (type === "partial" && typingIn === name);
     return isEarly ? undefined : message;
   });

@@ -1,15 +1,15 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { ROUTES } from "../config/routes.js";
-import { BLANK_HOUSEHOLD, householdSchema } from "../schemas/household.js";
+import { BLANK_HOUSEHOLD, householdSchema } from "../domain/schemas/household.js";
 import { cleanText } from "../utils/text.js";
 import { useAsk, useServices, useTell } from "./useApp.js";
 import { useSaveOnLeaving } from "./useAutosave.js";
 import { useForm } from "./useForm.js";
 import { useGo } from "./useGo.js";
-import { useKnownQuery } from "./useQuery.js";
+import { useReadWith } from "./useRead.js";
 
 /** What the form shows besides its fields, which a save of those fields leaves the same. */
-function standingOf(household) {
+function savedPartsOf(household) {
   const {
     state = "draft",
     visitOutcome = null,
@@ -27,25 +27,24 @@ export function useHousehold(id, opened) {
   const tell = useTell();
   const ask = useAsk();
 
-  const readStanding = useCallback(
-    async () => standingOf(await households.get(id)),
-    [households, id],
+  const atOpening = savedPartsOf(opened.household);
+  const query = useReadWith(
+    { initialData: opened.household, select: savedPartsOf },
+    households.get,
+    id,
   );
-  const [atOpening] = useState(() => standingOf(opened.household));
-  const standing = useKnownQuery(atOpening, readStanding).data ?? atOpening;
+  const saved = query.data;
   const [wasCompleted, setWasCompleted] = useState(atOpening.state === "completed");
 
-  const childCount = standing.children.length;
+  const childCount = saved.children.length;
   const form = useForm(
     useMemo(() => householdSchema(childCount), [childCount]),
     opened.typed,
+    ({ code }) => code === "number_taken" && "householdNo",
   );
-  useEffect(
-    () => form.getState().onChange((typed) => households.saveSoon(id, typed)),
-    [form, households, id],
-  );
+  useEffect(() => form.onChange((typed) => households.saveSoon(id, typed)), [form, households, id]);
 
-  const saveNow = () => households.saveDraft(id, form.getState().values);
+  const saveNow = () => households.saveDraft(id, form.getValues());
 
   const openChild = (childId) => go.to(ROUTES.childForm, { householdId: id, id: childId });
 
@@ -55,7 +54,7 @@ export function useHousehold(id, opened) {
   }
 
   async function markVisit(visit) {
-    const { householdNo, headName } = form.getState().values;
+    const { householdNo, headName } = form.getValues();
     if (visit && cleanText(householdNo + headName + visit.visitNote) === "") {
       return tell(
         "Which house is it?",
@@ -79,8 +78,8 @@ export function useHousehold(id, opened) {
   }
 
   const complete = () =>
-    form.getState().submit(async () => {
-      if (childCount + standing.unfinished.length === 0) return askAboutChildren();
+    form.submit(async () => {
+      if (childCount + saved.unfinished.length === 0) return askAboutChildren();
       await saveNow();
       await households.complete(id);
       device.haptics.success();
@@ -103,8 +102,9 @@ export function useHousehold(id, opened) {
 
   return {
     form,
-    standing,
-    isReopened: wasCompleted && standing.state === "draft",
+    query,
+    saved,
+    isReopened: wasCompleted && saved.state === "draft",
     complete,
     openChild,
 
@@ -116,7 +116,7 @@ export function useHousehold(id, opened) {
         "Every field and every child of this household will be cleared. It stays as an empty draft.";
       if (!(await ask({ title: "Reset this form?", message, yes: "Reset", danger: true }))) return;
       await households.reset(id);
-      form.getState().reset(BLANK_HOUSEHOLD);
+      form.reset(BLANK_HOUSEHOLD);
       setWasCompleted(false);
     },
   };

@@ -1,5 +1,6 @@
 import { ROUTES } from "../config/routes.js";
-import { countOf, countOfChildren } from "../utils/text.js";
+import { countOfChildren } from "../domain/wording.js";
+import { countOf } from "../utils/text.js";
 import { useAsk, useServices } from "./useApp.js";
 import { useGo } from "./useGo.js";
 
@@ -11,18 +12,21 @@ export const openQuestions = ({ changed, gone, pairs }) =>
       route: ROUTES.changes,
     },
     gone > 0 && { text: `${countOfChildren(gone)} gone from a household.`, route: ROUTES.gone },
-    pairs > 0 && { text: `${countOfChildren(pairs)} may be counted twice.`, route: ROUTES.pairs },
+    pairs > 0 && {
+      text: `${countOfChildren(pairs)} may be counted twice.`,
+      route: ROUTES.duplicates,
+    },
   ].filter(Boolean);
 
 /** Before a combined export, points at what is still open. Resolves true if the export goes on. */
 export function useOpenQuestionsCheck() {
-  const { decisions, pairs } = useServices();
+  const { decisions, possibleDuplicates } = useServices();
   const ask = useAsk();
   const go = useGo();
   return async () => {
     const open = openQuestions({
       ...(await decisions.openCounts()),
-      pairs: await pairs.openCount(),
+      pairs: await possibleDuplicates.openCount(),
     });
     if (open.length === 0) return true;
     const decidesFirst = await ask({

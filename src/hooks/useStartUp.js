@@ -8,7 +8,7 @@ SplashScreen.preventAutoHideAsync();
 
 /** Opens the database and loads the fonts behind the splash screen. True once there is a screen to show. */
 export function useStartUp() {
-  const { presence } = useServices();
+  const { appLifecycle } = useServices();
   const start = useSession((session) => session.start);
   const lock = useSession((session) => session.lock);
   const showFailure = useDialogs((dialogs) => dialogs.showFailure);
@@ -20,8 +20,8 @@ export function useStartUp() {
     if (!hasStarted) start();
   }, [hasStarted, start]);
   useEffect(
-    () => presence.watch({ onLock: lock, onFailure: showFailure }),
-    [presence, lock, showFailure],
+    () => appLifecycle.watch({ onLock: lock, onFailure: showFailure }),
+    [appLifecycle, lock, showFailure],
   );
   // Nothing watches the time while the app is unmounted. After a crash, this also closes that screen.
   useEffect(() => lock, [lock]);

@@ -1,4 +1,5 @@
-import { countOfChildren, formatCount } from "../utils/text.js";
+import { countOfChildren } from "../domain/wording.js";
+import { formatCount } from "../utils/text.js";
 import { pagedTable } from "./pagedTable.js";
 import { sheetsOf } from "./sheets.js";
 import {

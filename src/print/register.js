@@ -1,6 +1,7 @@
 import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../config/answers.js";
+import { countOfChildren } from "../domain/wording.js";
 import { formatDate } from "../utils/dates.js";
-import { countOf, countOfChildren } from "../utils/text.js";
+import { countOf } from "../utils/text.js";
 import { pagedTable } from "./pagedTable.js";
 import { sheetsOf } from "./sheets.js";
 import {

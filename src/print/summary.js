@@ -1,7 +1,9 @@
 import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../config/answers.js";
 import { AGE_BANDS, OVER_AGE } from "../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../config/limits.js";
-import { countOf, foldName, formatCount, formatRate, NOT_GIVEN } from "../utils/text.js";
+import { foldName } from "../domain/names.js";
+import { NOT_GIVEN } from "../domain/wording.js";
+import { countOf, formatCount, formatRate } from "../utils/text.js";
 import { markup } from "./markup.js";
 import { sheetsOf } from "./sheets.js";
 import { tableOf } from "./table.js";

@@ -1,5 +1,5 @@
 import { SPECIAL_NEEDS, YES_NO } from "../config/answers.js";
-import { foldName } from "../utils/text.js";
+import { foldName } from "../domain/names.js";
 
 export const joined = (parts, separator = ", ") => parts.filter(Boolean).join(separator);
 

@@ -1,5 +1,5 @@
-import { createConnector } from "../db/connection.js";
-import { findProfile } from "../db/profile.js";
+import { findProfile } from "../db/account/profile.js";
+import { createConnector } from "../db/core/connection.js";
 import { AppError } from "../utils/errors.js";
 
 /*

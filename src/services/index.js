@@ -1,28 +1,29 @@
-import { createDatabase } from "../db/database.js";
+import { createDatabase } from "../db/core/database.js";
 import { createKeyring } from "../security/keyring.js";
 import { createLockout } from "../security/lockout.js";
 import { createVault } from "../security/vault.js";
-import { createAccessService } from "./access.service.js";
-import { createAreaService } from "./areas.service.js";
-import { createAutosaveService } from "./autosave.service.js";
-import { createBackupService } from "./backups.service.js";
-import { createChildService } from "./children.service.js";
-import { createCompileService } from "./compile.service.js";
-import { createDecisionService } from "./decisions.service.js";
-import { createExportService } from "./exports.service.js";
-import { createHouseholdService } from "./households.service.js";
-import { createImportService } from "./imports.service.js";
-import { createListService } from "./lists.service.js";
-import { createMoveService } from "./moves.service.js";
-import { createOutboxService } from "./outbox.service.js";
-import { createPageService } from "./pages.service.js";
-import { createPairService } from "./pairs.service.js";
-import { createPresenceService } from "./presence.service.js";
-import { createProfileService } from "./profile.service.js";
-import { createReportService } from "./reports.service.js";
-import { createRoundService } from "./round.service.js";
-import { createRowFileService } from "./rowFiles.service.js";
-import { createSessionService } from "./session.service.js";
+import { createAccessService } from "./account/access.service.js";
+import { createAppLifecycleService } from "./account/appLifecycle.service.js";
+import { createAreaService } from "./account/areas.service.js";
+import { createBackupService } from "./account/backups.service.js";
+import { createProfileService } from "./account/profile.service.js";
+import { createSessionService } from "./account/session.service.js";
+import { createCompileService } from "./compile/compile.service.js";
+import { createDecisionService } from "./compile/decisions.service.js";
+import { createImportService } from "./compile/imports.service.js";
+import { createPossibleDuplicateService } from "./compile/possibleDuplicates.service.js";
+import { createExportService } from "./output/exports.service.js";
+import { createListService } from "./output/lists.service.js";
+import { createOutboxService } from "./output/outbox.service.js";
+import { createPrintService } from "./output/print.service.js";
+import { createReportService } from "./output/reports.service.js";
+import { createRowFileService } from "./output/rowFiles.service.js";
+import { createAutosaveService } from "./survey/autosave.service.js";
+import { createChildService } from "./survey/children.service.js";
+import { createHouseholdListService } from "./survey/householdList.service.js";
+import { createHouseholdService } from "./survey/households.service.js";
+import { createHouseholdStateService } from "./survey/householdStates.service.js";
+import { createMoveService } from "./survey/moves.service.js";
 
 // Each factory is handed the device, the database and everything above it.
 const FACTORIES = {
@@ -31,25 +32,26 @@ const FACTORIES = {
   vault: createVault,
   outbox: createOutboxService,
   autosave: createAutosaveService,
-  presence: createPresenceService,
+  appLifecycle: createAppLifecycleService,
   access: createAccessService,
   session: createSessionService,
   backups: createBackupService,
   profile: createProfileService,
   areas: createAreaService,
+  householdStates: createHouseholdStateService,
   households: createHouseholdService,
   children: createChildService,
-  round: createRoundService,
+  householdList: createHouseholdListService,
   moves: createMoveService,
   rowFiles: createRowFileService,
   exports: createExportService,
   imports: createImportService,
   compile: createCompileService,
   decisions: createDecisionService,
-  pairs: createPairService,
+  possibleDuplicates: createPossibleDuplicateService,
   lists: createListService,
   reports: createReportService,
-  pages: createPageService,
+  print: createPrintService,
 };
 
 export function createServices(device) {

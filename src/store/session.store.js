@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 
-export const createSessionStore = (services, dialogs) =>
+export const createSessionStore = (services, dialogs, reads) =>
   createStore((set, get, store) => {
     const { session, profile } = services;
     const enter = (status, details) =>
@@ -52,13 +52,14 @@ export const createSessionStore = (services, dialogs) =>
       editProfile: thenReload(profile.edit),
       reopen: startAfterClosing(thenReload(session.reopen)),
       setOpenForm: (openForm) => set({ openForm }),
-      // Home reads through this, so that it is not drawn again under each form that opens.
-      readRound: () => services.round.overview(get().openForm),
+      // Home asks in this way, so that it is not drawn again under each form that opens.
+      getOpenForm: () => get().openForm,
 
       lock() {
         if (get().status !== "unlocked") return;
         dialogs.getState().closeAll();
         set({ status: "locked" });
+        reads.client.clear();
       },
 
       async untilUnlocked() {

@@ -25,10 +25,6 @@ export const todayOf = (clock) => timestampOf(clock).slice(0, 10);
 
 export const yearOf = (date) => Number(date.slice(0, 4));
 
-/** Whole years. A child born on 29 February gains a year on 1 March. */
-export const ageOn = (dob, day) =>
-  yearOf(day) - yearOf(dob) - (day.slice(5, 10) < dob.slice(5) ? 1 : 0);
-
 /** "5 Jan 2027", from a calendar date or a timestamp. */
 export const formatDate = (date) =>
   `${Number(date.slice(8, 10))} ${MONTH_NAMES[date.slice(5, 7) - 1]} ${yearOf(date)}`;

@@ -20,4 +20,8 @@ export const messageOf = (error) =>
     ? error.message
     : "Something went wrong on this phone. What you saved before is safe. Please try again.";
 
-export const nothingToExport = () => new AppError("nothing_to_export", "Nothing to export.");
+/** What a user can report. It is made of the program's own words, never of a message. */
+export function reportCodeOf(error) {
+  const kind = [error.code, error.name].find((word) => /^[A-Za-z_]{1,40}$/.test(word ?? ""));
+  return (kind ?? "unknown").replaceAll("_", "-").toUpperCase();
+}

@@ -27,22 +27,11 @@ export function cleanText(text) {
   return (NEEDS_MORE_THAN_TRIM.test(text) ? visiblePart(text) : text.trim()).normalize("NFC");
 }
 
-/** The same for two names that differ only in case, spacing, full stops or commas. */
-export const foldName = (name) =>
-  cleanText(name)
-    .toLowerCase()
-    .replace(/[\s.,]+/g, "");
-
-/** What a tool or a person writes where there is no value. */
-export const NO_VALUE = /^(-+|n\/?a|nan|null|none|nil|#(n\/a|ref!|value!|name\?))$/i;
-
 /** Groups digits as India does: 3,00,000. */
 export const formatCount = (count) => String(count).replace(/\B(?=(\d\d)*\d{3}$)/g, ",");
 
 export const countOf = (count, one, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
-
-export const countOfChildren = (count) => countOf(count, "child", "children");
 
 /** "12.5%". A rate of nobody is a dash. */
 export const formatRate = (part, whole) =>
@@ -57,6 +46,3 @@ export function formatBytes(bytes) {
 
 /** "No. 12 · Dubra", from the parts that are given. */
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
-
-/** Shown in place of a name that was left empty. */
-export const NOT_GIVEN = "Not given";

@@ -30,3 +30,34 @@ test.each(SCREENS)("the %s's %s is busy, failed and empty in turn", async (role,
   for (const retry of user.labelsLike("Try again")) await user.tap(retry);
   await user.see(empty);
 });
+
+const failReadsOf = (faults, sql) =>
+  faults.intercept((call) =>
+    call.name === "connection.all" && call.args[0].includes(sql) ? call.fail() : call.proceed(),
+  );
+
+test("a count that fails beside its list says so, with a code, and is tried again", async () => {
+  const phone = await phoneOf("surveyor");
+  const faults = injectFaults(phone.device);
+  const user = await openApp(phone);
+  failReadsOf(faults, "household_tallies");
+
+  await user.tap("Households");
+  await user.see("Code: householdList.counts ERROR");
+  faults.clear();
+  await user.tap("Try again");
+  await user.seeControl("All 0");
+});
+
+test("a household whose children cannot be read again does not show them as first opened", async () => {
+  const phone = await phoneOf("surveyor");
+  const faults = injectFaults(phone.device);
+  const user = await openApp(phone);
+  await user.tap("New household");
+  failReadsOf(faults, "FROM unfinished_children");
+
+  await user.type("Head of household", "Tapan Das");
+  await user.wait(1000);
+  await user.see("Code: households.get ERROR");
+  await user.seeNo("Children (0)");
+});

@@ -2,7 +2,7 @@ import assert from "node:assert";
 import fs from "node:fs";
 import { isDeepStrictEqual } from "node:util";
 import { NAME_SETS } from "../../dev/sample/names.js";
-import { isWhole } from "../../src/db/connection.js";
+import { isWhole } from "../../src/db/core/connection.js";
 import { expectedOf } from "./model.js";
 import { observe } from "./observe.js";
 

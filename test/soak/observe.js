@@ -1,5 +1,5 @@
 import { EVERY_ROW } from "../../src/config/limits.js";
-import { findRecoveryKey } from "../../src/db/profile.js";
+import { findRecoveryKey } from "../../src/db/account/profile.js";
 import { recoveryKeyOf } from "../../src/security/recoveryCode.js";
 
 const orNullFor = (code) => (error) => {
@@ -25,9 +25,9 @@ async function workingCode({ device, services }, codes) {
   return key && "none that the user knows";
 }
 
-async function householdsOf({ round, households }) {
+async function householdsOf({ householdList, households }) {
   const found = {};
-  for (const { id } of await round.list(EVERY_ROW)) {
+  for (const { id } of await householdList.list(EVERY_ROW)) {
     const { headName, state, children, unfinished } = await households.get(id);
     found[id] = {
       headName,
@@ -64,7 +64,7 @@ export async function observe(phone, known) {
     imports: (await services.imports.list(EVERY_ROW))
       .map(({ fileName, accepted, duplicates }) => ({ fileName, accepted, duplicates }))
       .reverse(),
-    surveyedCount: (await services.round.overview()).totals.children,
+    surveyedCount: (await services.householdList.overview()).totals.children,
     compiledCount: (await services.compile.blocks()).reduce(
       (sum, { children }) => sum + children,
       0,

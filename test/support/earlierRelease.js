@@ -1,7 +1,7 @@
 import { storeHouseholds } from "../../dev/sample/store.js";
+import { insertProfile } from "../../src/db/account/profile.js";
+import { inTransaction } from "../../src/db/core/transaction.js";
 import { MIGRATIONS } from "../../src/db/migrations/index.js";
-import { insertProfile } from "../../src/db/profile.js";
-import { inTransaction } from "../../src/db/transaction.js";
 
 /** Those that hold households. */
 export const EARLIER_VERSIONS = [...MIGRATIONS.keys()].slice(2);

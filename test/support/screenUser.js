@@ -2,7 +2,7 @@ import fs from "node:fs";
 import path from "node:path";
 import { act, fireEvent, renderRouter, screen, waitFor, within } from "expo-router/testing-library";
 import { DeviceEventEmitter } from "react-native";
-import { AppProvider } from "../../src/components/AppProvider.js";
+import { AppProvider } from "../../src/components/shell/AppProvider.js";
 import { unlock } from "./flows.js";
 
 /** How long a person looks at what they have typed. */
@@ -37,7 +37,9 @@ function createScreenUser(device) {
     }, PATIENCE);
 
   const controlsIn = (scope, name) =>
-    scope.queryAllByLabelText(name).filter(({ props }) => props.onClick);
+    scope
+      .queryAllByLabelText(name)
+      .filter(({ props }) => props.accessible && props.role !== "group");
   const control = (name) => until(`a control "${name}"`, () => controlsIn(screen, name).at(-1));
   const input = (label) =>
     until(`an input "${label}"`, () =>
@@ -71,7 +73,8 @@ function createScreenUser(device) {
     see: (text) => until(`the text "${text}"`, () => screen.queryAllByText(text)[0]),
     seeNo: (text) => until(`no text "${text}"`, () => screen.queryAllByText(text).length === 0),
     seeControl: control,
-    labelsLike: (name) => controlsIn(screen, name).map(({ props }) => props.accessibilityLabel),
+    labelsLike: (name) =>
+      controlsIn(screen, name).map(({ props }) => props.accessibilityLabel ?? props["aria-label"]),
     optionsOf: (group) =>
       [...new Set(optionsOf(group, /./))]
         .filter(({ props }) => props.role === "radio")

@@ -73,6 +73,6 @@ export const fileOf = (households, name = "survey.csv") => ({
 
 /** Every household on the phone, with its children, the last saved first. */
 export async function storedHouseholds({ services }) {
-  const listed = await services.round.list(EVERY_ROW);
+  const listed = await services.householdList.list(EVERY_ROW);
   return Promise.all(listed.map(({ id }) => services.households.get(id)));
 }

@@ -4,16 +4,25 @@ export const FORMATS_FOLDER = "test/fixtures/formats";
 
 /** All that a user can see of a phone that has been used in both roles. It leaves the phone an officer's. */
 export async function contentsOf(services, currentPin) {
-  const { profile, round, households, exports, imports, decisions, pairs, compile, lists } =
-    services;
+  const {
+    profile,
+    householdList,
+    households,
+    exports,
+    imports,
+    decisions,
+    possibleDuplicates,
+    compile,
+    lists,
+  } = services;
   const { name, designation, activeBlockName } = await profile.get();
   const become = (role) => profile.edit({ name, designation, role, currentPin });
   const each = async (listed, get) => Promise.all((await listed).map(get));
 
   await become("surveyor");
   const surveyor = {
-    households: await each(round.list(EVERY_ROW), ({ id }) => households.get(id)),
-    counts: await round.counts(),
+    households: await each(householdList.list(EVERY_ROW), ({ id }) => households.get(id)),
+    counts: await householdList.counts(),
     exports: await exports.history(EVERY_ROW),
   };
   await become("officer");
@@ -24,7 +33,7 @@ export async function contentsOf(services, currentPin) {
     merges: await compile.merges(),
     changes: await decisions.changes(EVERY_ROW),
     leftOut: await decisions.leftOut(EVERY_ROW),
-    decidedPairs: await pairs.list(EVERY_ROW, true),
+    decidedPairs: await possibleDuplicates.list(EVERY_ROW, true),
   };
   return { name, designation, activeBlockName, surveyor, officer };
 }

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from "expo-router";
-import { Button } from "../../../src/components/Button.js";
-import { EmptyState } from "../../../src/components/EmptyState.js";
-import { Loaded } from "../../../src/components/Loaded.js";
 import { ChildDetails, HouseholdDetails } from "../../../src/components/reports/RecordCards.js";
-import { Footer, Screen, Scroll } from "../../../src/components/Screen.js";
+import { Button } from "../../../src/components/ui/Button.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { Loaded } from "../../../src/components/ui/Loaded.js";
+import { Footer, Screen, Scroll } from "../../../src/components/ui/Screen.js";
 import { ROUTES } from "../../../src/config/routes.js";
 import { useAsk, useProfile, useServices } from "../../../src/hooks/useApp.js";
 import { useGo } from "../../../src/hooks/useGo.js";
-import { useQuery } from "../../../src/hooks/useQuery.js";
+import { useRead } from "../../../src/hooks/useRead.js";
 
 function LeaveOutButtons({ row }) {
   const { decisions } = useServices();
@@ -37,7 +37,7 @@ function LeaveOutButtons({ row }) {
 
 export default function ChildRecord() {
   const { id } = useLocalSearchParams();
-  const query = useQuery(useServices().lists.child, id);
+  const query = useRead(useServices().lists.child, id);
   const isOfficer = useProfile().role === "officer";
   const go = useGo();
   return (

@@ -1,12 +1,12 @@
-import { EmptyState } from "../../../src/components/EmptyState.js";
 import { PastExport } from "../../../src/components/export/PastExport.js";
-import { Screen } from "../../../src/components/Screen.js";
-import { VirtualList } from "../../../src/components/VirtualList.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { Screen } from "../../../src/components/ui/Screen.js";
+import { VirtualList } from "../../../src/components/ui/VirtualList.js";
 import { useServices } from "../../../src/hooks/useApp.js";
-import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
+import { usePagedRead } from "../../../src/hooks/useRead.js";
 
 export default function ExportHistory() {
-  const query = usePagedQuery(useServices().exports.history);
+  const query = usePagedRead(useServices().exports.history);
   return (
     <Screen title="Past exports" icon="time" hue="teal">
       <VirtualList

@@ -1,25 +1,25 @@
 import { useState } from "react";
-import { Announced } from "../../../src/components/Announced.js";
-import { Button } from "../../../src/components/Button.js";
-import { Card } from "../../../src/components/Card.js";
 import { CheckBeforeSending } from "../../../src/components/export/CheckBeforeSending.js";
 import { PastExport } from "../../../src/components/export/PastExport.js";
 import { OfficerScope, SurveyorScope } from "../../../src/components/export/Scopes.js";
-import { Loaded } from "../../../src/components/Loaded.js";
-import { Notice } from "../../../src/components/Notice.js";
-import { PillGroup } from "../../../src/components/Pill.js";
-import { Footer, Screen, Scroll } from "../../../src/components/Screen.js";
-import { Heading, Text } from "../../../src/components/Text.js";
-import { Toggle } from "../../../src/components/Toggle.js";
-import { countsText } from "../../../src/components/wording.js";
+import { Announced } from "../../../src/components/ui/Announced.js";
+import { Button } from "../../../src/components/ui/Button.js";
+import { Card } from "../../../src/components/ui/Card.js";
+import { Loaded, ReadFailure } from "../../../src/components/ui/Loaded.js";
+import { Notice } from "../../../src/components/ui/Notice.js";
+import { PillGroup } from "../../../src/components/ui/Pill.js";
+import { Footer, Screen, Scroll } from "../../../src/components/ui/Screen.js";
+import { Switch } from "../../../src/components/ui/Switch.js";
+import { Heading, Text } from "../../../src/components/ui/Text.js";
 import { EXPORT_FORMATS } from "../../../src/config/exportChoices.js";
 import { ROUTES } from "../../../src/config/routes.js";
+import { countsText } from "../../../src/domain/wording.js";
 import { useProfile, useServices } from "../../../src/hooks/useApp.js";
 import { lowStorageText, useExport } from "../../../src/hooks/useExport.js";
 import { useFilter } from "../../../src/hooks/useFilter.js";
 import { useGo } from "../../../src/hooks/useGo.js";
 import { useOpenQuestionsCheck } from "../../../src/hooks/useOpenQuestions.js";
-import { useQuery } from "../../../src/hooks/useQuery.js";
+import { useRead } from "../../../src/hooks/useRead.js";
 import { useToday } from "../../../src/hooks/useToday.js";
 import { formatCount } from "../../../src/utils/text.js";
 
@@ -42,7 +42,7 @@ const madeText = (file) =>
 function PastExports() {
   const go = useGo();
   return (
-    <Loaded query={useQuery(useServices().exports.history, LATEST_EXPORTS)}>
+    <Loaded query={useRead(useServices().exports.history, LATEST_EXPORTS)}>
       {(logs) => (
         <>
           <Heading>Past exports</Heading>
@@ -79,8 +79,8 @@ export default function Export() {
   });
   const [format, setFormat] = useState("csv");
   const [finalise, setFinalise] = useState(false);
-  const preview = useQuery(exports.preview, records);
-  const freeBytes = useQuery(rowFiles.lowStorage).data;
+  const preview = useRead(exports.preview, records);
+  const lowStorage = useRead(rowFiles.lowStorage);
   const tooManyRows = format === "xlsx" && preview.data?.worksheetProblem;
   const scope = { request: records, onChange: narrow };
   const [made, setMade] = useState(null);
@@ -102,7 +102,8 @@ export default function Export() {
       hue="teal"
     >
       <Scroll>
-        {freeBytes != null && <Notice hue="amber" text={lowStorageText(freeBytes)} />}
+        <ReadFailure query={lowStorage} what="The free space" />
+        {lowStorage.data != null && <Notice hue="amber" text={lowStorageText(lowStorage.data)} />}
         <Card title="Records" hue="teal">
           {isOfficer ? <OfficerScope {...scope} /> : <SurveyorScope {...scope} />}
           <Loaded query={preview}>{(data) => <Counts preview={data} />}</Loaded>
@@ -119,7 +120,7 @@ export default function Export() {
           </Text>
           {tooManyRows && <Notice hue="red" text={tooManyRows} onPress={() => setFormat("csv")} />}
           {!isOfficer && (
-            <Toggle
+            <Switch
               label="Finalise (lock exported records)"
               value={finalise}
               onChange={setFinalise}

@@ -1,12 +1,12 @@
 import { FileCard } from "../../../src/components/compile/FileCard.js";
-import { EmptyState } from "../../../src/components/EmptyState.js";
-import { Screen } from "../../../src/components/Screen.js";
-import { VirtualList } from "../../../src/components/VirtualList.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { Screen } from "../../../src/components/ui/Screen.js";
+import { VirtualList } from "../../../src/components/ui/VirtualList.js";
 import { useServices } from "../../../src/hooks/useApp.js";
-import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
+import { usePagedRead } from "../../../src/hooks/useRead.js";
 
 export default function FilesReceived() {
-  const query = usePagedQuery(useServices().imports.list);
+  const query = usePagedRead(useServices().imports.list);
   return (
     <Screen title="Files received" icon="documents" hue="teal">
       <VirtualList

@@ -1,15 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { FileCard } from "../../../src/components/compile/FileCard.js";
-import { Notice } from "../../../src/components/Notice.js";
-import { Screen } from "../../../src/components/Screen.js";
-import { Text } from "../../../src/components/Text.js";
-import { VirtualList } from "../../../src/components/VirtualList.js";
+import { Notice } from "../../../src/components/ui/Notice.js";
+import { Screen } from "../../../src/components/ui/Screen.js";
+import { Text } from "../../../src/components/ui/Text.js";
+import { VirtualList } from "../../../src/components/ui/VirtualList.js";
 import { EVERY_ROW } from "../../../src/config/limits.js";
+import { countOfChildren } from "../../../src/domain/wording.js";
 import { useServices } from "../../../src/hooks/useApp.js";
-import { useQuery } from "../../../src/hooks/useQuery.js";
+import { useRead } from "../../../src/hooks/useRead.js";
 import { orderedFirst } from "../../../src/utils/orderedFirst.js";
-import { countOf, countOfChildren } from "../../../src/utils/text.js";
+import { countOf } from "../../../src/utils/text.js";
 
 const needsLook = ({ refusal, cutShort, rejected }) => Boolean(refusal || cutShort || rejected);
 
@@ -36,7 +37,7 @@ function Summary({ files, skipped }) {
 
 export default function PickResults() {
   const { from, picked } = useLocalSearchParams();
-  const query = useQuery(useServices().imports.list, EVERY_ROW, Number(from));
+  const query = useRead(useServices().imports.list, EVERY_ROW, Number(from));
   const files = query.data && orderedFirst(query.data, needsLook);
   // Later undos are not cancelled files.
   const [skipped, setSkipped] = useState(null);

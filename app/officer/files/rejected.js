@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from "expo-router";
-import { EmptyState } from "../../../src/components/EmptyState.js";
-import { Notice } from "../../../src/components/Notice.js";
-import { Screen } from "../../../src/components/Screen.js";
-import { Text } from "../../../src/components/Text.js";
-import { VirtualList } from "../../../src/components/VirtualList.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { Notice } from "../../../src/components/ui/Notice.js";
+import { Screen } from "../../../src/components/ui/Screen.js";
+import { Text } from "../../../src/components/ui/Text.js";
+import { VirtualList } from "../../../src/components/ui/VirtualList.js";
 import { rejectionLine } from "../../../src/formats/importReport.js";
 import { useServices } from "../../../src/hooks/useApp.js";
-import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
+import { usePagedRead } from "../../../src/hooks/useRead.js";
 
 export default function RejectedRows() {
   const { seq, reason } = useLocalSearchParams();
-  const query = usePagedQuery(useServices().imports.rejections, { seq: Number(seq), reason });
+  const query = usePagedRead(useServices().imports.rejections, { seq: Number(seq), reason });
   return (
     <Screen title="Rejected rows" icon="alert-circle" hue="red">
       <VirtualList

@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from "expo-router";
-import { Button } from "../../../src/components/Button.js";
-import { Card } from "../../../src/components/Card.js";
-import { Details } from "../../../src/components/Details.js";
-import { EmptyState } from "../../../src/components/EmptyState.js";
-import { Loaded } from "../../../src/components/Loaded.js";
-import { Notice } from "../../../src/components/Notice.js";
-import { Footer, Screen, Scroll } from "../../../src/components/Screen.js";
-import { Text } from "../../../src/components/Text.js";
+import { Button } from "../../../src/components/ui/Button.js";
+import { Card } from "../../../src/components/ui/Card.js";
+import { Details } from "../../../src/components/ui/Details.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { Loaded } from "../../../src/components/ui/Loaded.js";
+import { Notice } from "../../../src/components/ui/Notice.js";
+import { Footer, Screen, Scroll } from "../../../src/components/ui/Screen.js";
+import { Text } from "../../../src/components/ui/Text.js";
 import { ROUTES } from "../../../src/config/routes.js";
 import { CUT_SHORT, rejectionLine } from "../../../src/formats/importReport.js";
 import { useAsk, useRunJob, useServices } from "../../../src/hooks/useApp.js";
 import { useGo } from "../../../src/hooks/useGo.js";
-import { useFirstRead, useQuery } from "../../../src/hooks/useQuery.js";
+import { useFirstRead, useRead } from "../../../src/hooks/useRead.js";
 import { useShare } from "../../../src/hooks/useShare.js";
 import { formatTimestamp } from "../../../src/utils/dates.js";
 import { countOf, formatCount } from "../../../src/utils/text.js";
@@ -109,7 +109,7 @@ function Result({ file }) {
 
 export default function FileResult() {
   const { seq } = useLocalSearchParams();
-  const query = useQuery(useServices().imports.get, Number(seq));
+  const query = useRead(useServices().imports.get, Number(seq));
   return (
     <Screen title="Import result" icon="document-text" hue="teal">
       <Loaded query={query}>

@@ -1,21 +1,21 @@
 import { useLocalSearchParams } from "expo-router";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { IconButton } from "../../../src/components/Button.js";
-import { EmptyState } from "../../../src/components/EmptyState.js";
 import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
 import { HouseholdFilters } from "../../../src/components/households/HouseholdFilters.js";
 import { NewHouseholdButton } from "../../../src/components/households/NewHouseholdButton.js";
 import { SwipeToDelete } from "../../../src/components/households/SwipeToDelete.js";
-import { Footer, Screen } from "../../../src/components/Screen.js";
-import { VirtualList } from "../../../src/components/VirtualList.js";
-import { NO_HOUSEHOLDS } from "../../../src/components/wording.js";
+import { IconButton } from "../../../src/components/ui/Button.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { ReadFailure } from "../../../src/components/ui/Loaded.js";
+import { Footer, Screen } from "../../../src/components/ui/Screen.js";
+import { VirtualList } from "../../../src/components/ui/VirtualList.js";
 import { ROUTES } from "../../../src/config/routes.js";
+import { NO_HOUSEHOLDS } from "../../../src/domain/wording.js";
 import { useServices } from "../../../src/hooks/useApp.js";
 import { useFilter } from "../../../src/hooks/useFilter.js";
 import { useGo } from "../../../src/hooks/useGo.js";
 import { useIsKeyboardOpen } from "../../../src/hooks/useKeyboard.js";
-import { usePagedQuery } from "../../../src/hooks/usePagedQuery.js";
-import { useQuery } from "../../../src/hooks/useQuery.js";
+import { usePagedRead, useRead } from "../../../src/hooks/useRead.js";
 
 const ORDERS = {
   saved: { text: "Last saved first", other: "number", switchLabel: "Sort by number" },
@@ -23,12 +23,12 @@ const ORDERS = {
 };
 
 export default function Households() {
-  const { round } = useServices();
+  const { householdList } = useServices();
   const go = useGo();
   const { group = "all" } = useLocalSearchParams();
   const [filter, narrow] = useFilter({ group, has: [], village: null, search: "", order: "saved" });
-  const query = usePagedQuery(round.list, filter);
-  const counts = useQuery(round.counts).data;
+  const query = usePagedRead(householdList.list, filter);
+  const counts = useRead(householdList.counts);
   const isSearching = useIsKeyboardOpen();
   const order = ORDERS[filter.order];
 
@@ -54,7 +54,13 @@ export default function Households() {
         />
       }
     >
-      <HouseholdFilters filter={filter} openedOn={group} counts={counts} onChange={narrow} />
+      <HouseholdFilters
+        filter={filter}
+        openedOn={group}
+        counts={counts.error ? null : counts.data}
+        onChange={narrow}
+      />
+      <ReadFailure query={counts} what="The counts" />
       {/* Here and not at the root, where it would load Reanimated at every start. */}
       <GestureHandlerRootView>
         <VirtualList
@@ -62,7 +68,7 @@ export default function Households() {
           keyOf={({ id }) => id}
           renderRow={renderRow}
           empty={
-            counts?.all ? (
+            counts.data?.all !== 0 ? (
               <EmptyState
                 icon="search"
                 title="No household matches"

@@ -1,29 +1,33 @@
 import { useState } from "react";
 import { AreaPicker } from "../../../src/components/area/AreaPicker.js";
-import { Button } from "../../../src/components/Button.js";
-import { Card } from "../../../src/components/Card.js";
-import { EmptyState } from "../../../src/components/EmptyState.js";
-import { FilterPill } from "../../../src/components/FilterPill.js";
 import { HouseholdCard } from "../../../src/components/households/HouseholdCard.js";
-import { Wrap } from "../../../src/components/Layout.js";
-import { asOptions } from "../../../src/components/options.js";
-import { Chip } from "../../../src/components/Pill.js";
-import { Footer, Screen } from "../../../src/components/Screen.js";
-import { VirtualList } from "../../../src/components/VirtualList.js";
+import { Button } from "../../../src/components/ui/Button.js";
+import { Card } from "../../../src/components/ui/Card.js";
+import { EmptyState } from "../../../src/components/ui/EmptyState.js";
+import { FilterPill } from "../../../src/components/ui/FilterPill.js";
+import { Wrap } from "../../../src/components/ui/Layout.js";
+import { asOptions } from "../../../src/components/ui/options.js";
+import { Chip } from "../../../src/components/ui/Pill.js";
+import { Footer, Screen } from "../../../src/components/ui/Screen.js";
+import { VirtualList } from "../../../src/components/ui/VirtualList.js";
 import { EVERY_ROW } from "../../../src/config/limits.js";
+import { areaOf } from "../../../src/domain/areas.js";
 import { useProfile, useServices } from "../../../src/hooks/useApp.js";
 import { useMove } from "../../../src/hooks/useMove.js";
-import { useQuery } from "../../../src/hooks/useQuery.js";
-import { areaOf } from "../../../src/utils/areas.js";
+import { useRead } from "../../../src/hooks/useRead.js";
 import { countOf, dotted, formatCount } from "../../../src/utils/text.js";
 import { toggled } from "../../../src/utils/toggled.js";
 
 export default function Move() {
-  const { round } = useServices();
+  const { householdList } = useServices();
   const [area, setArea] = useState(areaOf(useProfile()));
   const [village, setVillage] = useState(null);
   const [ticked, setTicked] = useState([]);
-  const query = useQuery(round.list, EVERY_ROW, { group: "editable", village, outside: area });
+  const query = useRead(householdList.list, EVERY_ROW, {
+    group: "editable",
+    village,
+    outside: area,
+  });
   const movable = query.data?.map(({ id }) => id) ?? [];
   const chosen = movable.filter((id) => ticked.includes(id));
   const move = useMove();
@@ -56,7 +60,7 @@ export default function Move() {
         <FilterPill
           label="Village"
           value={village}
-          getOptions={async () => asOptions(await round.villages())}
+          getOptions={async () => asOptions(await householdList.villages())}
           onChange={setVillage}
         />
         {movable.length > 0 && (

@@ -1,14 +1,14 @@
 import { YStack } from "@tamagui/stacks";
 import { useState } from "react";
+import { areaNameSchema } from "../../domain/schemas/area.js";
+import { WHOLE_DISTRICT } from "../../domain/wording.js";
 import { useServices } from "../../hooks/useApp.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { areaNameSchema } from "../../schemas/area.js";
-import { Button } from "../Button.js";
-import { ChoiceSheet } from "../ChoiceSheet.js";
 import { AskSheet } from "../form/AskSheet.js";
 import { Label } from "../form/Field.js";
-import { Select } from "../Select.js";
-import { WHOLE_DISTRICT } from "../wording.js";
+import { Button } from "../ui/Button.js";
+import { ChoiceSheet } from "../ui/ChoiceSheet.js";
+import { Select } from "../ui/Select.js";
 
 const asOption = ({ code, name, state, wholeDistrict }) => ({
   code,

@@ -1,23 +1,23 @@
 import { Keyboard } from "react-native";
 import { MAX_CHILD_AGE } from "../../config/limits.js";
-import { useServices } from "../../hooks/useApp.js";
-import { useBirth } from "../../hooks/useBirth.js";
-import { useFormActions } from "../../hooks/useForm.js";
-import { useSheet } from "../../hooks/useSheet.js";
 import {
   ageSchema,
   asTypedDate,
   firstOfJanuaryAtAge,
   withSlashes,
-} from "../../schemas/birthDate.js";
+} from "../../domain/schemas/birthDate.js";
+import { useServices } from "../../hooks/useApp.js";
+import { useBirth } from "../../hooks/useBirth.js";
+import { useFormActions } from "../../hooks/useForm.js";
+import { useSheet } from "../../hooks/useSheet.js";
 import { countOf } from "../../utils/text.js";
-import { Announced } from "../Announced.js";
-import { IconButton } from "../Button.js";
 import { AskSheet } from "../form/AskSheet.js";
 import { Field } from "../form/Field.js";
 import { FieldInput } from "../form/TextField.js";
-import { Fill, Row, Wrap } from "../Layout.js";
-import { Chip } from "../Pill.js";
+import { Announced } from "../ui/Announced.js";
+import { IconButton } from "../ui/Button.js";
+import { Fill, Row, Wrap } from "../ui/Layout.js";
+import { Chip } from "../ui/Pill.js";
 
 function PickButton() {
   const { datePicker } = useServices().device;

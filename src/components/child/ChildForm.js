@@ -1,8 +1,8 @@
 import { useChild } from "../../hooks/useChild.js";
-import { Button } from "../Button.js";
 import { Form, Submit } from "../form/Form.js";
 import { SavedMark, SaveFailure } from "../households/SaveState.js";
-import { Screen } from "../Screen.js";
+import { Button } from "../ui/Button.js";
+import { Screen } from "../ui/Screen.js";
 import { EducationCard } from "./EducationCard.js";
 import { IdentityCard } from "./IdentityCard.js";
 import { SpecialNeedsCard } from "./SpecialNeedsCard.js";

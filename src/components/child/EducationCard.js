@@ -1,17 +1,16 @@
 import { useState } from "react";
 import { EDUCATION_STATUSES, SCHOOL_TYPES } from "../../config/answers.js";
 import { MAX_CHILD_AGE, SCHOOL_CLASS } from "../../config/limits.js";
-import { COMPLETED_SCHOOL } from "../../config/reasons.js";
+import { firstOfJanuaryAtAge } from "../../domain/schemas/birthDate.js";
+import { earliestLeavingYear, highestClassAt, reasonsOffered } from "../../domain/schemas/child.js";
 import { useBirth } from "../../hooks/useBirth.js";
 import { useValue } from "../../hooks/useForm.js";
-import { firstOfJanuaryAtAge } from "../../schemas/birthDate.js";
-import { earliestLeavingYear, highestClassAt, reasonsFor } from "../../schemas/child.js";
 import { yearOf } from "../../utils/dates.js";
-import { Card } from "../Card.js";
 import { PillField, SheetField } from "../form/ChoiceFields.js";
 import { completions, Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
-import { Chip, Chips } from "../Pill.js";
+import { Card } from "../ui/Card.js";
+import { Chip, Chips } from "../ui/Pill.js";
 
 /** The numbers `from` to `to`. A chosen one outside them stays in view, beside its error. */
 function NumberField({ from, to, ...field }) {
@@ -83,15 +82,12 @@ function Dropout() {
 function Reason({ status, mostUsed }) {
   const { age } = useBirth();
   const [chosen, lastClass] = [useValue("reason"), useValue("lastClass")];
-  // A slip of the thumb here would take a real dropout off the out-of-school list.
-  const isOffered = ({ code }) =>
-    code !== COMPLETED_SCHOOL || code === chosen || lastClass === SCHOOL_CLASS.max;
   return (
     <SheetField
       name="reason"
       label="Reason"
       required
-      options={reasonsFor(status, age).filter(isOffered)}
+      options={reasonsOffered({ status, age, lastClass, chosen })}
       mostUsed={mostUsed}
     />
   );

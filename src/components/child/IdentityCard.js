@@ -1,25 +1,20 @@
 import { GENDERS } from "../../config/answers.js";
-import { Card } from "../Card.js";
+import { familyNameOf, isHeadAParent } from "../../domain/familyNames.js";
 import { PillField } from "../form/ChoiceFields.js";
 import { Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
+import { Card } from "../ui/Card.js";
 import { BirthDateField } from "./BirthDateField.js";
-
-// A woman's title, which stands where a family name would.
-const NOT_HANDED_DOWN =
-  /^(devi|kumari|bai|bibi|begum|khatun|khatoon|देवी|कुमारी|बाई|बेगम|खातून|দেবী|বিবি|বেগম|খাতুন)$/i;
 
 /** Offers the head's family name after a first name and, for a parent, the head's whole name. */
 function NameField({ headName, mayBeHead, ...field }) {
   const { name, label } = field;
-  const [, ...laterNames] = headName.split(/\s+/);
-  const familyName = laterNames.findLast((word) => !NOT_HANDED_DOWN.test(word));
+  const familyName = familyNameOf(headName);
 
   function offers(values) {
     const typed = values[name].trim();
     if (typed === "") {
-      const isTaken = values.motherName === headName || values.fatherName === headName;
-      return mayBeHead && !isTaken
+      return mayBeHead && !isHeadAParent(headName, values)
         ? [{ label: headName, spokenAs: `${label} is ${headName}`, fills: { [name]: headName } }]
         : [];
     }

@@ -1,16 +1,16 @@
 import { SPECIAL_NEEDS, YES_NO } from "../../config/answers.js";
 import { DISABILITY_TYPES } from "../../config/disabilities.js";
 import { useFormActions, useValue } from "../../hooks/useForm.js";
-import { Card } from "../Card.js";
 import { PillField, SheetField } from "../form/ChoiceFields.js";
-import { Toggle } from "../Toggle.js";
+import { Card } from "../ui/Card.js";
+import { Switch } from "../ui/Switch.js";
 
 export function SpecialNeedsCard({ suggestions }) {
   const { change } = useFormActions();
   const isCwsn = useValue("isCwsn");
   return (
     <Card hue={SPECIAL_NEEDS.hue}>
-      <Toggle
+      <Switch
         label={SPECIAL_NEEDS.label}
         note="A child with a disability (CWSN)"
         value={isCwsn}

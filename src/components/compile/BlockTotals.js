@@ -1,14 +1,14 @@
 import { YStack } from "@tamagui/stacks";
 import { STATUS_COUNTS } from "../../config/childLists.js";
 import { ROUTES } from "../../config/routes.js";
+import { countOfChildren, onTwoLines } from "../../domain/wording.js";
 import { useGo } from "../../hooks/useGo.js";
 import { TOUCH_SIZE } from "../../theme/index.js";
-import { countOfChildren, dotted, formatCount } from "../../utils/text.js";
-import { Badge } from "../Badge.js";
-import { Wrap } from "../Layout.js";
-import { Tappable } from "../Tappable.js";
-import { Text } from "../Text.js";
-import { onTwoLines } from "../wording.js";
+import { dotted, formatCount } from "../../utils/text.js";
+import { Badge } from "../ui/Badge.js";
+import { Wrap } from "../ui/Layout.js";
+import { Tappable } from "../ui/Tappable.js";
+import { Text } from "../ui/Text.js";
 
 const CELL = {
   minWidth: "25%",

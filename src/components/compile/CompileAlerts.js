@@ -1,25 +1,27 @@
 import { ROUTES } from "../../config/routes.js";
+import { countOfChildren } from "../../domain/wording.js";
 import { useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { openQuestions } from "../../hooks/useOpenQuestions.js";
-import { useQuery } from "../../hooks/useQuery.js";
+import { useRead } from "../../hooks/useRead.js";
 import { messageOf } from "../../utils/errors.js";
-import { countOf, countOfChildren } from "../../utils/text.js";
-import { Notice } from "../Notice.js";
+import { countOf } from "../../utils/text.js";
+import { Notice } from "../ui/Notice.js";
 
 export function CompileAlerts({ overview }) {
   const go = useGo();
-  const { data: pairs, error } = useQuery(useServices().pairs.openCount);
+  const query = useRead(useServices().possibleDuplicates.openCount);
+  const { data: pairs, error } = query;
   const outside = overview.blocks.reduce(
     (sum, block) => sum + (block.isOutsideArea ? block.children : 0),
     0,
   );
   const alerts = [
     ...openQuestions({ ...overview, pairs }),
-    error && { text: messageOf(error), route: ROUTES.pairs, hue: "red" },
+    error && { text: messageOf(error), route: ROUTES.duplicates, hue: "red" },
     pairs === null && {
       text: "Not yet searched for children counted twice.",
-      route: ROUTES.pairs,
+      route: ROUTES.duplicates,
       hue: "blue",
     },
     overview.cutShort > 0 && {

@@ -3,7 +3,7 @@ import { CUT_SHORT } from "../../formats/importReport.js";
 import { useGo } from "../../hooks/useGo.js";
 import { formatTimestamp } from "../../utils/dates.js";
 import { countOf, dotted, formatCount } from "../../utils/text.js";
-import { ListCard } from "../ListCard.js";
+import { ListCard } from "../ui/ListCard.js";
 
 // Every file of a block starts alike. What tells them apart is the device tag and the time.
 const shortName = (fileName) => fileName.replace(/^survey_.*?_(?=[A-Z]{6}_)/, "");

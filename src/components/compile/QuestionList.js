@@ -1,14 +1,14 @@
+import { countOfChildren } from "../../domain/wording.js";
 import { useAsk, useRunJob, useServices } from "../../hooks/useApp.js";
-import { usePagedQuery } from "../../hooks/usePagedQuery.js";
-import { useQuery } from "../../hooks/useQuery.js";
-import { countOfChildren } from "../../utils/text.js";
-import { Button } from "../Button.js";
-import { Card } from "../Card.js";
-import { EmptyState } from "../EmptyState.js";
-import { Wrap } from "../Layout.js";
-import { Footer, Screen } from "../Screen.js";
-import { Text } from "../Text.js";
-import { VirtualList } from "../VirtualList.js";
+import { usePagedRead, useRead } from "../../hooks/useRead.js";
+import { Button } from "../ui/Button.js";
+import { Card } from "../ui/Card.js";
+import { EmptyState } from "../ui/EmptyState.js";
+import { Wrap } from "../ui/Layout.js";
+import { ReadFailure } from "../ui/Loaded.js";
+import { Footer, Screen } from "../ui/Screen.js";
+import { Text } from "../ui/Text.js";
+import { VirtualList } from "../ui/VirtualList.js";
 
 /**
  * Questions of one `kind`, answered one by one or all at once. Each of `verdicts` has its button
@@ -16,8 +16,9 @@ import { VirtualList } from "../VirtualList.js";
  */
 export function QuestionList({ kind, title, icon, intro, read, verdicts, decide, cardOf }) {
   const ask = useAsk();
-  const query = usePagedQuery(read);
-  const count = useQuery(useServices().decisions.openCounts).data?.[kind] ?? 0;
+  const query = usePagedRead(read);
+  const counts = useRead(useServices().decisions.openCounts);
+  const count = counts.data?.[kind];
   const run = useRunJob();
 
   async function decideAll({ verdict, all, effect }) {
@@ -50,7 +51,13 @@ export function QuestionList({ kind, title, icon, intro, read, verdicts, decide,
   }
 
   return (
-    <Screen title={title} subtitle={`${countOfChildren(count)} to decide`} icon={icon} hue="amber">
+    <Screen
+      title={title}
+      subtitle={counts.data && `${countOfChildren(count)} to decide`}
+      icon={icon}
+      hue="amber"
+    >
+      <ReadFailure query={counts} what="The count" />
       <VirtualList
         query={query}
         keyOf={({ seq }) => seq}

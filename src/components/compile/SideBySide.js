@@ -1,9 +1,9 @@
 import { styled } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
-import { COLUMNS } from "../../formats/columns.js";
-import { Row } from "../Layout.js";
-import { Text } from "../Text.js";
-import { shownCell } from "../wording.js";
+import { COLUMNS } from "../../domain/columns.js";
+import { shownCell } from "../../domain/wording.js";
+import { Row } from "../ui/Layout.js";
+import { Text } from "../ui/Text.js";
 
 const Line = styled(YStack, {
   paddingHorizontal: 8,

@@ -1,16 +1,16 @@
 import { YStack } from "@tamagui/stacks";
 import { ScrollView } from "react-native";
 import { ROUTES } from "../../config/routes.js";
-import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../formats/columns.js";
+import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../domain/columns.js";
+import { addressOf } from "../../domain/wording.js";
 import { useProfile } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
 import { countOf, formatCount } from "../../utils/text.js";
-import { Card } from "../Card.js";
-import { Notice } from "../Notice.js";
-import { Text } from "../Text.js";
-import { addressOf } from "../wording.js";
+import { Card } from "../ui/Card.js";
+import { Notice } from "../ui/Notice.js";
+import { Text } from "../ui/Text.js";
 
-const DOUBTS = {
+const WARNINGS = {
   leftBeforeTheEnd: (row) =>
     `${row.ChildName}: "${row.Reason}" does not fit last class ${row.LastClass}.`,
   twoHouseholds: (row) => `${row.ChildName} (${addressOf(row)}) is also in another household.`,
@@ -42,14 +42,14 @@ const FirstRows = ({ rows }) => (
 );
 
 /** What deserves a second look. None of it holds the export back. */
-export function CheckBeforeSending({ preview: { draftsLeftOut, secondLooks, firstRows } }) {
+export function CheckBeforeSending({ preview: { draftsLeftOut, warnings, firstRows } }) {
   const go = useGo();
   const isOfficer = useProfile().role === "officer";
   const open = (row) =>
     isOfficer
       ? go.to(ROUTES.childRecord, { id: row.ChildID })
       : go.to(ROUTES.householdForm, { id: row.HouseholdID });
-  const unlisted = (secondLooks[0]?.total ?? 0) - secondLooks.length;
+  const unlisted = (warnings[0]?.total ?? 0) - warnings.length;
   if (firstRows.length + draftsLeftOut === 0) return null;
 
   return (
@@ -61,16 +61,16 @@ export function CheckBeforeSending({ preview: { draftsLeftOut, secondLooks, firs
           onPress={() => go.to(ROUTES.households, { group: "draft" })}
         />
       )}
-      {secondLooks.map((row) => (
+      {warnings.map((row) => (
         <Notice
           key={row.ChildID}
           hue="amber"
-          text={DOUBTS[row.doubt](row)}
+          text={WARNINGS[row.warning](row)}
           onPress={() => open(row)}
         />
       ))}
       {unlisted > 0 && <Text kind="note">And {formatCount(unlisted)} more like these.</Text>}
-      {draftsLeftOut + secondLooks.length === 0 && <Notice hue="green" text="Nothing looks odd." />}
+      {draftsLeftOut + warnings.length === 0 && <Notice hue="green" text="Nothing looks odd." />}
       {firstRows.length > 0 && <FirstRows rows={firstRows} />}
     </Card>
   );

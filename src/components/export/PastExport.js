@@ -1,12 +1,12 @@
 import { EXPORT_FORMATS, EXPORT_SCOPES } from "../../config/exportChoices.js";
+import { countsText } from "../../domain/wording.js";
 import { useServices } from "../../hooks/useApp.js";
 import { useExport } from "../../hooks/useExport.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { formatDate, formatTimestamp } from "../../utils/dates.js";
-import { Button } from "../Button.js";
-import { ChoiceSheet } from "../ChoiceSheet.js";
-import { ListCard } from "../ListCard.js";
-import { countsText } from "../wording.js";
+import { Button } from "../ui/Button.js";
+import { ChoiceSheet } from "../ui/ChoiceSheet.js";
+import { ListCard } from "../ui/ListCard.js";
 
 function scopeText({ scope, fromDate, toDate, blockKey }) {
   if (blockKey) return "One block";

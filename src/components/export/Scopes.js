@@ -1,15 +1,15 @@
 import { YStack } from "@tamagui/stacks";
 import { EXPORT_SCOPES } from "../../config/exportChoices.js";
 import { useServices } from "../../hooks/useApp.js";
-import { useQuery } from "../../hooks/useQuery.js";
+import { useRead } from "../../hooks/useRead.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { formatDate } from "../../utils/dates.js";
-import { ChoiceSheet } from "../ChoiceSheet.js";
 import { Label } from "../form/Field.js";
-import { Loaded } from "../Loaded.js";
-import { blockOption } from "../options.js";
-import { PillGroup } from "../Pill.js";
-import { Select } from "../Select.js";
+import { ChoiceSheet } from "../ui/ChoiceSheet.js";
+import { Loaded } from "../ui/Loaded.js";
+import { blockOption } from "../ui/options.js";
+import { PillGroup } from "../ui/Pill.js";
+import { Select } from "../ui/Select.js";
 
 function DateSelect({ label, value, onChange }) {
   const { datePicker } = useServices().device;
@@ -56,7 +56,7 @@ export const SurveyorScope = ({ request: { scope, fromDate, toDate }, onChange }
 export function OfficerScope({ request: { blockKey }, onChange }) {
   const sheet = useSheet();
   return (
-    <Loaded query={useQuery(useServices().compile.blocks)}>
+    <Loaded query={useRead(useServices().compile.blocks)}>
       {(blocks) => {
         const options = [{ code: null, label: "All blocks" }, ...blocks.map(blockOption)];
         return (

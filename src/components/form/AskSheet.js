@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useForm } from "../../hooks/useForm.js";
-import { Sheet } from "../Sheet.js";
-import { Text } from "../Text.js";
+import { Sheet } from "../ui/Sheet.js";
+import { Text } from "../ui/Text.js";
 import { Form, Submit } from "./Form.js";
 import { TextField } from "./TextField.js";
 
@@ -12,7 +12,7 @@ const FOCUS_AFTER_MS = 200;
 export function AskSheet({ title, note, schema, field, button, onAnswer, onClose }) {
   const form = useForm(schema, { [field.name]: "" });
   useEffect(() => {
-    const timer = setTimeout(() => form.getState().walker.focus(field.name), FOCUS_AFTER_MS);
+    const timer = setTimeout(() => form.walker.focus(field.name), FOCUS_AFTER_MS);
     return () => clearTimeout(timer);
   }, [form, field.name]);
 

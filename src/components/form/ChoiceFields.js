@@ -1,9 +1,9 @@
 import { Keyboard } from "react-native";
 import { useError, useFormActions, useValue } from "../../hooks/useForm.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { ChoiceSheet } from "../ChoiceSheet.js";
-import { Chip, PillGroup, Chips } from "../Pill.js";
-import { Select } from "../Select.js";
+import { ChoiceSheet } from "../ui/ChoiceSheet.js";
+import { Chip, Chips, PillGroup } from "../ui/Pill.js";
+import { Select } from "../ui/Select.js";
 import { Field } from "./Field.js";
 
 const MOST_USED_CHIPS = 3;

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { View } from "react-native";
-import { useError, useFormActions, useFormState } from "../../hooks/useForm.js";
-import { ErrorText } from "../ErrorText.js";
-import { Text } from "../Text.js";
+import { useError, useErrors, useFormActions } from "../../hooks/useForm.js";
+import { ErrorText } from "../ui/ErrorText.js";
+import { Text } from "../ui/Text.js";
 
 const FRAME = { gap: 4 };
 
@@ -23,9 +23,9 @@ export function Field({ name, label, required, below, children }) {
   const { walker } = useFormActions();
   const error = useError(name);
   // After a pause, says quietly why Save is off, without calling an unfinished value wrong.
-  const nudge = useFormState(
-    ({ errors, typingIn, hasPaused }) =>
-      hasPaused && typingIn === name && errors[name]?.type === "partial" && errors[name].message,
+  const nudge = useErrors(
+    (errorOf, { typingIn, hasPaused }) =>
+      hasPaused && typingIn === name && errorOf(name).type === "partial" && errorOf(name).message,
   );
   const keepFrame = useMemo(() => walker.frameRef(name), [walker, name]);
   return (

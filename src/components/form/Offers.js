@@ -1,6 +1,6 @@
-import { useFormActions, useFormState } from "../../hooks/useForm.js";
-import { foldName } from "../../utils/text.js";
-import { Chip, Chips } from "../Pill.js";
+import { foldName } from "../../domain/names.js";
+import { useComputed, useFormActions } from "../../hooks/useForm.js";
+import { Chip, Chips } from "../ui/Pill.js";
 
 const MOST_OFFERS = 4;
 
@@ -11,8 +11,7 @@ export function Offers({ from }) {
     from(values)
       .slice(0, MOST_OFFERS)
       .map(({ label, spokenAs }) => [label, spokenAs ?? label]);
-  // As text, so that a key which leaves the same chips draws none of them again.
-  const chips = JSON.parse(useFormState(({ values }) => JSON.stringify(labelsOf(values))));
+  const chips = useComputed(labelsOf);
 
   const take = (place) => change(from(getValues())[place].fills);
 

@@ -1,8 +1,9 @@
 import { useMemo, useState } from "react";
+import { useController } from "react-hook-form";
 import { MAX_TEXT_LENGTH } from "../../config/limits.js";
 import { useAction } from "../../hooks/useAction.js";
-import { useError, useFormActions, useValue } from "../../hooks/useForm.js";
-import { Input } from "../Input.js";
+import { useError, useFormActions } from "../../hooks/useForm.js";
+import { Input } from "../ui/Input.js";
 import { Field } from "./Field.js";
 
 const KEYBOARDS = {
@@ -30,12 +31,17 @@ export function FieldInput({
   onDone,
   ...input
 }) {
-  const { type, change, stopTyping, submit, walker } = useFormActions();
-  const value = useValue(name);
+  const { methods, noteKey, change, stopTyping, submit, walker } = useFormActions();
+  const { value, onChange } = useController({ control: methods.control, name }).field;
   const error = useError(name);
   const [isFocused, setIsFocused] = useState(false);
   const keepInput = useMemo(() => walker.inputRef(name), [walker, name]);
   const finish = useAction(() => (onDone ? submit(onDone) : walker.moveOnFrom(name)));
+
+  function type(text) {
+    onChange(shape(text, value));
+    noteKey(name);
+  }
 
   function setFocus(hasFocus) {
     setIsFocused(hasFocus);
@@ -57,7 +63,7 @@ export function FieldInput({
       // The phone reads the first of these and the browser the second.
       submitBehavior="submit"
       blurOnSubmit={false}
-      onChangeText={(text) => type(name, shape(text, value))}
+      onChangeText={type}
       onFocus={() => setFocus(true)}
       onBlur={() => setFocus(false)}
       onSubmitEditing={() => void finish()}

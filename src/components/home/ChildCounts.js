@@ -1,8 +1,8 @@
 import { STATUS_COUNTS } from "../../config/childLists.js";
 import { ROUTES } from "../../config/routes.js";
 import { useGo } from "../../hooks/useGo.js";
-import { Heading } from "../Text.js";
-import { CountTile, TileGrid } from "../Tiles.js";
+import { Heading } from "../ui/Text.js";
+import { CountTile, TileGrid } from "../ui/Tiles.js";
 
 const TILES = [
   ...STATUS_COUNTS,

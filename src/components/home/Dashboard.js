@@ -2,19 +2,20 @@ import { styled } from "@tamagui/core";
 import { ROLES } from "../../config/answers.js";
 import { SHORTCUTS } from "../../config/menus.js";
 import { ROUTES } from "../../config/routes.js";
+import { WHOLE_DISTRICT } from "../../domain/wording.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
-import { useQuery } from "../../hooks/useQuery.js";
-import { Button, IconButton } from "../Button.js";
-import { HEADER_TEXT_GROWTH, HeaderBar } from "../Header.js";
-import { HueIcon, Icon } from "../Icon.js";
-import { Fill, Row } from "../Layout.js";
-import { Notice } from "../Notice.js";
-import { Footer, Screen, Scroll } from "../Screen.js";
-import { Tappable } from "../Tappable.js";
-import { Heading, Text } from "../Text.js";
-import { ShortcutTile, TileGrid } from "../Tiles.js";
-import { WHOLE_DISTRICT } from "../wording.js";
+import { useRead } from "../../hooks/useRead.js";
+import { Button, IconButton } from "../ui/Button.js";
+import { HEADER_TEXT_GROWTH, HeaderBar } from "../ui/Header.js";
+import { HueIcon, Icon } from "../ui/Icon.js";
+import { Fill, Row } from "../ui/Layout.js";
+import { ReadFailure } from "../ui/Loaded.js";
+import { Notice } from "../ui/Notice.js";
+import { Footer, Screen, Scroll } from "../ui/Screen.js";
+import { Tappable } from "../ui/Tappable.js";
+import { Heading, Text } from "../ui/Text.js";
+import { ShortcutTile, TileGrid } from "../ui/Tiles.js";
 
 const Banner = styled(Row, {
   paddingHorizontal: 14,
@@ -69,12 +70,13 @@ function AreaBanner({ profile, onPress }) {
 export function Dashboard({ action, children }) {
   const profile = useProfile();
   const go = useGo();
-  const hasRecoveryCode = useQuery(useServices().access.hasRecoveryCode).data;
+  const hasRecoveryCode = useRead(useServices().access.hasRecoveryCode);
   return (
     <Screen header={<Greeting profile={profile} onProfile={() => go.to(ROUTES.settings)} />}>
       <Scroll>
         <AreaBanner profile={profile} onPress={() => go.to(ROUTES.area)} />
-        {hasRecoveryCode === false && (
+        <ReadFailure query={hasRecoveryCode} what="Whether you have a recovery code" />
+        {hasRecoveryCode.data === false && (
           <Notice
             icon="key"
             text="Make a recovery code for your PIN."

@@ -1,10 +1,10 @@
 import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../../config/answers.js";
 import { useAsk, useServices } from "../../hooks/useApp.js";
 import { countOf } from "../../utils/text.js";
-import { Button, IconButton } from "../Button.js";
-import { Fill, Row } from "../Layout.js";
-import { ListCard } from "../ListCard.js";
-import { Heading, Text } from "../Text.js";
+import { Button, IconButton } from "../ui/Button.js";
+import { Fill, Row } from "../ui/Layout.js";
+import { ListCard } from "../ui/ListCard.js";
+import { Heading, Text } from "../ui/Text.js";
 
 function SavedChild({ child, onPress }) {
   const status = EDUCATION_STATUSES.withCode(child.educationStatus);

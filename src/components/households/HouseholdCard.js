@@ -1,7 +1,8 @@
 import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../../config/answers.js";
+import { countOfChildren } from "../../domain/wording.js";
 import { formatTimestamp } from "../../utils/dates.js";
-import { countOfChildren, dotted } from "../../utils/text.js";
-import { ListCard } from "../ListCard.js";
+import { dotted } from "../../utils/text.js";
+import { ListCard } from "../ui/ListCard.js";
 
 export function HouseholdCard({ household, ...card }) {
   const { householdNo, headName, village, childCount, visitNote, updatedAt } = household;

@@ -2,16 +2,16 @@ import { memo } from "react";
 import { COMMUNITIES, RELIGIONS } from "../../config/answers.js";
 import { OTHER } from "../../config/codeList.js";
 import { MOTHER_TONGUES } from "../../config/languages.js";
-import { useFormState } from "../../hooks/useForm.js";
-import { foldName } from "../../utils/text.js";
-import { Card } from "../Card.js";
+import { foldName } from "../../domain/names.js";
+import { useValue } from "../../hooks/useForm.js";
 import { PillField, SheetField } from "../form/ChoiceFields.js";
 import { completions, Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
+import { Card } from "../ui/Card.js";
 import { NumberClash } from "./NumberClash.js";
 
 function OtherField({ of, label }) {
-  const isOther = useFormState(({ values }) => values[of] === OTHER);
+  const isOther = useValue(of) === OTHER;
   return isOther && <TextField name={`${of}Other`} label={label} required />;
 }
 

@@ -2,10 +2,10 @@ import { useServices } from "../../hooks/useApp.js";
 import { orderedFirst } from "../../utils/orderedFirst.js";
 import { formatCount } from "../../utils/text.js";
 import { toggled } from "../../utils/toggled.js";
-import { FilterBar } from "../FilterBar.js";
-import { FilterPill } from "../FilterPill.js";
-import { asOptions } from "../options.js";
-import { Pill, PillStrip } from "../Pill.js";
+import { FilterBar } from "../ui/FilterBar.js";
+import { FilterPill } from "../ui/FilterPill.js";
+import { asOptions } from "../ui/options.js";
+import { Pill, PillStrip } from "../ui/Pill.js";
 
 const GROUPS = {
   all: "All",
@@ -24,7 +24,7 @@ const CHILD_KINDS = {
 };
 
 export function HouseholdFilters({ filter, openedOn, counts, onChange }) {
-  const { round } = useServices();
+  const { householdList } = useServices();
   return (
     <FilterBar searchLabel="Search by head or number" onSearch={(search) => onChange({ search })}>
       <PillStrip>
@@ -44,7 +44,7 @@ export function HouseholdFilters({ filter, openedOn, counts, onChange }) {
         <FilterPill
           label="Village"
           value={filter.village}
-          getOptions={async () => asOptions(await round.villages())}
+          getOptions={async () => asOptions(await householdList.villages())}
           onChange={(village) => onChange({ village })}
         />
         {Object.entries(CHILD_KINDS).map(([kind, label]) => (

@@ -5,23 +5,23 @@ import { useDeleteHousehold } from "../../hooks/useDeleteHousehold.js";
 import { useGo } from "../../hooks/useGo.js";
 import { useHousehold } from "../../hooks/useHousehold.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { Announced } from "../Announced.js";
-import { Button } from "../Button.js";
 import { Form } from "../form/Form.js";
-import { Wrap } from "../Layout.js";
-import { Notice } from "../Notice.js";
-import { Screen } from "../Screen.js";
+import { Announced } from "../ui/Announced.js";
+import { Button } from "../ui/Button.js";
+import { Wrap } from "../ui/Layout.js";
+import { Loaded } from "../ui/Loaded.js";
+import { Notice } from "../ui/Notice.js";
+import { Screen } from "../ui/Screen.js";
 import { ChildCards } from "./ChildCards.js";
 import { HouseholdFields } from "./HouseholdFields.js";
 import { SavedMark, SaveFailure } from "./SaveState.js";
 import { VisitSheet } from "./VisitSheet.js";
 
-function Buttons({ id, household: { standing, isReopened, complete } }) {
+function Buttons({ id, household: { saved, isReopened, complete } }) {
   const { crypto } = useServices().device;
   const go = useGo();
-  const isCompleted = standing.state === "completed";
-  const isDoneWith =
-    isCompleted || (standing.visitOutcome !== null && standing.children.length === 0);
+  const isCompleted = saved.state === "completed";
+  const isDoneWith = isCompleted || (saved.visitOutcome !== null && saved.children.length === 0);
   const next = () => go.insteadTo(ROUTES.householdForm, { id: crypto.uuid(), after: id });
   return (
     <>
@@ -44,20 +44,20 @@ function Buttons({ id, household: { standing, isReopened, complete } }) {
 
 export function HouseholdForm({ id, opened }) {
   const household = useHousehold(id, opened);
-  const { form, standing } = household;
+  const { form, saved } = household;
   const go = useGo();
   const deleteHousehold = useDeleteHousehold();
   const visitSheet = useSheet();
-  const outcome = VISIT_OUTCOMES.withCode(standing.visitOutcome);
+  const outcome = VISIT_OUTCOMES.withCode(saved.visitOutcome);
 
   async function remove() {
-    if (await deleteHousehold({ id, headName: form.getState().values.headName })) go.back();
+    if (await deleteHousehold({ id, headName: form.getValues().headName })) go.back();
   }
 
   return (
     <Screen
       title="Household"
-      subtitle={`${HOUSEHOLD_STATES.labelOf(standing.state)} · ${opened.blockName}`}
+      subtitle={`${HOUSEHOLD_STATES.labelOf(saved.state)} · ${opened.blockName}`}
       icon="home"
       mark={<SavedMark />}
     >
@@ -67,18 +67,22 @@ export function HouseholdForm({ id, opened }) {
           icon="walk"
           text={
             outcome
-              ? [outcome.label, standing.visitNote].filter(Boolean).join(": ")
+              ? [outcome.label, saved.visitNote].filter(Boolean).join(": ")
               : "Nobody home, refused, no children?"
           }
           onPress={visitSheet.open}
         />
         <HouseholdFields id={id} suggestions={opened.suggestions} />
-        <ChildCards
-          saved={standing.children}
-          unfinished={standing.unfinished}
-          onOpen={household.openChild}
-          onAdd={household.addChild}
-        />
+        <Loaded query={household.query}>
+          {({ children, unfinished }) => (
+            <ChildCards
+              saved={children}
+              unfinished={unfinished}
+              onOpen={household.openChild}
+              onAdd={household.addChild}
+            />
+          )}
+        </Loaded>
         <Wrap>
           <Button grow kind="quietDanger" label="Reset form" onPress={household.reset} />
 
@@ -86,7 +90,7 @@ export function HouseholdForm({ id, opened }) {
         </Wrap>
       </Form>
       {visitSheet.shown && (
-        <VisitSheet visit={standing} onMark={household.markVisit} onClose={visitSheet.close} />
+        <VisitSheet visit={saved} onMark={household.markVisit} onClose={visitSheet.close} />
       )}
     </Screen>
   );

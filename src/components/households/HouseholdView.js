@@ -1,9 +1,9 @@
 import { useServices } from "../../hooks/useApp.js";
-import { useFirstRead } from "../../hooks/useQuery.js";
-import { Loaded } from "../Loaded.js";
-import { Notice } from "../Notice.js";
+import { useFirstRead } from "../../hooks/useRead.js";
 import { ChildDetails, HouseholdDetails } from "../reports/RecordCards.js";
-import { Screen, Scroll } from "../Screen.js";
+import { Loaded } from "../ui/Loaded.js";
+import { Notice } from "../ui/Notice.js";
+import { Screen, Scroll } from "../ui/Screen.js";
 
 function Child({ id, isFirst }) {
   return (

@@ -1,7 +1,7 @@
 import { ROUTES } from "../../config/routes.js";
 import { useServices } from "../../hooks/useApp.js";
 import { useGo } from "../../hooks/useGo.js";
-import { Button } from "../Button.js";
+import { Button } from "../ui/Button.js";
 
 export function NewHouseholdButton() {
   const { crypto } = useServices().device;

@@ -1,19 +1,20 @@
 import { useServices } from "../../hooks/useApp.js";
-import { useError, useFormActions, useFormState } from "../../hooks/useForm.js";
-import { useFirstRead } from "../../hooks/useQuery.js";
-import { messageOf } from "../../utils/errors.js";
-import { ErrorText } from "../ErrorText.js";
-import { Chip, Chips } from "../Pill.js";
+import { useError, useFormActions, useTyping, useValue } from "../../hooks/useForm.js";
+import { useFirstRead } from "../../hooks/useRead.js";
+import { ErrorText } from "../ui/ErrorText.js";
+import { ReadFailure } from "../ui/Loaded.js";
+import { Chip, Chips } from "../ui/Pill.js";
 
 /** Says who has this number already. It waits for a pause, since 1 is on the way to 12. */
 export function NumberClash({ id }) {
   const { change } = useFormActions();
-  const number = useFormState(({ values, typingIn, hasPaused }) =>
-    typingIn === "householdNo" && !hasPaused ? "" : values.householdNo,
-  );
+  const typed = useValue("householdNo");
+  const isTyping = useTyping(({ typingIn, hasPaused }) => typingIn === "householdNo" && !hasPaused);
+  const number = isTyping ? "" : typed;
   const hasOwnError = useError("householdNo") !== undefined;
-  const { data: clash, error } = useFirstRead(useServices().households.numberClash, id, number);
-  if (error) return <ErrorText message={messageOf(error)} />;
+  const query = useFirstRead(useServices().households.numberClash, id, number);
+  if (query.error) return <ReadFailure query={query} what="The numbers in use" />;
+  const clash = query.data;
   if (!clash || number === "") return null;
   return (
     <>

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useServices } from "../../hooks/useApp.js";
 import { useSaveState } from "../../hooks/useAutosave.js";
 import { messageOf } from "../../utils/errors.js";
-import { ErrorText } from "../ErrorText.js";
-import { HEADER_TEXT_GROWTH } from "../Header.js";
-import { Text } from "../Text.js";
+import { ErrorText } from "../ui/ErrorText.js";
+import { HEADER_TEXT_GROWTH } from "../ui/Header.js";
+import { Text } from "../ui/Text.js";
 
 export function SavedMark({ word = "Saved" }) {
   // A save from before this form opened says nothing about it.

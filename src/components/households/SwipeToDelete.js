@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { Swipeable } from "react-native-gesture-handler";
 import { useAction } from "../../hooks/useAction.js";
 import { useDeleteHousehold } from "../../hooks/useDeleteHousehold.js";
-import { Text } from "../Text.js";
+import { Text } from "../ui/Text.js";
 import { HouseholdCard } from "./HouseholdCard.js";
 
 const Behind = styled(Text, { width: 96, alignSelf: "center", textAlign: "center" });

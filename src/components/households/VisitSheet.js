@@ -1,11 +1,11 @@
 import { VISIT_OUTCOMES } from "../../config/answers.js";
+import { visitSchema } from "../../domain/schemas/household.js";
 import { useForm } from "../../hooks/useForm.js";
-import { visitSchema } from "../../schemas/household.js";
-import { Button } from "../Button.js";
 import { PillField } from "../form/ChoiceFields.js";
 import { Form, Submit } from "../form/Form.js";
 import { TextField } from "../form/TextField.js";
-import { Sheet } from "../Sheet.js";
+import { Button } from "../ui/Button.js";
+import { Sheet } from "../ui/Sheet.js";
 
 export function VisitSheet({ visit: { visitOutcome, visitNote }, onMark, onClose }) {
   const form = useForm(visitSchema, { visitOutcome, visitNote });

@@ -1,7 +1,7 @@
 import { EDUCATION_STATUSES, SPECIAL_NEEDS, YES_NO } from "../../config/answers.js";
+import { addressOf } from "../../domain/wording.js";
 import { countOf, dotted } from "../../utils/text.js";
-import { ListCard } from "../ListCard.js";
-import { addressOf } from "../wording.js";
+import { ListCard } from "../ui/ListCard.js";
 
 /** Who, how old, where and why, from a row of either source. */
 export function ChildCard({ row, onPress }) {

@@ -2,28 +2,32 @@ import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../../config/answers
 import { AGE_BANDS, READY_LISTS } from "../../config/childLists.js";
 import { REASONS } from "../../config/reasons.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
-import { useFirstRead } from "../../hooks/useQuery.js";
+import { useFetchKept } from "../../hooks/useRead.js";
 import { orderedFirst } from "../../utils/orderedFirst.js";
 import { dotted } from "../../utils/text.js";
-import { FilterBar } from "../FilterBar.js";
-import { FilterPill } from "../FilterPill.js";
-import { asOptions, blockOption } from "../options.js";
-import { Pill, PillStrip } from "../Pill.js";
+import { FilterBar } from "../ui/FilterBar.js";
+import { FilterPill } from "../ui/FilterPill.js";
+import { asOptions, blockOption } from "../ui/options.js";
+import { Pill, PillStrip } from "../ui/Pill.js";
 
 /** The filters that open a sheet. Each has its `options` at hand, or can `load` its names. */
-function useChoices(filter) {
-  const { compile, lists } = useServices();
+function useChoices(filter, blocks = []) {
+  const { lists } = useServices();
   const isOfficer = useProfile().role === "officer";
-  const blocks = useFirstRead(compile.blocks).data ?? [];
+  const fetchKept = useFetchKept();
   const inBlock = { block: filter.block };
   return [
     { name: "status", label: "Status", options: EDUCATION_STATUSES.options },
     { name: "ageBand", label: "Age", options: AGE_BANDS.options },
     { name: "gender", label: "Gender", options: GENDERS.options },
     { name: "reason", label: "Reason", options: REASONS.options },
-    { name: "village", label: "Village", load: () => lists.villages(inBlock) },
+    { name: "village", label: "Village", load: () => fetchKept(lists.villages, inBlock) },
     isOfficer && { name: "block", label: "Block", options: blocks.map(blockOption) },
-    isOfficer && { name: "surveyor", label: "Surveyor", load: () => lists.surveyors(inBlock) },
+    isOfficer && {
+      name: "surveyor",
+      label: "Surveyor",
+      load: () => fetchKept(lists.surveyors, inBlock),
+    },
   ]
     .filter(Boolean)
     .map((choice) => ({
@@ -35,8 +39,8 @@ function useChoices(filter) {
 }
 
 /** What a filtered list is called, on the screen and on paper. */
-export function useListTitle(filter) {
-  const narrowing = useChoices(filter).map(({ shown }) => shown);
+export function useListTitle(filter, blocks) {
+  const narrowing = useChoices(filter, blocks).map(({ shown }) => shown);
   return (
     dotted(
       READY_LISTS.labelOf(filter.list),
@@ -48,8 +52,8 @@ export function useListTitle(filter) {
 }
 
 /** Those that the screen opened with come first, so that no filter is at work out of sight. */
-export function ChildFilters({ filter, openedWith, onChange }) {
-  const choices = orderedFirst(useChoices(filter), ({ name }) => name in openedWith);
+export function ChildFilters({ filter, blocks, openedWith, onChange }) {
+  const choices = orderedFirst(useChoices(filter, blocks), ({ name }) => name in openedWith);
   const toggle = (name, code) => onChange({ [name]: filter[name] === code ? null : code });
   return (
     <FilterBar searchLabel="Search by child's name" onSearch={(search) => onChange({ search })}>

@@ -1,6 +1,6 @@
 import { useServices } from "../../hooks/useApp.js";
 import { useExport } from "../../hooks/useExport.js";
-import { ChoiceSheet } from "../ChoiceSheet.js";
+import { ChoiceSheet } from "../ui/ChoiceSheet.js";
 
 const ON_PAPER = [
   { code: "pdf", label: "Share as PDF" },
@@ -13,14 +13,14 @@ const AS_FILES = [
 
 /** Prints or shares a `page` of the pages service. A list can also go as a spreadsheet. */
 export function OutputSheet({ title, page, onClose }) {
-  const { lists, pages } = useServices();
+  const { lists, print } = useServices();
   const share = useExport();
 
   function send({ code }) {
-    if (code === "print") return pages.print(page);
+    if (code === "print") return print.onPaper(page);
     return share((progress) =>
       code === "pdf"
-        ? pages.writePdf(page, progress)
+        ? print.writePdf(page, progress)
         : lists.writeFile(page.filter, code, progress),
     );
   }

@@ -1,9 +1,10 @@
+import { NOT_GIVEN } from "../../domain/wording.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
+import { useFetchKept } from "../../hooks/useRead.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { NOT_GIVEN } from "../../utils/text.js";
-import { Button } from "../Button.js";
-import { ChoiceSheet } from "../ChoiceSheet.js";
-import { Footer } from "../Screen.js";
+import { Button } from "../ui/Button.js";
+import { ChoiceSheet } from "../ui/ChoiceSheet.js";
+import { Footer } from "../ui/Screen.js";
 import { OutputSheet } from "./OutputSheet.js";
 
 const SUMMARY = { title: "One-page summary", page: { kind: "summary" } };
@@ -16,12 +17,14 @@ const registerOption = ({ name, within, block }) => ({
 });
 
 export function PrintButtons() {
-  const { pages } = useServices();
+  const { print } = useServices();
   const isOfficer = useProfile().role === "officer";
   const villages = useSheet();
   const output = useSheet();
+  const fetchKept = useFetchKept();
 
-  const chooseVillage = async () => villages.open((await pages.villages()).map(registerOption));
+  const chooseVillage = async () =>
+    villages.open((await fetchKept(print.villages)).map(registerOption));
 
   return (
     <Footer>

@@ -1,8 +1,8 @@
 import { EDUCATION_STATUSES } from "../../config/answers.js";
-import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../formats/columns.js";
-import { Card } from "../Card.js";
-import { Details } from "../Details.js";
-import { shownCell } from "../wording.js";
+import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS } from "../../domain/columns.js";
+import { shownCell } from "../../domain/wording.js";
+import { Card } from "../ui/Card.js";
+import { Details } from "../ui/Details.js";
 
 const detailsOf = (row, columns) =>
   columns

@@ -1,9 +1,9 @@
 import { YStack } from "@tamagui/stacks";
 import { EDUCATION_STATUSES } from "../../config/answers.js";
 import { dotted, formatCount, formatRate } from "../../utils/text.js";
-import { Bar } from "../Bar.js";
-import { Row } from "../Layout.js";
-import { Text } from "../Text.js";
+import { Bar } from "../ui/Bar.js";
+import { Row } from "../ui/Layout.js";
+import { Text } from "../ui/Text.js";
 
 const BarLine = ({ name, figure, note, ...bar }) => (
   <YStack gap={3} accessible>

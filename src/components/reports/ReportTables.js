@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { AGE_BANDS, OVER_AGE } from "../../config/childLists.js";
+import { NOT_GIVEN } from "../../domain/wording.js";
 import { useProfile, useServices } from "../../hooks/useApp.js";
-import { useQuery } from "../../hooks/useQuery.js";
-import { dotted, formatCount, NOT_GIVEN } from "../../utils/text.js";
-import { Button } from "../Button.js";
-import { Card } from "../Card.js";
-import { Loaded } from "../Loaded.js";
-import { Text } from "../Text.js";
+import { useKeptRead } from "../../hooks/useRead.js";
+import { dotted, formatCount } from "../../utils/text.js";
+import { Button } from "../ui/Button.js";
+import { Card } from "../ui/Card.js";
+import { Loaded } from "../ui/Loaded.js";
+import { Text } from "../ui/Text.js";
 import { CountBar, RateBar, StatusBar } from "./ReportBars.js";
 
 const ROWS_AT_A_TIME = 12;
@@ -48,7 +49,7 @@ const TABLES = [
 ];
 
 function Table({ grouping, title, note, hue, Line, nameOf = ({ name }) => name }) {
-  const query = useQuery(useServices().reports.by, grouping);
+  const query = useKeptRead(useServices().reports.by, grouping);
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
     <Card title={title} note={note} hue={hue}>

@@ -1,5 +1,5 @@
+import { foldName } from "../../domain/names.js";
 import { groupBy } from "../../utils/groupBy.js";
-import { foldName } from "../../utils/text.js";
 
 const blockKeyOf = (district, block) => JSON.stringify([foldName(district), foldName(block)]);
 

@@ -1,4 +1,4 @@
-import { COLUMNS } from "../../formats/columns.js";
+import { COLUMNS } from "../../domain/columns.js";
 
 // Subqueries and not a join, so that a query which names no block pays nothing for them.
 const spelling = (column) =>

@@ -1,5 +1,5 @@
 import { groupBy } from "../../utils/groupBy.js";
-import { fieldsSql, firstRow, insertRecord, pageSql } from "../sql.js";
+import { fieldsSql, firstRow, insertRecord, pageSql } from "../core/sql.js";
 import { inImport } from "./places.js";
 
 const OWN = inImport("imports.seq");

@@ -1,5 +1,5 @@
-import { ROW_FIELDS } from "../rowSource.js";
-import { firstValue, pageSql } from "../sql.js";
+import { firstValue, pageSql } from "../core/sql.js";
+import { ROW_FIELDS } from "../output/rowSource.js";
 import { inHousehold } from "./places.js";
 import { unsettleRows } from "./settle.js";
 import { unsettleHouseholds } from "./visits.js";

@@ -1,5 +1,5 @@
 import { groupBy } from "../../utils/groupBy.js";
-import { fieldsSql, firstJson, firstValue, foldSql, pageSql } from "../sql.js";
+import { fieldsSql, firstJson, firstValue, foldSql, pageSql } from "../core/sql.js";
 import { importedRowsWhere } from "./compiledRows.js";
 import { findHeld } from "./questions.js";
 import { unsettleRows } from "./settle.js";

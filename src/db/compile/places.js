@@ -1,5 +1,4 @@
-import { COLUMNS } from "../../formats/columns.js";
-import { packedId } from "../migrations/004-compile.js";
+import { COLUMNS } from "../../domain/columns.js";
 
 /** A row that has just been read has its line number after its cells. */
 export const LINE = COLUMNS.length;
@@ -15,6 +14,8 @@ export const importOf = (key) => `(${key} >> ${LINE_BITS})`;
 
 export const inImport = (importSeq) =>
   `seq >= ${firstKeyOf(importSeq)} AND seq < ${keyAfter(importSeq)}`;
+
+const packedId = (id) => `ifnull(unhex(${id}, '-'), ${id})`;
 
 /** The plus keeps SQLite on the index of packed IDs. */
 export const inHousehold = (id) =>

@@ -1,5 +1,5 @@
-import { ROW_FIELDS } from "../rowSource.js";
-import { firstRow, firstValue, pageSql } from "../sql.js";
+import { firstRow, firstValue, pageSql } from "../core/sql.js";
+import { ROW_FIELDS } from "../output/rowSource.js";
 import { hasDecision } from "./counted.js";
 import { importOf } from "./places.js";
 import { unsettleRows } from "./settle.js";

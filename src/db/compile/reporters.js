@@ -1,4 +1,4 @@
-import { foldSql } from "../sql.js";
+import { foldSql } from "../core/sql.js";
 import { COMPILED_ROWS } from "./compiledRows.js";
 
 const GROUPINGS = {

@@ -1,6 +1,6 @@
-import { COLUMNS } from "../../formats/columns.js";
+import { COLUMNS } from "../../domain/columns.js";
 import { groupBy } from "../../utils/groupBy.js";
-import { firstJson, firstRow, foldSql } from "../sql.js";
+import { firstJson, firstRow, foldSql } from "../core/sql.js";
 import { countsSql } from "./counted.js";
 import { importsOf } from "./places.js";
 import { standingsOf } from "./versions.js";

@@ -1,5 +1,5 @@
-import { AT, COLUMNS } from "../../formats/columns.js";
-import { firstJson } from "../sql.js";
+import { AT, COLUMNS } from "../../domain/columns.js";
+import { firstJson } from "../core/sql.js";
 import { firstKeyOf, LINE } from "./places.js";
 import { unsettleRows } from "./settle.js";
 import { unsettleRevisited } from "./visits.js";

@@ -1,4 +1,4 @@
-import { firstValue } from "../sql.js";
+import { firstValue } from "../core/sql.js";
 import { firstKeyOf, importOf, inHousehold, inImport, keyAfter } from "./places.js";
 import { unsettleRows } from "./settle.js";
 import { hasLatestVisit, unsettleHouseholds } from "./visits.js";

@@ -1,4 +1,4 @@
-import { AT } from "../../formats/columns.js";
+import { AT } from "../../domain/columns.js";
 import { firstKeyOf, importsOf, inHousehold, LINE } from "./places.js";
 
 export const HOUSEHOLDS_AT_A_TIME = 2000;

@@ -1,42 +1,7 @@
 const BYTE_ORDER_MARK = "\uFEFF";
 
-// Spreadsheets may also split at a semicolon or a tab, and then run what follows as a formula.
-const QUOTED_FOR = [...',";\t\n\r'];
-
-const FORMULA_STARTS = "=+@\t\r-";
-
-// A cell that a spreadsheet would run gets an apostrophe. So does one that already has apostrophes
-// there, which lets the import take exactly one off again. They all sort before "A", which spares
-// most cells the slower test.
-const guarded = (cell) =>
-  `iif(${cell} < 'A' AND ltrim(${cell}, '''') GLOB '[${FORMULA_STARTS}]*', '''' || ${cell}, ${cell})`;
-
-const carefulCell = (cell) => `CASE WHEN ${cell} = '' THEN ''
-  WHEN ${QUOTED_FOR.map((mark) => `instr(${cell}, '${mark}')`).join(" OR ")}
-  THEN '"' || replace(${guarded(cell)}, '"', '""') || '"' ELSE ${guarded(cell)} END`;
-
-const joined = (cells) => `format('${cells.map(() => "%s").join(",")}', ${cells.join(", ")})`;
-
-/** Most rows need no quote or guard, and testing a whole line costs a third of testing its cells. */
-function lineSql(cells) {
-  const oneCommaTooMany = `*${",*".repeat(cells.length)}`;
-  const signs = [
-    ...QUOTED_FOR.map((mark) => (mark === "," ? oneCommaTooMany : `*${mark}*`)),
-    ...["", "*,"].map((before) => `${before}[''${FORMULA_STARTS}]*`),
-  ];
-  const needsCare = signs.map((sign) => `plain_line GLOB '${sign}'`).join(" OR ");
-  return `(SELECT iif(${needsCare}, ${joined(cells.map(carefulCell))}, plain_line) || '\r\n'
-    FROM (SELECT ${joined(cells)} AS plain_line))`;
-}
-
-/**
- * A file format is `lineSql`, which has SQLite spell one row, and three steps that each give the
- * pieces to write: `start`, `page` for up to `pageRows` lines joined as `pageType`, and `end`.
- */
+/** An encoder is three steps that each give the pieces to write: `start`, `page` and `end`. */
 export const createCsv = ({ columns }) => ({
-  lineSql: lineSql(columns.map(({ column }) => column)),
-  pageType: "BLOB",
-  pageRows: 4000,
   start: () => [`${BYTE_ORDER_MARK}${columns.map(({ name }) => name).join(",")}\r\n`],
   page: (lines) => [lines],
   end: () => [],

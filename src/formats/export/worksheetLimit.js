@@ -1,5 +1,5 @@
 import { WORKSHEET_ROWS } from "../../config/limits.js";
-import { countOfChildren } from "../../utils/text.js";
+import { countOfChildren } from "../../domain/wording.js";
 
 /** Why this many children cannot go into a worksheet, whose first row is the header. */
 export const worksheetProblem = (childCount) =>

@@ -1,5 +1,4 @@
 import { escapeSheetRows } from "./sheetEscapes.js";
-import { sheetRowSql } from "./sheetRows.js";
 import { CHILDREN_SHEET, emptyWorkbook } from "./workbook.js";
 import { createZip } from "./zip.js";
 
@@ -18,9 +17,7 @@ export function createXlsx(contents) {
   }
 
   return {
-    lineSql: sheetRowSql(contents, layout),
-    pageType: "TEXT",
-    pageRows: 500,
+    layout,
     start: () => add(before),
     page: (rows) => add(escapeSheetRows(rows)),
     end: () => add(after, true),

@@ -1,12 +1,11 @@
-import { NO_VALUE } from "../../utils/text.js";
-import { COLUMNS } from "../columns.js";
+import { COLUMNS } from "../../domain/columns.js";
+import { hasLostScript, NO_VALUE } from "../../domain/names.js";
 import { typedText, valueText, visibleText } from "./cellText.js";
 import { createLabelFinder } from "./labels.js";
 import { numberOf } from "./numbers.js";
 import { COLUMN_REJECTIONS } from "./rejections.js";
 
 const OUR_ID = /^[\da-f][\da-f-]*$/;
-const LOST_SCRIPT = "???";
 const AGES = Array.from({ length: 100 }, (_, age) => String(age));
 
 /** Empty also where a tool or a person has written that there is no value. */
@@ -19,7 +18,7 @@ const readId = (cell) => (OUR_ID.test(cell) ? cell : presentText(cell).toLowerCa
 
 function readName(cell) {
   const name = typedText(cell);
-  return name.includes(LOST_SCRIPT) ? null : name;
+  return hasLostScript(name) ? null : name;
 }
 
 function findInteger(cell) {

@@ -1,5 +1,5 @@
+import { AT, COLUMNS } from "../../domain/columns.js";
 import { countOf, toAsciiDigits } from "../../utils/text.js";
-import { AT, COLUMNS } from "../columns.js";
 import { cellReadersWith } from "./cellReaders.js";
 import { typedText } from "./cellText.js";
 import { createDateReaders } from "./dateCells.js";

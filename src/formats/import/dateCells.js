@@ -1,6 +1,6 @@
 import { timestampOf, yearOf } from "../../utils/dates.js";
 import { valueText } from "./cellText.js";
-import { settleDate } from "./dateOrder.js";
+import { resolveDate } from "./dateOrder.js";
 import { dateParts } from "./dateParts.js";
 
 // Our own spelling, on a day that every year has. The rest takes the long way.
@@ -18,7 +18,7 @@ export function createDateReaders({ today, utcOffsetMinutes, order }) {
   function read(cell) {
     const parts = dateParts(valueText(cell), thisYear);
     if (!parts) return {};
-    const { date, doubt } = settleDate(parts, order);
+    const { date, doubt } = resolveDate(parts, order);
     return { date, doubt, time: parts.time };
   }
 

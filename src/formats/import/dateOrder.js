@@ -1,5 +1,6 @@
-import { ageOn, yearOf } from "../../utils/dates.js";
-import { AT, HEADER } from "../columns.js";
+import { ageOn } from "../../domain/age.js";
+import { AT, HEADER } from "../../domain/columns.js";
+import { yearOf } from "../../utils/dates.js";
 import { valueText } from "./cellText.js";
 import { dateParts } from "./dateParts.js";
 import { numberOf } from "./numbers.js";
@@ -13,7 +14,7 @@ const AGE_SLACK = 1;
 export const UNKNOWN_ORDER = { hasDayFirst: false, hasMonthFirst: false, mayBeYearFirst: true };
 
 /** `{ date }`, or `{ doubt }` where the file's `order` does not choose between the readings. */
-export function settleDate({ dayFirst, monthFirst, yearFirst }, order) {
+export function resolveDate({ dayFirst, monthFirst, yearFirst }, order) {
   if (yearFirst && order.mayBeYearFirst) return { doubt: DATE_DOUBTS.yearFirst };
   if (!dayFirst || !monthFirst || dayFirst === monthFirst) return { date: dayFirst ?? monthFirst };
   if (order.hasDayFirst === order.hasMonthFirst) {
@@ -23,7 +24,7 @@ export function settleDate({ dayFirst, monthFirst, yearFirst }, order) {
 }
 
 /** Gathers what a file's dates show about their order. */
-export function createOrderSurvey(today) {
+export function createOrderScan(today) {
   const thisYear = yearOf(today);
   const order = { ...UNKNOWN_ORDER };
   let yearFirstLead = 0;

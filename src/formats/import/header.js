@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { MAX_IMPORT_ROW_BYTES } from "../../config/limits.js";
-import { FOLLOW_UP_COLUMNS, HEADER } from "../columns.js";
+import { FOLLOW_UP_COLUMNS, HEADER } from "../../domain/columns.js";
 import { visibleText } from "./cellText.js";
 import { refuse } from "./refusals.js";
 

@@ -1,5 +1,5 @@
 import { OTHER } from "../../config/codeList.js";
-import { OTHER_PREFIX } from "../columns.js";
+import { OTHER_PREFIX } from "../../domain/columns.js";
 import { typedText, valueText } from "./cellText.js";
 
 const OTHER_WITH_TEXT = new RegExp(`^${OTHER}\\s*:\\s*`, "i");

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 import { DEVICE_TAG_LENGTH, MAX_IMPORT_CELL_LENGTH, MAX_TEXT_LENGTH } from "../../config/limits.js";
-import { AT, HEADER, OTHER_PREFIX } from "../columns.js";
+import { AT, HEADER, OTHER_PREFIX } from "../../domain/columns.js";
 import { isBlank, typedText, visibleText } from "./cellText.js";
 import { readText } from "./readText.js";
 import { refuse } from "./refusals.js";

@@ -1,5 +1,5 @@
 import { checkRows } from "./checkRows.js";
-import { createOrderSurvey, UNKNOWN_ORDER } from "./dateOrder.js";
+import { createOrderScan, UNKNOWN_ORDER } from "./dateOrder.js";
 import { readRecords } from "./readRecords.js";
 import { DATE_DOUBTS } from "./rejections.js";
 
@@ -26,13 +26,13 @@ export async function readSurveyFile(
   const progress = () => Math.max(bytesChecked, Math.floor((bytesChecked + bytesAhead) / 2));
 
   async function lookAheadForOrder() {
-    const survey = createOrderSurvey(today);
+    const scan = createOrderScan(today);
     await readRecords(file, pieceBytes, (records, bytesRead) => {
-      records.forEach(survey.add);
+      records.forEach(scan.add);
       bytesAhead = bytesRead;
       return onPiece({ rows: [], rejected: [], bytesRead: progress() });
     });
-    return survey.result();
+    return scan.result();
   }
 
   return readRecords(file, pieceBytes, async (records, bytesRead) => {

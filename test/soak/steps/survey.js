@@ -1,5 +1,5 @@
-import { typedChild } from "../../../src/schemas/child.js";
-import { typedHousehold } from "../../../src/schemas/household.js";
+import { typedChild } from "../../../src/domain/schemas/child.js";
+import { typedHousehold } from "../../../src/domain/schemas/household.js";
 import { edit, householdsWhere } from "../model.js";
 import { anyHousehold } from "./answers.js";
 

@@ -5,8 +5,8 @@ import XLSX from "xlsx";
 import { csvOf } from "../../../dev/sample/rows.js";
 import EXPECTED from "../../fixtures/csv/expected.json";
 import { scratchFolder } from "../../support/phone.js";
-import { plantGroups } from "../pairs/planted.js";
-import { REGIONS } from "../pairs/regions.js";
+import { plantGroups } from "../domain/matching/planted.js";
+import { REGIONS } from "../domain/matching/regions.js";
 import { row } from "./officer.js";
 
 const fixture = (name) => path.join("test/fixtures/csv", name);

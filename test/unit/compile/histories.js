@@ -29,8 +29,8 @@ export function tangledFiles(random, count) {
 }
 
 /** Takes one of the decisions that the screens would now offer. */
-export async function decideSomething(random, { decisions, compile, pairs, counted }) {
-  await pairs.search();
+export async function decideSomething(random, { decisions, compile, possibleDuplicates, counted }) {
+  await possibleDuplicates.search();
   const oneOrAll = ({ seq }) => random.pick([seq, null]);
   const idsOf = ({ first, second }) => [first.ChildID, second.ChildID];
   const blocks = await compile.blocks();
@@ -54,10 +54,10 @@ export async function decideSomething(random, { decisions, compile, pairs, count
     ],
     [await decisions.leftOut(EVERY_ROW), decisions.takeBack],
     [
-      await pairs.list(EVERY_ROW),
+      await possibleDuplicates.list(EVERY_ROW),
       (pair) => decisions.decidePair(idsOf(pair), random.pick([...idsOf(pair), null])),
     ],
-    [await pairs.list(EVERY_ROW, true), (pair) => decisions.reopenPair(idsOf(pair))],
+    [await possibleDuplicates.list(EVERY_ROW, true), (pair) => decisions.reopenPair(idsOf(pair))],
     [blocks.slice(1), ({ blockKey }) => compile.mergeBlock(blockKey, blocks[0].blockKey)],
   ].filter(([subjects]) => subjects.length > 0);
   if (offers.length === 0) return;

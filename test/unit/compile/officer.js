@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
 import { EVERY_ROW } from "../../../src/config/limits.js";
-import { HEADER } from "../../../src/formats/columns.js";
+import { HEADER } from "../../../src/domain/columns.js";
 import { importFiles, phoneOf } from "../../support/phone.js";
 
 /** A survey time on this day of December 2026. */
@@ -49,7 +49,7 @@ export const sampleRows = (options) => Array.from(sampleHouseholds(options), row
 /** An officer's services, with shorthands for what tests do most. */
 export async function newOfficer(options) {
   const { device, services } = await phoneOf("officer", options);
-  const { imports, decisions, lists, compile, pairs } = services;
+  const { imports, decisions, lists, compile, possibleDuplicates } = services;
 
   const pick = (files, progress) => importFiles({ device, services }, files, progress);
 
@@ -63,7 +63,7 @@ export async function newOfficer(options) {
   const unnumbered = (records) => records.map(({ seq: _seq, ...record }) => record);
 
   async function everythingShown() {
-    await pairs.search();
+    await possibleDuplicates.search();
     return {
       counted: await counted(),
       overview: await compile.overview(),
@@ -72,8 +72,8 @@ export async function newOfficer(options) {
       changes: unnumbered(await decisions.changes(EVERY_ROW)),
       gone: unnumbered(await decisions.gone(EVERY_ROW)),
       leftOut: await decisions.leftOut(EVERY_ROW),
-      pairs: await pairs.list(EVERY_ROW),
-      decidedPairs: await pairs.list(EVERY_ROW, true),
+      pairs: await possibleDuplicates.list(EVERY_ROW),
+      decidedPairs: await possibleDuplicates.list(EVERY_ROW, true),
     };
   }
 

@@ -2,7 +2,7 @@ import { createRandom } from "../../../dev/sample/random.js";
 import { EVERY_ROW } from "../../../src/config/limits.js";
 import { settle } from "../../../src/db/compile/settle.js";
 import { unsettleHouseholds } from "../../../src/db/compile/visits.js";
-import { AT } from "../../../src/formats/columns.js";
+import { AT } from "../../../src/domain/columns.js";
 import { decideSomething, tangledFiles } from "./histories.js";
 import { newOfficer, row } from "./officer.js";
 

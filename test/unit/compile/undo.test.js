@@ -1,5 +1,5 @@
 import { EVERY_ROW } from "../../../src/config/limits.js";
-import { COLUMNS } from "../../../src/formats/columns.js";
+import { COLUMNS } from "../../../src/domain/columns.js";
 import { cancellingAt, day, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
 
 let officer;

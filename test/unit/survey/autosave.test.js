@@ -1,4 +1,4 @@
-import { createAutosaveService } from "../../../src/services/autosave.service.js";
+import { createAutosaveService } from "../../../src/services/survey/autosave.service.js";
 import { diskFullError } from "../../../src/utils/errors.js";
 
 jest.useFakeTimers();

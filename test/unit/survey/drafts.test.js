@@ -1,5 +1,5 @@
-import { BLANK_CHILD } from "../../../src/schemas/child.js";
-import { BLANK_HOUSEHOLD } from "../../../src/schemas/household.js";
+import { BLANK_CHILD } from "../../../src/domain/schemas/child.js";
+import { BLANK_HOUSEHOLD } from "../../../src/domain/schemas/household.js";
 import { diskFullError } from "../../../src/utils/errors.js";
 import { CHILD, HOUSEHOLD } from "./answers.js";
 import { expectRefusal, surveyor } from "./surveyor.js";
@@ -25,7 +25,7 @@ test.each(["", "0", "99", "six", "1.5", "12345678901234567890"])(
 );
 
 test("going to the background saves at once", async () => {
-  const stop = app.presence.watch({ onLock: jest.fn() });
+  const stop = app.appLifecycle.watch({ onLock: jest.fn() });
   households.saveSoon("one", HOUSEHOLD);
   expect(await households.get("one")).toBeNull();
   await app.device.appState.changeTo("background");
@@ -66,7 +66,7 @@ describe("a half-typed child", () => {
   test("comes back as typed, and is in no count and no export", async () => {
     expect(await children.open(child)).toMatchObject({ isSaved: false, typed: HALF_TYPED });
     expect((await households.get(id)).unfinished).toEqual([{ id: child.id, typed: HALF_TYPED }]);
-    expect(await app.round.overview()).toMatchObject({
+    expect(await app.householdList.overview()).toMatchObject({
       totals: { children: 1 },
       resumable: { id, childId: child.id },
     });

@@ -140,7 +140,7 @@ async function expectSame(app, houses) {
   }
   const countIn = (wanted) => [...houses.values()].filter(({ state }) => state === wanted).length;
   const children = [...houses.values()].flatMap((house) => Object.values(house.children));
-  expect(await app.round.overview()).toMatchObject({
+  expect(await app.householdList.overview()).toMatchObject({
     households: {
       draft: countIn("draft"),
       completed: countIn("completed"),

@@ -1,5 +1,5 @@
-import { BLANK_HOUSEHOLD } from "../../../src/schemas/household.js";
-import { numbersAfter } from "../../../src/utils/householdNumbers.js";
+import { numbersAfter } from "../../../src/domain/householdNumbers.js";
+import { BLANK_HOUSEHOLD } from "../../../src/domain/schemas/household.js";
 import { expectRefusal, HURA, PARA, surveyor } from "./surveyor.js";
 
 test.each([

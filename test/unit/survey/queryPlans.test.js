@@ -1,3 +1,4 @@
+import { childSuggestions, householdSuggestions } from "../../../src/db/survey/suggestions.js";
 import { HOUSEHOLD } from "./answers.js";
 import { surveyor } from "./surveyor.js";
 
@@ -16,12 +17,12 @@ async function planOf(work) {
 }
 
 test.each([
-  ["Home", ({ round }) => round.overview()],
-  ["the village filter", ({ round }) => round.villages()],
+  ["Home", ({ householdList }) => householdList.overview()],
+  ["the village filter", ({ householdList }) => householdList.villages()],
   ["the next household", ({ households }, id) => households.open("new", id)],
   ["the number check", ({ households }) => households.numberClash("new", "12")],
-  ["the household's chips", ({ households }) => households.suggestions()],
-  ["the child's chips", ({ children }) => children.suggestions()],
+  ["the household's chips", ({ db }) => db.read(householdSuggestions)],
+  ["the child's chips", ({ db }) => db.read(childSuggestions)],
   ["saving and completing", ({ completed }) => completed({ ...HOUSEHOLD, householdNo: "13" })],
 ])("%s does not read every record", async (_, work) => {
   const plan = await planOf(work);

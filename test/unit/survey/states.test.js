@@ -1,4 +1,4 @@
-import { BLANK_HOUSEHOLD } from "../../../src/schemas/household.js";
+import { BLANK_HOUSEHOLD } from "../../../src/domain/schemas/household.js";
 import { NOW } from "../../support/phone.js";
 import { CHILD, DROPOUT, HOUSEHOLD } from "./answers.js";
 import { expectRefusal, HURA, PARA, surveyor } from "./surveyor.js";
@@ -61,7 +61,7 @@ test("a double tap does each thing once", async () => {
   await twice(() => app.households.saveDraft("one", { ...HOUSEHOLD, memberCount: "1" }));
   await twice(() => app.children.save({ householdId: "one", id: "child" }, CHILD));
   await twice(() => app.households.complete("one"));
-  expect(await app.round.overview()).toMatchObject({
+  expect(await app.householdList.overview()).toMatchObject({
     households: { all: 1, completed: 1 },
     totals: { children: 1 },
   });

@@ -1,4 +1,4 @@
-import { BLANK_CHILD } from "../../../src/schemas/child.js";
+import { BLANK_CHILD } from "../../../src/domain/schemas/child.js";
 import { DROPOUT, NEVER_ENROLLED, SPECIAL_NEEDS } from "./answers.js";
 import { surveyor } from "./surveyor.js";
 
@@ -15,12 +15,12 @@ test("a sibling starts with the parents' names, and nothing else", async () => {
 
 test("places are offered once, the latest first, and tongues by use", async () => {
   const { draft, households } = await surveyor();
-  expect(await households.suggestions()).toEqual({ places: [], motherTongues: [] });
+  expect((await households.open("new")).suggestions).toEqual({ places: [], motherTongues: [] });
   await draft({ village: "dubra" });
   await draft({ village: "Rakhera", habitation: "" });
   await draft({ motherTongue: "santali" });
   await draft({ village: "", motherTongue: null });
-  expect(await households.suggestions()).toEqual({
+  expect((await households.open("new")).suggestions).toEqual({
     places: [
       { village: "Dubra", habitation: "Majhi Tola" },
       { village: "Rakhera", habitation: "" },
@@ -30,7 +30,7 @@ test("places are offered once, the latest first, and tongues by use", async () =
 });
 
 test("a school brings its latest type, and long lists start with the most used", async () => {
-  const { draft, children } = await surveyor();
+  const { draft, children, newChild } = await surveyor();
   await draft({}, [
     { schoolName: "dubra high school", schoolType: "aided" },
     { schoolName: "St Xavier", schoolType: "private" },
@@ -39,7 +39,7 @@ test("a school brings its latest type, and long lists start with the most used",
     DROPOUT,
     NEVER_ENROLLED,
   ]);
-  expect(await children.suggestions()).toMatchObject({
+  expect((await children.open(newChild(await draft()))).suggestions).toMatchObject({
     schools: [
       { name: "Dubra High School", type: "government" },
       { name: "St Xavier", type: "private" },

@@ -17,7 +17,7 @@ afterEach(async () => {
 /** A surveyor's services, with short ways to do what the forms do. */
 export async function surveyor(options) {
   const { services, device } = await phoneOf("surveyor", options);
-  const { households, children, exports, round } = services;
+  const { households, children, exports, householdList } = services;
   inUse.push(services);
 
   const newChild = (householdId) => ({ householdId, id: device.crypto.uuid() });
@@ -51,7 +51,7 @@ export async function surveyor(options) {
     finalise: () => exports.create({ format: "csv", scope: "new", finalise: true }),
     firstChild: async (id) => ({ householdId: id, id: (await households.get(id)).children[0].id }),
     numbers: async (filter, page = EVERY_ROW) =>
-      (await round.list(page, filter)).map(({ householdNo }) => householdNo),
+      (await householdList.list(page, filter)).map(({ householdNo }) => householdNo),
   };
 }
 

@@ -1,0 +1,39 @@
+import { StyleSheet, TextInput } from "react-native";
+import { COLORS, HUES } from "../../theme/colors.js";
+import { FONT_FAMILIES } from "../../theme/fonts.js";
+import { TOUCH_SIZE } from "../../theme/index.js";
+
+// Not a styled() part: this draws on every key, and Tamagui would work its styles out each time.
+const styles = StyleSheet.create({
+  base: {
+    minHeight: TOUCH_SIZE,
+    width: "100%",
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: 12,
+    borderWidth: 1.5,
+    borderColor: COLORS.hint,
+    outlineColor: COLORS.primary,
+    backgroundColor: COLORS.surface,
+    color: COLORS.text,
+    fontFamily: FONT_FAMILIES.body,
+    fontSize: 16,
+  },
+  focused: { borderColor: COLORS.primary },
+  invalid: { borderColor: HUES.red.edge, outlineColor: HUES.red.edge },
+  search: { paddingLeft: 40, borderColor: COLORS.hairline, backgroundColor: HUES.slate.tint },
+});
+
+export const Input = ({ label, look, ...rest }) => (
+  <TextInput
+    aria-label={label}
+    aria-invalid={look === "invalid"}
+    autoCorrect={false}
+    spellCheck={false}
+    autoComplete="off"
+    importantForAutofill="no"
+    placeholderTextColor={look === "search" ? COLORS.secondary : COLORS.hint}
+    style={[styles.base, styles[look]]}
+    {...rest}
+  />
+);

@@ -1,0 +1,87 @@
+import { styled, View } from "@tamagui/core";
+import { byHue } from "../../theme/index.js";
+import { Badge } from "./Badge.js";
+import { HueIcon, Icon } from "./Icon.js";
+import { Fill, Row, Wrap } from "./Layout.js";
+import { Tappable } from "./Tappable.js";
+import { Text } from "./Text.js";
+
+const Frame = styled(Row, {
+  padding: 12,
+  borderRadius: "$card",
+  borderWidth: 1,
+  borderLeftWidth: 3,
+  borderColor: "$hairline",
+  variants: {
+    hue: byHue((hue) => ({ backgroundColor: `$${hue}Tint`, borderLeftColor: `$${hue}Edge` })),
+  },
+});
+
+const Round = styled(View, {
+  position: "absolute",
+  left: 15,
+  pointerEvents: "none",
+  width: 40,
+  height: 40,
+  borderRadius: "$round",
+  alignItems: "center",
+  justifyContent: "center",
+  variants: { hue: byHue((hue) => ({ backgroundColor: `$${hue}Fill` })) },
+});
+
+const Initial = ({ of: [first = ""], hue }) => (
+  <Round hue={hue} aria-hidden>
+    <Text kind="heading" color="$surface" maxFontSizeMultiplier={1.3}>
+      {first.toUpperCase()}
+    </Text>
+  </Round>
+);
+
+/** A row of any list. It leads with `icon`, or else with the title's initial. `children` are buttons. */
+export function ListCard({
+  title,
+  lines = [],
+  badges = [],
+  hue,
+  icon,
+  onPress,
+  children,
+  ...tappable
+}) {
+  const details = lines.filter(Boolean);
+  const tags = badges.filter(Boolean);
+  const card = (
+    <Frame hue={hue} paddingLeft={icon ? 12 : 62}>
+      {icon && <HueIcon name={icon} hue={hue} />}
+      <Fill>
+        <Text kind="name">{title}</Text>
+        {details.length > 0 && <Text kind="meta">{details.join("\n")}</Text>}
+        {tags.length > 0 && (
+          <Wrap marginTop={4} columnGap={4} rowGap={4}>
+            {tags.map((tag) => (
+              <Badge key={tag.label} label={tag.label} hue={tag.hue} />
+            ))}
+          </Wrap>
+        )}
+        {children && <Wrap marginTop={8}>{children}</Wrap>}
+      </Fill>
+      {onPress && !tappable.role && <Icon name="chevron-forward" size={18} />}
+    </Frame>
+  );
+  const label = [title, ...details, ...tags.map((tag) => tag.label)].join(", ");
+  const row = onPress ? (
+    <Tappable label={label} onPress={onPress} {...tappable}>
+      {card}
+    </Tappable>
+  ) : (
+    card
+  );
+  if (icon) return row;
+  // Laid over the button and not inside it, so that the letter is no part of what the button is called.
+  return (
+    <View justifyContent="center">
+      {row}
+      <Initial of={title} hue={hue} />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { MIN_AGE_OVER_CLASS, SCHOOL_CLASS } from "../../config/limits.js";
+import { COMPLETED_SCHOOL, REASONS } from "../../config/reasons.js";
+import { foldSql, literal, pageSql } from "../core/sql.js";
+import { AGE, ROW_FIELDS } from "./rowSource.js";
+
+const LAST_CLASS = "CAST(last_class AS INTEGER)";
+const CLASS_TOO_HIGH = `last_class <> '' AND ${LAST_CLASS} > ${AGE} - ${MIN_AGE_OVER_CLASS}`;
+const AGE_AT_LEAVING = "CAST(left_year AS INTEGER) - CAST(dob AS INTEGER)";
+const YEAR_TOO_EARLY = `left_year <> '' AND ${LAST_CLASS} > ${AGE_AT_LEAVING} - ${MIN_AGE_OVER_CLASS}`;
+const LEFT_BEFORE_THE_END = `reason = ${literal(REASONS.labelOf(COMPLETED_SCHOOL))} AND ${LAST_CLASS} < ${SCHOOL_CLASS.max}`;
+
+const IN_TWO_HOUSEHOLDS = `row_key IN (
+  SELECT value FROM (
+    SELECT json_group_array(seq) AS alike FROM children
+    GROUP BY dob, gender, ${foldSql("name")} HAVING min(household_id) <> max(household_id)
+  ), json_each(alike))`;
+
+/**
+ * Aggregates for `scanSelection`: how many rows are `fromDrafts`, and the `flagged` about answers that
+ * are allowed but unlikely. The officer has a wider search for children recorded twice.
+ */
+export function exportWarningAggregates(role) {
+  const warning = `CASE ${role === "surveyor" ? `WHEN ${IN_TWO_HOUSEHOLDS} THEN 'twoHouseholds'` : ""}
+    WHEN ${CLASS_TOO_HIGH} THEN 'classTooHigh' WHEN ${YEAR_TOO_EARLY} THEN 'yearTooEarly'
+    WHEN ${LEFT_BEFORE_THE_END} THEN 'leftBeforeTheEnd' END`;
+  return {
+    fields: [`${warning} AS warning`],
+    aggregates: [
+      "count(*) FILTER (WHERE surveyed_at = '') AS fromDrafts",
+      "json_group_array(json_array(row_key, warning)) FILTER (WHERE warning IS NOT NULL) AS flagged",
+    ],
+  };
+}
+
+/** The children in `flagged`, each with its `warning` and the `total` of such children. */
+export const listExportWarnings = (sql, page, source, flagged) =>
+  sql.all(
+    `SELECT d.value ->> 1 AS warning, json_array_length($flagged) AS total, ${ROW_FIELDS}
+    FROM json_each($flagged) d CROSS JOIN (${source.rows}) ON row_key = d.value ->> 0
+    ORDER BY warning DESC, dob, ${foldSql("child_name")}, row_key ${pageSql(page)}`,
+    { $flagged: flagged },
+  );

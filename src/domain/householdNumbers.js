@@ -1,0 +1,29 @@
+import { HOUSEHOLD_NO_LENGTH } from "../config/limits.js";
+
+const LOOK_AHEAD = 500;
+const LETTERS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
+
+const fits = (number) => number.length <= HOUSEHOLD_NO_LENGTH.max;
+
+/** The numbers that follow, written the same way: 007 gives 008, H9 gives H10, 12A gives 13. */
+export function numbersAfter(number) {
+  const [, prefix = number, digits = "0"] = /^(.*?)(\d{1,9})\D*$/.exec(number) ?? [];
+  return Array.from(
+    { length: LOOK_AHEAD },
+    (_, step) => prefix + String(Number(digits) + step + 1).padStart(digits.length, "0"),
+  ).filter(fits);
+}
+
+/** What a second household at the same door could be called: 12A, 12B, and then the next doors. */
+export function numbersBeside(number) {
+  const door = number.replace(/(\d)[a-z]$/i, "$1");
+  return [...LETTERS.map((letter) => door + letter).filter(fits), ...numbersAfter(number)];
+}
+
+export function numberClashText(owner, freeNumber) {
+  const whose = [owner.headName || "a draft with no name", owner.village]
+    .filter(Boolean)
+    .join(", ");
+  const advice = freeNumber ? `${freeNumber} is free` : "Use another number";
+  return `Number ${owner.householdNo} belongs to ${whose}. ${advice}`;
+}

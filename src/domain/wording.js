@@ -1,0 +1,28 @@
+import { formatDate, formatTimestamp } from "../utils/dates.js";
+import { countOf, dotted } from "../utils/text.js";
+
+// Words that more than one screen or page shows.
+
+/** Shown in place of a name that was left empty. */
+export const NOT_GIVEN = "Not given";
+
+export const countOfChildren = (count) => countOf(count, "child", "children");
+
+export const WHOLE_DISTRICT = "Whole district";
+
+export const NO_HOUSEHOLDS = "No households yet — tap New household.";
+
+export const addressOf = (row) =>
+  dotted(row.Village, row.Habitation, row.HouseholdNo && `No. ${row.HouseholdNo}`);
+
+/** A cell as a person reads it. */
+export function shownCell(row, { name, kind }) {
+  if (kind === "timestamp") return row[name] ? formatTimestamp(row[name]) : "From a draft";
+  return kind === "date" ? formatDate(row[name]) : row[name];
+}
+
+export const countsText = ({ householdCount, childCount }) =>
+  dotted(countOf(householdCount, "household"), countOfChildren(childCount));
+
+/** Breaks a label before its last word, so that only large text makes its cell wider than its share. */
+export const onTwoLines = (label) => label.replace(/ (\S+)$/, "\n$1");

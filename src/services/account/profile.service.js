@@ -1,0 +1,27 @@
+import { findProfile, updateProfile } from "../../db/account/profile.js";
+import { accessSchema } from "../../domain/schemas/access.js";
+import { parseOrRefuse } from "../../domain/schemas/rules.js";
+
+export function createProfileService({ db, access }) {
+  return {
+    get: () => db.read(findProfile),
+
+    /** Changing the role takes `currentPin`, and deletes nothing. */
+    async edit({ currentPin = "", ...answers }) {
+      const details = parseOrRefuse(accessSchema("profile"), answers);
+      if (details.role !== (await db.read(findProfile)).role) await access.checkPin(currentPin);
+      await db.write((sql) => updateProfile(sql, details));
+    },
+
+    /** An officer's area may be a whole district, with no block. */
+    chooseArea: ({ districtCode, districtName, blockCode = null, blockName = null }) =>
+      db.write((sql) =>
+        updateProfile(sql, {
+          activeDistrictCode: districtCode,
+          activeDistrictName: districtName,
+          activeBlockCode: blockCode,
+          activeBlockName: blockName,
+        }),
+      ),
+  };
+}

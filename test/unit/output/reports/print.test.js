@@ -1,0 +1,277 @@
+import { launchChromium } from "../../../support/chromium.js";
+import { ageBandOf, folded, isOutOfSchool, totalsOf } from "./counting.js";
+import { inBlock, phoneWith, ROLES, survey } from "./seeded.js";
+
+const LONG_NAMES = [
+  "श्रीमती लक्ष्मीबाई रामचन्द्र विश्वनाथ प्रसाद चतुर्वेदी",
+  "வெங்கடசுப்பிரமணியன் கிருஷ்ணமூர்த்தி இராமச்சந்திரன்",
+  "শ্যামলকান্তি বন্দ্যোপাধ্যায় চৌধুরী",
+  "W".repeat(80),
+].map((name) => name.normalize());
+const AUTHORS = {
+  surveyor: "Anima Roy, Assistant teacher",
+  officer: "Debasish Sen, Inspector of schools",
+};
+
+let browser, tab;
+beforeAll(async () => {
+  browser = await launchChromium();
+  tab = await browser.newPage();
+});
+afterAll(() => browser.close());
+
+/** What a browser makes of a page: each table's cells, each sheet's text and the pages on paper. */
+async function print(app, request) {
+  await tab.setContent(await app.printed(request));
+  const pdf = await tab.pdf({ preferCSSPageSize: true });
+  return {
+    pages: pdf.toString("latin1").match(/\/Type \/Page\b/g).length,
+    sheets: await tab.locator(".sheet").allInnerTexts(),
+    tables: await tab.$$eval("table", (tables) =>
+      tables.map(({ rows }) =>
+        [...rows]
+          .slice(1)
+          .map(({ cells }) => [...cells].map(({ innerText }) => innerText.replace(/\n+/g, "\n"))),
+      ),
+    ),
+  };
+}
+
+function expectSheets({ pages, sheets }, ...texts) {
+  expect(pages).toBe(sheets.length);
+  for (const sheet of sheets) {
+    for (const text of ["For official use only", "5 Jan 2027", ...texts])
+      expect(sheet).toContain(text);
+  }
+}
+
+const firstLine = (cell) => cell.split("\n")[0];
+
+describe.each(ROLES)("a %s's", (role) => {
+  let app;
+  beforeAll(async () => {
+    const households = survey(200);
+    households.slice(0, 100).forEach((household, at) => {
+      household.headName = LONG_NAMES[at % 4];
+      household.children[0].name = LONG_NAMES[(at + 1) % 4];
+    });
+    app = await phoneWith(role, households);
+  });
+
+  test("follow-up list has each child once, room for notes, and no religion or community", async () => {
+    const expected = app.rows.filter(isOutOfSchool);
+    const page = await print(app, {
+      kind: "list",
+      title: "Out of school",
+      filter: { list: "out_of_school" },
+    });
+    const lines = page.tables.flat();
+
+    expect(page.pages).toBeGreaterThan(2);
+    expectSheets(
+      page,
+      "Out of school",
+      "District: Purulia",
+      AUTHORS[role],
+      "Notes of the visit",
+      `${expected.length} children`,
+    );
+    expect(lines.map(([, child]) => child).sort()).toEqual(
+      expected.map((row) => `${row.ChildName}\n${row.Gender}, age ${row.Age}`).sort(),
+    );
+    expect(
+      lines
+        .map((cells) => cells.at(-1))
+        .join("")
+        .trim(),
+    ).toBe("");
+    expect(await tab.content()).not.toMatch(/Religion|Community|Hindu|Muslim|Sarna|OBC/);
+  });
+
+  test("register has every household and child of one block's village", async () => {
+    const expected = app.rows.filter(
+      (row) => folded(row.Village) === "dubra" && row.Block === "Para",
+    );
+    const houses = [...new Set(expected.map((row) => row.HouseholdNo))];
+    const { name, within } = (await app.print.villages()).find(
+      (village) => folded(village.name) === "dubra" && village.block === "Para",
+    );
+    const page = await print(app, { kind: "register", village: name, block: within });
+    const lines = page.tables.flat();
+    const childAt = role === "surveyor" ? -4 : -3;
+
+    expectSheets(
+      page,
+      "Block: Para",
+      AUTHORS[role],
+      "Head of household",
+      `${houses.length} households, ${expected.length} children`,
+    );
+    expect(
+      lines
+        .filter((cells) => cells.length > 4)
+        .map(([house]) => firstLine(house))
+        .sort(),
+    ).toEqual(houses.sort());
+    expect(lines.map((cells) => firstLine(cells.at(childAt))).sort()).toEqual(
+      expected.map((row) => row.ChildName).sort(),
+    );
+  });
+
+  test("entered text stays text on every page", async () => {
+    const text = `</title></td><i x="'">&amp;`;
+    const [household] = survey(1);
+    const fill = (fields) => Object.fromEntries(fields.split(" ").map((field) => [field, text]));
+    const child = { ...household.children[0], ...fill("name motherName fatherName schoolName") };
+    const typed = fill(
+      "districtName blockName village habitation householdNo headName religionOther surveyorName memberCount",
+    );
+    const marked = await phoneWith(
+      role,
+      [{ ...household, ...typed, religion: "other", children: [child] }],
+      { profile: fill("name designation") },
+    );
+
+    for (const request of [
+      { kind: "list", title: text, filter: {} },
+      { kind: "register", village: text },
+      { kind: "summary" },
+    ]) {
+      expectSheets(await print(marked, request), text);
+      expect(await tab.locator("i, script, [src], [href]").count()).toBe(0);
+    }
+  });
+});
+
+describe("a surveyor's register", () => {
+  const inDubra = (...changes) =>
+    survey(changes.length).map((household, at) => ({
+      ...household,
+      ...inBlock("Hura"),
+      village: "Dubra",
+      habitation: "",
+      ...changes[at],
+    }));
+  const CHILDLESS = { children: [], state: "draft", completedAt: null };
+
+  async function registerOf(households) {
+    const app = await phoneWith("surveyor", households);
+    const [{ name, within }] = await app.print.villages();
+    return print(app, { kind: "register", village: name, block: within });
+  }
+
+  test("has what the file leaves out, and childless houses in their place", async () => {
+    const households = inDubra(
+      { householdNo: "10" },
+      { householdNo: "2", memberCount: 9 },
+      { householdNo: "3", ...CHILDLESS, visitOutcome: "refused", visitNote: "Ask again" },
+    );
+    Object.assign(households[1].children[0], {
+      motherName: "Nasrin",
+      fatherName: "Anwar",
+      schoolName: "St Xavier",
+      schoolType: "aided",
+    });
+    const page = await registerOf(households);
+    expectSheets(
+      page,
+      "3 households",
+      "Members: 9",
+      "Mother: Nasrin",
+      "Father: Anwar",
+      "St Xavier (Aided)",
+      "Refused: Ask again",
+    );
+    expect(page.tables[0].filter((cells) => cells.length > 4).map(([house]) => house)).toEqual([
+      "2",
+      "3",
+      "10",
+    ]);
+  });
+
+  test("is printed for a village with no child at all", async () => {
+    expectSheets(
+      await registerOf(inDubra(CHILDLESS)),
+      "Dubra",
+      "1 household, 0 children",
+      "No child recorded",
+    );
+  });
+
+  test("names a household again on each page that its children fill", async () => {
+    const [household] = inDubra({ headName: "Hostel Warden" });
+    const children = Array.from({ length: 30 }, (_, at) => ({
+      ...household.children[0],
+      id: `${at}`,
+    }));
+    const page = await registerOf([{ ...household, children }]);
+    expect([page.pages > 1, page.tables.flat().length]).toEqual([true, 30]);
+    expectSheets(page, "Hostel Warden");
+  });
+});
+
+test.each([1, 16, 17, 40, 55])(
+  "the summary of %i blocks is one page that adds up",
+  async (count) => {
+    const households = survey().map((household, at) => ({
+      ...household,
+      ...inBlock(`${at % count} ${LONG_NAMES[(at % count) % 4]}`),
+    }));
+    households[0].children[0].ageYears = 20;
+    const app = await phoneWith("officer", households);
+    const page = await print(app, { kind: "summary" });
+    expect(page.pages).toBe(1);
+    expectSheets(page, "District: Purulia", AUTHORS.officer, "Signature");
+
+    const [blocks, ages, genders, reasons] = page.tables;
+    const figuresOf = (rows, names) => {
+      const totals = totalsOf(rows);
+      const rate = totals.ofSchoolAge
+        ? (totals.outOfSchool / totals.ofSchoolAge).toLocaleString("en", {
+            style: "percent",
+            minimumFractionDigits: 1,
+          })
+        : "–";
+      return names.map((name) => totals[name]?.toLocaleString("en-IN") ?? rate);
+    };
+    const ALL = [...Object.keys(totalsOf([])), "rate"];
+    const FEW = ["children", "ofSchoolAge", "outOfSchool", "rate"];
+    const bandOf = (row) => `Age ${ageBandOf(row).replace("-", "–")}`.replace("Age 19+", "Over 18");
+
+    expect(blocks).toHaveLength(Math.min(count, 40) + 1);
+    expect(await tab.locator(".tiles b").allInnerTexts()).toEqual(
+      figuresOf(
+        app.rows,
+        ALL.filter((name) => name !== "ofSchoolAge"),
+      ),
+    );
+    for (const [lines, rows, lineOf, names] of [
+      [blocks, app.rows, (row) => row.Block, ALL],
+      [ages, app.rows, bandOf, FEW],
+      [genders, app.rows, (row) => row.Gender, FEW],
+      [reasons, app.rows.filter(isOutOfSchool), (row) => row.Reason, ["outOfSchool"]],
+    ]) {
+      let rest = rows;
+      for (const [name, ...figures] of lines.slice(0, -1)) {
+        const isIn = (row) => lineOf(row) === name || /^\d+ more /.test(name);
+        expect([name, ...figures]).toEqual([name, ...figuresOf(rest.filter(isIn), names)]);
+        rest = rest.filter((row) => !isIn(row));
+      }
+      expect(rest).toEqual([]);
+      expect(lines.at(-1)).toEqual(["Total", ...figuresOf(rows, names)]);
+    }
+  },
+);
+
+test("a list too long to print asks for a narrower one, and an empty page is refused", async () => {
+  const app = await phoneWith("officer", survey(900));
+  await expect(app.printed({ kind: "list", filter: {} })).rejects.toThrow(
+    /too many to print. Narrow/,
+  );
+  await expect(app.printed({ kind: "list", filter: { search: "nobody" } })).rejects.toThrow(
+    "Nothing to export.",
+  );
+  await expect(app.printed({ kind: "register", village: "Nowhere" })).rejects.toThrow(
+    "Nothing to export.",
+  );
+});
