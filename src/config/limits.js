@@ -24,6 +24,10 @@ export const WORKSHEET_ROWS = 1_048_576;
 export const MAX_IMPORT_FILE_BYTES = 250 * MB;
 export const MAX_IMPORT_ROW_BYTES = 64 * KB;
 export const MAX_IMPORT_CELL_LENGTH = 1000;
+export const MAX_UNPACKED_BYTES = 1024 * MB;
+export const MAX_ZIP_FILES = 2000;
+/** A workbook's shared texts are held in memory while it is read. This is twice a district's. */
+export const MAX_SHARED_TEXT = { count: 2_000_000, length: 45_000_000 };
 
 /** Long enough for a block's file to cross by Bluetooth. */
 export const SHARED_FILE_LIFE_MS = 60 * 60_000;

@@ -10,6 +10,9 @@ const DAMAGED = /file is not a database|disk image is malformed|malformed databa
 export const unreadableError = (cause) =>
   new AppError("unreadable", "The survey data cannot be read. It may be damaged.", { cause });
 
+export const missingFileError = () =>
+  new AppError("missing_file", "This file is no longer there. Choose it again.");
+
 export const noCipherError = () =>
   new AppError("no_cipher", "This copy of Dehleez cannot encrypt, so it stores nothing.");
 

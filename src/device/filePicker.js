@@ -1,5 +1,4 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
 import { storageCalls } from "./storageCalls.js";
 
 export const filePicker = storageCalls({
@@ -8,9 +7,10 @@ export const filePicker = storageCalls({
     const { assets } = await getDocumentAsync({
       type: "*/*",
       multiple,
-      copyToCacheDirectory: true,
+      // Android would copy on its main thread, and fail the whole pick for one file.
+      copyToCacheDirectory: false,
     });
     // The app that provides a file need not give its size.
-    return (assets ?? []).map(({ name, uri }) => ({ name, uri, size: new File(uri).size }));
+    return (assets ?? []).map(({ name, uri, size }) => ({ name, uri, size: size ?? 0 }));
   },
 });

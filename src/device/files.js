@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { getFreeDiskStorageAsync } from "expo-file-system/legacy";
+import { missingFileError } from "./errors.js";
 import { storageCalls } from "./storageCalls.js";
 
 const entryAt = (uri) => (uri.endsWith("/") ? new Directory(uri) : new File(uri));
@@ -26,9 +27,14 @@ function openWriter(uri) {
   });
 }
 
-function openReader(uri) {
+/** Android's picker gives the user's own file. iOS gives a copy, as sharing does on both. */
+const isOwnCopy = (uri) =>
+  uri.startsWith("file:") && /\/(cache|Caches|tmp|Inbox|AppGroup)\//.test(uri);
+
+function openReader(uri, offset = 0) {
   // In the default mode Android would make a missing file.
   const handle = new File(uri).open(FileMode.ReadOnly);
+  handle.offset = offset;
   return storageCalls({
     read: (maxBytes) => handle.readBytes(maxBytes),
     close: () => handle.close(),
@@ -56,6 +62,14 @@ export const files = {
       // A folder would be moved into one that exists.
       if (destination.exists) throw new Error("Destination already exists");
       await entryAt(from).move(destination);
+    },
+    async copy(from, to) {
+      const original = new File(from);
+      if (!original.exists) throw missingFileError();
+      await original.copy(new File(to));
+    },
+    release(uri) {
+      if (isOwnCopy(uri) && new File(uri).exists) new File(uri).delete();
     },
     remove(uri) {
       const entry = entryAt(uri);

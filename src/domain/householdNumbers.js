@@ -1,4 +1,7 @@
 import { HOUSEHOLD_NO_LENGTH } from "../config/limits.js";
+import { twoDigits } from "../utils/dates.js";
+import { cleanText, toAsciiDigits } from "../utils/text.js";
+import { foldName } from "./names.js";
 
 const LOOK_AHEAD = 500;
 const LETTERS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
@@ -27,3 +30,17 @@ export function numberClashText(owner, freeNumber) {
   const advice = freeNumber ? `${freeNumber} is free` : "Use another number";
   return `Number ${owner.householdNo} belongs to ${whose}. ${advice}`;
 }
+
+/** A number is one whatever its letter case. */
+export const numberKeyOf = (number) => number.toLowerCase();
+
+/** Sorts as text with every run of digits as a number: 4B2 before 4B10. Each run leads with its length. */
+export const numberOrderOf = (number) =>
+  numberKeyOf(number).replace(/0*(\d+)/g, (_run, digits) => twoDigits(digits.length) + digits);
+
+/** Sorts a village's houses as someone would walk them. */
+export const doorKeyOf = (habitation, number) => `${foldName(habitation)} ${numberOrderOf(number)}`;
+
+/** The key of the number that a search such as "10" or "No. 10" asks for. */
+export const numberSearchedFor = (search) =>
+  numberKeyOf(toAsciiDigits(cleanText(search))).replace(/^(no[.\s]|#)\s*(?=\S)/, "");

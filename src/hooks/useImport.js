@@ -10,7 +10,7 @@ export function useImport() {
   return async () => {
     const picked = await imports.pick();
     if (picked.length === 0) return;
-    const [latest] = await imports.list({ offset: 0, limit: 1 });
+    const [latest] = await receivedFiles.list({ offset: 0, limit: 1 });
     const added = await run("Importing", (progress) => imports.addPicked(picked, progress));
     if (added?.length === 1) go.to(ROUTES.fileResult, { seq: added[0] });
     else go.to(ROUTES.pickResults, { from: (latest?.seq ?? 0) + 1, picked: picked.length });

@@ -1,6 +1,6 @@
-const LIBRARY_FOLDERS = ["DocumentPicker/", "Print/"];
+const LIBRARY_FOLDERS = ["DocumentPicker/", "Print/", "expo-sharing/", "opened/", "inbox/"];
 
-/** The plain copies that the file picker and the printer leave in the cache. */
+/** The plain copies that picking, receiving and printing leave in the cache. */
 export function createStrayCopies({ clock, files }, isSpent) {
   const folders = LIBRARY_FOLDERS.map((folder) => files.cacheDir + folder);
   // A picked copy can carry its original's date, so its age runs from when it was first seen.

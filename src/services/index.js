@@ -11,10 +11,14 @@ import { createSessionService } from "./account/session.service.js";
 import { createCompileService } from "./compile/compile.service.js";
 import { createDecisionService } from "./compile/decisions.service.js";
 import { createImportService } from "./compile/imports.service.js";
+import { createPlaceService } from "./compile/places.service.js";
 import { createPossibleDuplicateService } from "./compile/possibleDuplicates.service.js";
+import { createReceivedFileService } from "./compile/receivedFiles.service.js";
+import { createReporterService } from "./compile/reporters.service.js";
+import { createInboxService } from "./files/inbox.service.js";
+import { createOutboxService } from "./files/outbox.service.js";
 import { createExportService } from "./output/exports.service.js";
 import { createListService } from "./output/lists.service.js";
-import { createOutboxService } from "./output/outbox.service.js";
 import { createPrintService } from "./output/print.service.js";
 import { createReportService } from "./output/reports.service.js";
 import { createRowFileService } from "./output/rowFiles.service.js";
@@ -31,6 +35,7 @@ const FACTORIES = {
   lockout: createLockout,
   vault: createVault,
   outbox: createOutboxService,
+  inbox: createInboxService,
   autosave: createAutosaveService,
   appLifecycle: createAppLifecycleService,
   access: createAccessService,
@@ -48,6 +53,9 @@ const FACTORIES = {
   imports: createImportService,
   compile: createCompileService,
   decisions: createDecisionService,
+  receivedFiles: createReceivedFileService,
+  reporters: createReporterService,
+  places: createPlaceService,
   possibleDuplicates: createPossibleDuplicateService,
   lists: createListService,
   reports: createReportService,

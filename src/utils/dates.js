@@ -23,6 +23,12 @@ export function timestampOf(clock, instant = clock.now()) {
 
 export const todayOf = (clock) => timestampOf(clock).slice(0, 10);
 
+/** What a reader of dates needs to know of the phone's own time. */
+export const localTime = (clock) => ({
+  today: todayOf(clock),
+  utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()),
+});
+
 export const yearOf = (date) => Number(date.slice(0, 4));
 
 /** "5 Jan 2027", from a calendar date or a timestamp. */

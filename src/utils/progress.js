@@ -11,3 +11,10 @@ export function createCheckpoint(clock, { signal, onProgress } = {}) {
     if (signal?.aborted) throw new AppError("cancelled", "Cancelled.");
   };
 }
+
+/** Runs a generator to its result, awaiting `between(value)` for each value that it yields. */
+export async function inSteps(steps, between) {
+  let step;
+  while (!(step = steps.next()).done) await between(step.value);
+  return step.value;
+}

@@ -63,7 +63,7 @@ test("a double tap makes one import", async () => {
   await user.doubleTap("Import CSV files");
 
   await user.seeDetails({ "Rows accepted": 4 });
-  expect(await phone.services.imports.list({ offset: 0, limit: 10 })).toHaveLength(1);
+  expect(await phone.services.receivedFiles.list({ offset: 0, limit: 10 })).toHaveLength(1);
 });
 
 test("an import under way outlasts the lock", async () => {

@@ -61,7 +61,7 @@ export async function observe(phone, known) {
     exports: (await services.exports.history(EVERY_ROW))
       .map(({ childCount, finalised }) => ({ role, childCount, finalised: Boolean(finalised) }))
       .reverse(),
-    imports: (await services.imports.list(EVERY_ROW))
+    imports: (await services.receivedFiles.list())
       .map(({ fileName, accepted, duplicates }) => ({ fileName, accepted, duplicates }))
       .reverse(),
     surveyedCount: (await services.householdList.overview()).totals.children,

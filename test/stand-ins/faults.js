@@ -13,6 +13,8 @@ const CALLS = {
     "makeFolder",
     "list",
     "move",
+    "copy",
+    "release",
     "remove",
     "openWriter",
     "openReader",

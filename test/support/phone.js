@@ -32,8 +32,12 @@ export async function phoneOf(role, { now, profile, area } = {}) {
 }
 
 /** Picks `[{ name, content }]` together, and gives their results in the order they went in. */
-export async function importFiles({ device, services: { imports } }, files, progress) {
+export async function importFiles(
+  { device, services: { imports, receivedFiles } },
+  files,
+  progress,
+) {
   device.filePicker.willPick(files);
   const added = await imports.addPicked(await imports.pick(), progress);
-  return Promise.all(added.map(imports.get));
+  return Promise.all(added.map(receivedFiles.get));
 }

@@ -27,7 +27,7 @@ export async function contentsOf(services, currentPin) {
   };
   await become("officer");
   const officer = {
-    files: await each(imports.list(EVERY_ROW), ({ seq }) => imports.get(seq)),
+    files: await each(receivedFiles.list(), ({ seq }) => receivedFiles.get(seq)),
     children: await lists.page(EVERY_ROW, {}),
     overview: await compile.overview(),
     merges: await compile.merges(),

@@ -6,7 +6,7 @@ import { useServices } from "../../../src/hooks/useApp.js";
 import { usePagedRead } from "../../../src/hooks/useRead.js";
 
 export default function FilesReceived() {
-  const query = usePagedRead(useServices().imports.list);
+  const query = usePagedRead(useServices().receivedFiles.list);
   return (
     <Screen title="Files received" icon="documents" hue="teal">
       <VirtualList

@@ -37,7 +37,7 @@ function Summary({ files, skipped }) {
 
 export default function PickResults() {
   const { from, picked } = useLocalSearchParams();
-  const query = useRead(useServices().imports.list, EVERY_ROW, Number(from));
+  const query = useRead(useServices().receivedFiles.list, EVERY_ROW, Number(from));
   const files = query.data && orderedFirst(query.data, needsLook);
   // Later undos are not cancelled files.
   const [skipped, setSkipped] = useState(null);

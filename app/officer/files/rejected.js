@@ -10,7 +10,7 @@ import { usePagedRead } from "../../../src/hooks/useRead.js";
 
 export default function RejectedRows() {
   const { seq, reason } = useLocalSearchParams();
-  const query = usePagedRead(useServices().imports.rejections, { seq: Number(seq), reason });
+  const query = usePagedRead(useServices().receivedFiles.rejections, { seq: Number(seq), reason });
   return (
     <Screen title="Rejected rows" icon="alert-circle" hue="red">
       <VirtualList

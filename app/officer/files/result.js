@@ -19,7 +19,10 @@ import { countOf, formatCount } from "../../../src/utils/text.js";
 const FIRST_REJECTIONS = { offset: 0, limit: 5 };
 
 function ReasonCard({ seq, reason, count }) {
-  const query = useFirstRead(useServices().imports.rejections, FIRST_REJECTIONS, { seq, reason });
+  const query = useFirstRead(useServices().receivedFiles.rejections, FIRST_REJECTIONS, {
+    seq,
+    reason,
+  });
   const go = useGo();
   return (
     <Card title={`${countOf(count, "row")} rejected`} note={reason} hue="red">
@@ -99,7 +102,7 @@ function Result({ file }) {
           grow
           label="Share result"
           onPress={() =>
-            share("Writing the result", (progress) => imports.writeResult(file.seq, progress))
+            share("Writing the result", (progress) => receivedFiles.writeResult(file.seq, progress))
           }
         />
       </Footer>
@@ -109,7 +112,7 @@ function Result({ file }) {
 
 export default function FileResult() {
   const { seq } = useLocalSearchParams();
-  const query = useRead(useServices().imports.get, Number(seq));
+  const query = useRead(useServices().receivedFiles.get, Number(seq));
   return (
     <Screen title="Import result" icon="document-text" hue="teal">
       <Loaded query={query}>

@@ -1,26 +1,52 @@
-import { COLUMNS } from "../../domain/columns.js";
+import { resolvePlaces } from "../../domain/places.js";
+import { IN_OPEN_SURVEY, OPEN_SURVEY } from "../core/openSurvey.js";
+import { firstColumn, firstJson, jsonRows, updateRecords } from "../core/sql.js";
 
-/** A row that has just been read has its line number after its cells. */
-export const LINE = COLUMNS.length;
+const NAMES = ["district", "block", "village"];
 
-// A row's key is its import and then its line, so keys are in order of arrival and a file is a range.
-const LINE_BITS = 32;
+/** Gives the `seq` of each `[district, block, village]`, storing those that are new. */
+export async function storePlaces(sql, spellings) {
+  const params = [JSON.stringify(spellings)];
+  await sql.run(
+    `INSERT OR IGNORE INTO places (survey, ${NAMES}) SELECT ${OPEN_SURVEY}, * FROM (${jsonRows("?", NAMES)})`,
+    params,
+  );
+  return firstColumn(
+    sql,
+    `SELECT seq FROM (${jsonRows("?", NAMES)}) CROSS JOIN places USING (${NAMES}) WHERE ${IN_OPEN_SURVEY}`,
+    params,
+  );
+}
 
-export const firstKeyOf = (importSeq) => `(${importSeq} << ${LINE_BITS})`;
+/** Each is `{ from, into }`, oldest first. */
+export const listMerges = (sql) =>
+  firstJson(
+    sql,
+    `SELECT json_group_array(json_object('from', json(subject), 'into', json(other)) ORDER BY seq)
+    FROM decisions WHERE kind = 'merge' AND ${IN_OPEN_SURVEY}`,
+  );
 
-export const keyAfter = (importSeq) => firstKeyOf(`(${importSeq} + 1)`);
+const IN_USE = `places JOIN place_tallies ON place = +seq WHERE ${IN_OPEN_SURVEY} AND n > 0`;
 
-export const importOf = (key) => `(${key} >> ${LINE_BITS})`;
+/** Works out again which block and village each spelling counts as. */
+export async function refreshPlaces(sql) {
+  const spellings = await sql.all(`SELECT seq, ${NAMES}, n AS rows FROM ${IN_USE}`);
+  const places = resolvePlaces(spellings, await listMerges(sql));
+  await updateRecords(
+    sql,
+    "places",
+    places.map(({ district, block, village, ...keys }) => ({
+      ...keys,
+      shownDistrict: district,
+      shownBlock: block,
+      shownVillage: village,
+    })),
+  );
+}
 
-export const inImport = (importSeq) =>
-  `seq >= ${firstKeyOf(importSeq)} AND seq < ${keyAfter(importSeq)}`;
-
-const packedId = (id) => `ifnull(unhex(${id}, '-'), ${id})`;
-
-/** The plus keeps SQLite on the index of packed IDs. */
-export const inHousehold = (id) =>
-  `${packedId("household_id")} = ${packedId(id)} AND +household_id = ${id}`;
-
-/** The imports that held the version `row`, with commas between. */
-export const importsOf = (row) => `concat_ws(',', ${importOf(`${row}.seq`)},
-  (SELECT group_concat(${importOf("seq")}) FROM repeated_rows WHERE row_seq = ${row}.seq))`;
+/** The villages in the files, as they count after merging. */
+export const listReceivedVillages = (sql) =>
+  sql.all(`
+    SELECT shown_district AS district, shown_block AS block, shown_village AS village,
+      block_key AS blockKey, sum(n) AS rows
+    FROM ${IN_USE} GROUP BY block_key, village_key`);

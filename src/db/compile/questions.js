@@ -1,89 +1,58 @@
-import { firstRow, firstValue, pageSql } from "../core/sql.js";
-import { ROW_FIELDS } from "../output/rowSource.js";
-import { hasDecision } from "./counted.js";
-import { importOf } from "./places.js";
-import { unsettleRows } from "./settle.js";
+import { ANSWERS } from "../../config/decisions.js";
+import { IN_OPEN_SURVEY } from "../core/openSurvey.js";
+import { ROW_FIELDS } from "../core/rowFields.js";
+import { allOf, firstRow, listed, pageSql } from "../core/sql.js";
+import { CURRENT_ROWS, findCurrent } from "./compiledRows.js";
 
-const VERDICTS_AT_A_TIME = 10_000;
+const OPEN = `questions WHERE ${IN_OPEN_SURVEY}`;
 
-const CHANGED = "question = 'asked'";
-const GONE = `is_gone AND is_counted AND NOT ${hasDecision("gone_kept", "child_id")}`;
+const COUNTS = [
+  ...Object.keys(ANSWERS).map((kind) => `count(*) FILTER (WHERE kind = '${kind}') AS ${kind}`),
+  "count(*) FILTER (WHERE doubt IS NULL) AS acceptable",
+].join(", ");
 
-/** The version that stands for each of these children, by ChildID. */
-export async function findHeld(sql, childIds) {
-  const rows = await sql.all(
-    `SELECT ${ROW_FIELDS} FROM imported_rows WHERE child_id IN (SELECT value FROM json_each(?)) AND is_held`,
-    [JSON.stringify(childIds)],
+/** `which` narrows the questions by any of `kind`, `childId`, `files` and `isBeyondDoubt`. */
+export const questionsLike = ({ kind, childId, files, isBeyondDoubt }) =>
+  allOf([
+    [IN_OPEN_SURVEY],
+    kind && ["kind = $kind", { $kind: kind }],
+    childId && ["child_id = $child", { $child: childId }],
+    files && [`import_seq IN ${listed("$files")}`, { $files: JSON.stringify(files) }],
+    isBeyondDoubt && ["doubt IS NULL"],
+  ]);
+
+/** The children waiting as `changed`, `removed` and `missing`, and those `acceptable` all at once. */
+export const countQuestions = (sql) => firstRow(sql, `SELECT ${COUNTS} FROM ${OPEN}`);
+
+export const countQuestionsByFile = (sql) =>
+  sql.all(`SELECT import_seq AS seq, ${COUNTS} FROM ${OPEN} GROUP BY import_seq`);
+
+/** Each has the `row` asked about, the `current` one, and any that it was dropped for, `keptInstead`. */
+export async function listQuestions(sql, page, which) {
+  const { where, params } = questionsLike(which);
+  const questions = await sql.all(
+    `SELECT doubt, (SELECT file_name FROM imports WHERE seq = import_seq) AS fileName, kept_id AS keptId, ${ROW_FIELDS}
+    FROM (SELECT doubt, import_seq, version_seq FROM questions WHERE ${where} ORDER BY version_seq ${pageSql(page)})
+    CROSS JOIN versions ON seq = version_seq LEFT JOIN dropped_duplicates USING (child_id, survey) ORDER BY seq`,
+    params,
   );
-  return new Map(rows.map((row) => [row.ChildID, row]));
-}
-
-export const countQuestions = (sql) =>
-  firstRow(
+  const current = await findCurrent(
     sql,
-    `SELECT (SELECT count(*) FROM imported_rows WHERE ${CHANGED}) AS changed,
-      (SELECT count(*) FROM imported_rows WHERE ${GONE}) AS gone`,
+    questions.flatMap(({ ChildID, keptId }) => [ChildID, keptId]),
   );
-
-export async function listChanges(sql, page) {
-  const offers = await sql.all(
-    `SELECT seq, (SELECT file_name FROM imports WHERE seq = ${importOf("offer.seq")}) AS fileName, ${ROW_FIELDS}
-    FROM imported_rows offer WHERE ${CHANGED} ORDER BY seq ${pageSql(page)}`,
-  );
-  const held = await findHeld(
-    sql,
-    offers.map(({ ChildID }) => ChildID),
-  );
-  return offers.map(({ seq, fileName, ...offered }) => ({
-    seq,
+  return questions.map(({ doubt, fileName, keptId, ...row }) => ({
+    doubt,
     fileName,
-    offered,
-    held: held.get(offered.ChildID),
+    row,
+    current: current.get(row.ChildID),
+    keptInstead: current.get(keptId) ?? null,
   }));
 }
 
-export const listGone = (sql, page) =>
+/** The records that were dropped as duplicates of this child, and whether a change waits on each. */
+export const listDroppedFor = (sql, childId) =>
   sql.all(
-    `SELECT seq, ${ROW_FIELDS}, (SELECT visited_at FROM latest_visits WHERE id = household_id) AS revisitedAt
-    FROM imported_rows WHERE ${GONE} ORDER BY seq ${pageSql(page)}`,
+    `SELECT ${ROW_FIELDS}, EXISTS (SELECT 1 FROM ${OPEN} AND child_id = own.child_id AND kind = 'changed') AS hasChange
+    FROM dropped_duplicates own CROSS JOIN (${CURRENT_ROWS}) USING (child_id, survey) WHERE kept_id = ?`,
+    [childId],
   );
-
-/**
- * `verdict` is "keep" or "replace", for the change `seq`. For a null `seq` it is for every change,
- * and the versions waiting behind one that replaces are passed over.
- */
-export async function decideChanges(sql, verdict, seq) {
-  const [condition, params] =
-    seq === null
-      ? ["question IS NOT NULL", {}]
-      : [
-          `child_id = (SELECT child_id FROM imported_rows WHERE seq = $seq AND ${CHANGED}) AND question <> 'waiting'`,
-          { $seq: seq },
-        ];
-  await unsettleRows(sql, condition, params);
-  const $order = await firstValue(
-    sql,
-    "SELECT ifnull(max(verdict_order), 0) + 1 FROM imported_rows WHERE verdict_order IS NOT NULL",
-  );
-  // In pages, since SQLite keeps in memory a copy of all that one statement changes.
-  for (let $after = 0; $after !== null;) {
-    const page = `SELECT seq FROM unsettled_rows WHERE seq > $after ORDER BY seq LIMIT ${VERDICTS_AT_A_TIME}`;
-    await sql.run(
-      `UPDATE imported_rows SET verdict_order = $order,
-        verdict = iif(question = 'waiting' AND $verdict = 'replace', 'passed_over', $verdict)
-      WHERE seq IN (${page})`,
-      { $after, $order, $verdict: verdict },
-    );
-    $after = await firstValue(sql, `SELECT max(seq) FROM (${page})`, { $after });
-  }
-}
-
-/** For the child `seq`, or for all who have gone if that is null. */
-export async function decideGone(sql, isKept, seq) {
-  const condition = `${GONE} AND ifnull($seq, seq) = seq`;
-  await unsettleRows(sql, condition, { $seq: seq });
-  await sql.run(
-    `INSERT INTO decisions SELECT $kind, child_id, (SELECT max(seq) FROM imports) FROM imported_rows WHERE ${condition}`,
-    { $seq: seq, $kind: isKept ? "gone_kept" : "gone" },
-  );
-}

@@ -1,17 +1,29 @@
-import { foldSql } from "../core/sql.js";
-import { COMPILED_ROWS } from "./compiledRows.js";
+import { IN_OPEN_SURVEY } from "../core/openSurvey.js";
+import { countAndCheck, firstRow, listed } from "../core/sql.js";
 
-const GROUPINGS = {
-  surveyor: { name: "surveyor_name", within: "device_tag", shownWithin: "device_tag" },
-  village: { name: "village", within: "block_key", shownWithin: "block" },
-};
+/**
+ * What each surveyor has sent from each village. It reads every version, so that a surveyor whose
+ * children were all duplicates is there, and a later visit shows though it changed nothing.
+ */
+export const listReported = (sql) =>
+  sql.all(`
+    SELECT shown_district AS district, shown_block AS block, shown_village AS village,
+      surveyor, deviceTag, households, children, lastSurveyedOn
+    FROM (
+      SELECT place, min(surveyor_name) AS surveyor, device_tag AS deviceTag,
+        count(DISTINCT household_id) FILTER (WHERE is_counted) AS households, sum(is_counted) AS children,
+        substr(max(surveyed_at), 1, 10) AS lastSurveyedOn
+      FROM versions WHERE is_counted IN (0, 1) AND ${IN_OPEN_SURVEY} GROUP BY place, device_tag, surveyor_key)
+    JOIN places ON seq = place`);
 
-/** Who or where has reported. `within` is a surveyor's device tag, or a village's block. */
-export function listReporters(sql, by) {
-  const { name, within, shownWithin } = GROUPINGS[by];
-  return sql.all(`
-    SELECT min(${name}) AS name, ${within} AS within, ${shownWithin} AS shownWithin,
-      count(DISTINCT household_id) AS households, count(*) AS children,
-      max(substr(surveyed_at, 1, 10)) AS lastSurveyedOn
-    FROM (${COMPILED_ROWS.rows}) GROUP BY ${foldSql(name)}, ${within}`);
-}
+/** The `count` and `check` of the children that these files of one sender hold and have not withdrawn. */
+export const countStillSent = (sql, files) =>
+  firstRow(
+    sql,
+    `SELECT ${countAndCheck("child_id")} FROM (
+      SELECT DISTINCT child_id, survey FROM versions
+      WHERE seq IN (SELECT version_seq FROM copies WHERE import_seq IN ${listed("$files")})) sent
+    WHERE NOT EXISTS (
+      SELECT 1 FROM withdrawals WHERE child_id = sent.child_id AND survey = sent.survey AND +import_seq IN ${listed("$files")})`,
+    { $files: JSON.stringify(files.map(({ seq }) => seq)) },
+  );

@@ -1,102 +1,77 @@
-import { firstValue } from "../core/sql.js";
-import { firstKeyOf, importOf, inHousehold, inImport, keyAfter } from "./places.js";
-import { unsettleRows } from "./settle.js";
-import { hasLatestVisit, unsettleHouseholds } from "./visits.js";
+import { IN_OPEN_SURVEY } from "../core/openSurvey.js";
+import { forEachPage, listed, literal } from "../core/sql.js";
+import { removeExtras } from "./extras.js";
+import { loadReceived } from "./files.js";
+import { IS_IN_ANOTHER, markBeforeUndo } from "./marks.js";
 
-const LINES_AT_A_TIME = 2000;
 const MOST_DELETED_WITH_INDEXES = 50_000;
 
-const BEFORE = `seq >= ${firstKeyOf("$import")} AND seq < ifnull($before, ${keyAfter("$import")})`;
-const LAST_KEY = `SELECT max(seq) FROM (
-  SELECT max(seq) AS seq FROM imported_rows WHERE ${BEFORE}
-  UNION ALL SELECT max(seq) FROM repeated_rows WHERE ${BEFORE})`;
+// A child that this file brought first now counts as accepted from the next file that has it.
+const HAND_ON_ACCEPTED = `
+  UPDATE imports SET accepted = accepted + n FROM (
+    SELECT heir, count(*) AS n FROM (
+      SELECT min(import_seq) AS first, min(import_seq) FILTER (WHERE import_seq <> $import) AS heir
+      FROM to_recount CROSS JOIN versions USING (child_id) CROSS JOIN copies ON version_seq = versions.seq
+      WHERE ${IN_OPEN_SURVEY} GROUP BY child_id)
+    WHERE first = $import GROUP BY heir)
+  WHERE seq = heir`;
 
-// No file has lines enough for this to reach into the one before.
-const IN_PAGE = `BETWEEN $last - ${LINES_AT_A_TIME - 1} AND $last`;
-const HEIRS = `SELECT row_seq AS version, min(seq) AS heir FROM repeated_rows WHERE row_seq ${IN_PAGE} GROUP BY row_seq`;
+const lacks = (condition) =>
+  `NOT EXISTS (SELECT 1 FROM versions WHERE ${condition} AND ${IN_OPEN_SURVEY})`;
 
-const JUDGED_HOUSEHOLDS = `
-  SELECT household_id FROM imported_rows
-  WHERE seq ${IN_PAGE} AND (arrival <> 'new' OR NOT is_held OR ${hasLatestVisit("household_id")})
-  UNION ALL
-  SELECT household_id FROM repeated_rows again CROSS JOIN imported_rows stored ON stored.seq = row_seq
-  WHERE again.seq ${IN_PAGE} AND ${hasLatestVisit("household_id")}`;
-
-const versionAt = (keys) =>
-  `(SELECT seq FROM imported_rows WHERE child_id = own.child_id AND seq ${keys})`;
-const VERSION_IN_OTHER_FILE = `ifnull(
-  ${versionAt(`< ${firstKeyOf(importOf("$last"))}`)}, ${versionAt(`>= ${keyAfter(importOf("$last"))}`)})`;
-
-// A version that a later file repeated moves to that file's line, with its verdict.
-const RELEASE_PAGE = [
-  `INSERT OR IGNORE INTO unsettled_rows
-  SELECT ${VERSION_IN_OTHER_FILE} AS other
-  FROM imported_rows own WHERE seq ${IN_PAGE} AND other IS NOT NULL`,
-  `DELETE FROM repeated_rows WHERE seq ${IN_PAGE}`,
-  `UPDATE imported_rows SET seq = heir FROM (${HEIRS}) WHERE seq = version`,
-  `UPDATE repeated_rows SET row_seq = heir FROM (${HEIRS}) WHERE row_seq = version AND seq <> heir`,
-  `DELETE FROM repeated_rows WHERE row_seq ${IN_PAGE}`,
-];
-
-const lacks = (rows) => `NOT EXISTS (SELECT 1 FROM imported_rows WHERE ${rows})`;
-const BROKEN_PAIRS = `pair_verdicts WHERE ${lacks("child_id = child_a")} OR ${lacks("child_id = child_b")}`;
-
-/** From the file's end, so that it never hands a version on to itself. */
-async function forEachPage(sql, $import, work) {
-  let $last = await firstValue(sql, LAST_KEY, { $import, $before: null });
-  while ($last !== null) {
-    await work({ $last });
-    $last = await firstValue(sql, LAST_KEY, { $import, $before: $last - LINES_AT_A_TIME + 1 });
-  }
-}
+const DELETE_SPENT_DECISIONS = `
+  DELETE FROM decisions WHERE ${IN_OPEN_SURVEY} AND CASE
+    WHEN kind = 'merge' THEN 0
+    WHEN kind = 'leave_out_household' THEN ${lacks("household_id = subject")}
+    WHEN version_seq IS NOT NULL THEN ${lacks("seq = version_seq")}
+    ELSE import_seq IS $import OR ${lacks("child_id = subject")} OR ${lacks("child_id = ifnull(other, subject)")} END`;
 
 /** A delete that overfills the page cache writes the same index pages out over and over. */
 async function withoutIdIndexes(sql, work) {
   const indexes = await sql.all(
-    "SELECT name, sql AS definition FROM sqlite_schema WHERE name IN ('rows_by_child', 'rows_by_household')",
+    "SELECT name, sql AS definition FROM sqlite_schema WHERE name IN ('versions_by_child', 'versions_by_household')",
   );
   for (const { name } of indexes) await sql.exec(`DROP INDEX ${name}`);
   await work();
   for (const { definition } of indexes) await sql.exec(definition);
 }
 
-/** Removes a file, and the verdicts on pairs that it leaves broken. The caller then settles. */
-export async function removeImport(sql, seq, checkpoint) {
-  const rowCount = await firstValue(sql, "DELETE FROM imports WHERE seq = ? RETURNING row_count", [
-    seq,
-  ]);
-  // Each page is gone through twice.
+/** Deletes the file's copies, and the versions that no other file holds. */
+function deleteRows(sql, { seq: $import, rowCount }, checkpoint) {
   let done = 0;
-  const pageDone = () => checkpoint(Math.min((done += LINES_AT_A_TIME / 2), rowCount), rowCount);
-
-  await forEachPage(sql, seq, async (page) => {
-    await unsettleHouseholds(sql, JUDGED_HOUSEHOLDS, page);
-    for (const statement of RELEASE_PAGE) await sql.run(statement, page);
-    await pageDone();
-  });
-
-  const deleteRows = () =>
-    forEachPage(sql, seq, async (page) => {
-      await sql.run(`DELETE FROM imported_rows WHERE seq ${IN_PAGE}`, page);
-      await pageDone();
-    });
-  const hasMany = await firstValue(
+  return forEachPage(
     sql,
-    `SELECT 1 FROM imported_rows WHERE ${inImport("$import")} LIMIT 1 OFFSET ${MOST_DELETED_WITH_INDEXES}`,
-    { $import: seq },
+    `SELECT version_seq AS seq FROM copies WHERE import_seq = ${literal($import)}`,
+    async (page) => {
+      const params = { $import, $page: JSON.stringify(page.map(({ seq }) => seq)) };
+      await sql.run(
+        `DELETE FROM versions WHERE seq IN ${listed("$page")} AND NOT ${IS_IN_ANOTHER}`,
+        params,
+      );
+      await sql.run(
+        `DELETE FROM copies WHERE import_seq = $import AND version_seq IN ${listed("$page")}`,
+        params,
+      );
+      await checkpoint((done += page.length), rowCount);
+    },
   );
-  await (hasMany ? withoutIdIndexes(sql, deleteRows) : deleteRows());
-
-  await unsettleRows(sql, `child_id IN (SELECT dropped_child FROM ${BROKEN_PAIRS})`);
-  await sql.exec(`DELETE FROM ${BROKEN_PAIRS}`);
 }
 
-/** Once settled: drops decisions on what only that file brought, or on a child that it showed as gone. */
-export const dropSpentDecisions = (sql, seq) =>
-  sql.run(
-    `DELETE FROM decisions WHERE CASE kind
-      WHEN 'household' THEN ${lacks(inHousehold("id"))}
-      WHEN 'child' THEN ${lacks("child_id = id")}
-      ELSE ${lacks("child_id = id AND (is_gone OR after_import < ?)")} END`,
-    [seq],
-  );
+/** Removes a file, and the decisions on what only that file said. The caller then recounts. */
+export async function removeImport(sql, $import, checkpoint) {
+  const received = await loadReceived(sql);
+  const file = received.filesBySeq.get($import);
+  if (file) {
+    await markBeforeUndo(sql, file, received);
+    await sql.run(HAND_ON_ACCEPTED, { $import });
+    const work = () => deleteRows(sql, file, checkpoint);
+    await (file.accepted > MOST_DELETED_WITH_INDEXES ? withoutIdIndexes(sql, work) : work());
+    await removeExtras(sql, $import);
+    await sql.run(DELETE_SPENT_DECISIONS, { $import });
+    for (const table of ["questions", "withdrawals"])
+      await sql.exec(
+        `DELETE FROM ${table} WHERE ${IN_OPEN_SURVEY} AND ${lacks(`child_id = ${table}.child_id`)}`,
+      );
+  }
+  await sql.run(`DELETE FROM imports WHERE seq = $import AND ${IN_OPEN_SURVEY}`, { $import });
+}

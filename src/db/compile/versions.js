@@ -1,114 +1,152 @@
+import { AT, COLUMNS } from "../../domain/columns.js";
+import { doorKeyOf } from "../../domain/householdNumbers.js";
+import { foldName } from "../../domain/names.js";
 import { groupBy } from "../../utils/groupBy.js";
+import { memoize } from "../../utils/memoize.js";
+import { IN_OPEN_SURVEY, OPEN_SURVEY } from "../core/openSurvey.js";
+import { firstRow, forEachPage, jsonRows, updateRecords } from "../core/sql.js";
+import { markChildren } from "./marks.js";
+import { storePlaces } from "./places.js";
 
-/*
- * The rules for a child that has come more than once, or whose household has. They look only at the
- * versions now stored and the officer's verdicts on them, which is why an undo leaves no trace.
- *
- * A version has `answers` (its cells as one text), `time` in seconds (null from a draft), `imports`
- * (the files that held it, the first one first) and its household's `latestVisit`, with the same two.
- */
+const CELLS = COLUMNS.map(({ column }) => column);
+const KEYS = ["place", "nameKey", "doorKey", "schoolKey", "surveyorKey"];
 
-const isDraft = ({ time }) => time === null;
+/** A row that has just been read has its line number after its cells. */
+const LINE = COLUMNS.length;
 
-// A spreadsheet may have dropped the seconds.
-const timeAtMost = ({ time }) => (time % 60 === 0 ? time + 59 : time);
+const foldRepeated = memoize(foldName);
 
-const isEarlier = (one, other) => !isDraft(one) && !isDraft(other) && timeAtMost(one) < other.time;
+/** For each row of cells, the values of `KEYS`, by which it is grouped, sorted and searched. */
+async function keysOf(sql, rows) {
+  const { District, Block, Village, Habitation, HouseholdNo, ChildName, School, SurveyorName } = AT;
+  const spellings = [];
+  let above = [];
+  let doorKey;
+  // Most rows share their place and door with the row above.
+  const keys = rows.map((row) => {
+    if (
+      row[Village] !== above[Village] ||
+      row[Block] !== above[Block] ||
+      row[District] !== above[District]
+    )
+      spellings.push(JSON.stringify([row[District], row[Block], row[Village]]));
+    if (row[HouseholdNo] !== above[HouseholdNo] || row[Habitation] !== above[Habitation])
+      doorKey = doorKeyOf(row[Habitation], row[HouseholdNo]);
+    above = row;
+    return [
+      spellings.at(-1),
+      foldRepeated(row[ChildName]),
+      doorKey,
+      foldRepeated(row[School]),
+      foldRepeated(row[SurveyorName]),
+    ];
+  });
+  const distinct = [...new Set(spellings)];
+  const seqs = await storePlaces(
+    sql,
+    distinct.map((text) => JSON.parse(text)),
+  );
+  const places = new Map(distinct.map((text, at) => [text, seqs[at]]));
+  keys.forEach((values) => (values[0] = places.get(values[0])));
+  return keys;
+}
 
-/** A draft counts as the oldest. Among equals it is the last to arrive. */
-const newestOf = (versions) =>
-  versions.reduce(
-    (newest, version) => (version.time < newest.time ? newest : version),
-    versions[0],
+export const refreshVersionKeys = (sql) =>
+  forEachPage(
+    sql,
+    `SELECT seq, json_array(${CELLS}) AS cells FROM versions WHERE ${IN_OPEN_SURVEY}`,
+    async (page) => {
+      const keys = await keysOf(
+        sql,
+        page.map(({ cells }) => JSON.parse(cells)),
+      );
+      const named = (values) => Object.fromEntries(KEYS.map((key, at) => [key, values[at]]));
+      await updateRecords(
+        sql,
+        "versions",
+        page.map(({ seq }, at) => ({ seq, ...named(keys[at]) })),
+      );
+    },
   );
 
-/** A repeat is only sometimes stored as a version, so it must not break a tie. */
-const withoutRepeats = (versions) =>
-  Array.from(groupBy(versions, ({ time, answers }) => time + answers).values(), ([first]) => first);
+const STORED = [...CELLS, "place", "name_key", "door_key", "school_key", "surveyor_key", "seq"];
 
-/** The answers that have been seen. Those seen only in a draft are still news when completed. */
-class SeenAnswers {
-  wasCompleted = new Map();
+// OR FAIL spares a journal for the statement, and the OFFSET has SQLite parse each row only once.
+const INSERT = `
+  INSERT OR FAIL INTO versions (survey, ${STORED})
+  SELECT ${OPEN_SURVEY}, ${STORED.map((_, at) => `json_extract(cells, '$[${at}]')`)}
+  FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
 
-  constructor(versions) {
-    for (const version of versions) this.add(version);
-  }
+const KNOWN = `
+  SELECT (SELECT ifnull(max(seq), 0) FROM versions) AS lastSeq,
+    json_group_array(seq) AS seqs,
+    json_group_array(child_id) AS childIds,
+    json_group_array(child_id) FILTER (WHERE has_history) AS withHistory,
+    group_concat(json_array(${CELLS}), char(10)) AS spellings
+  FROM json_each(?) CROSS JOIN versions ON child_id = value AND ${IN_OPEN_SURVEY}`;
 
-  has(version) {
-    const wasCompleted = this.wasCompleted.get(version.answers);
-    return wasCompleted !== undefined && (wasCompleted || isDraft(version));
-  }
-
-  /** Gives whether the version was news. */
-  add(version) {
-    if (this.has(version)) return false;
-    this.wasCompleted.set(version.answers, !isDraft(version));
-    return true;
-  }
+/** The stored versions of these children, as a list of `{ seq, text }` for each ChildID. */
+async function findKnown(sql, childIds) {
+  const found = await firstRow(sql, KNOWN, [JSON.stringify([...new Set(childIds)])]);
+  const [seqs, texts] = [JSON.parse(found.seqs), found.spellings?.split("\n")];
+  const versions = JSON.parse(found.childIds).map((id, at) => ({
+    id,
+    seq: seqs[at],
+    text: texts[at],
+  }));
+  return {
+    known: groupBy(versions, ({ id }) => id),
+    lastSeq: found.lastSeq,
+    withHistory: JSON.parse(found.withHistory),
+  };
 }
 
-function heldOf(first, chosen) {
-  const lastOrder = chosen.reduce((last, { verdictOrder }) => Math.max(last, verdictOrder), 0);
-  return newestOf(chosen.filter(({ verdictOrder }) => verdictOrder === lastOrder)) ?? first;
-}
-
-function undecidedChanges(first, later, chosen) {
-  const newestHeld = newestOf([first, ...chosen]);
-  const held = new SeenAnswers([
-    heldOf(first, chosen),
-    ...later.filter(({ verdict }) => verdict === "keep"),
-  ]);
-  const replaced = new SeenAnswers([first, ...later.filter(({ verdict }) => verdict)]);
-  // Answers that were replaced are asked about again only if a surveyor has gone back to them.
-  return later.filter(
-    (version) =>
-      !version.verdict &&
-      !held.has(version) &&
-      (replaced.has(version) ? isEarlier(newestHeld, version) : !isEarlier(version, newestHeld)),
-  );
-}
-
-function isMissingFrom(visit, versions) {
-  if (isDraft(visit)) return false;
-  const newest = newestOf(versions);
-  if (!isDraft(newest) && !isEarlier(newest, visit)) return false;
-
-  const filesOf = ({ imports }) => imports.split(",").map(Number);
-  const visitFiles = new Set(filesOf(visit));
-  // A combined file can hold one household's children with different times, and lacks none of them.
-  if (versions.some((version) => filesOf(version).some((seq) => visitFiles.has(seq)))) return false;
-  // A draft has no time, so the order of arrival has to stand in for it.
-  return !isDraft(newest) || filesOf(versions[0])[0] < Math.min(...visitFiles);
+function sameVersion(versions, cells) {
+  const text = JSON.stringify(cells);
+  return versions.find((version) => (version.text ??= JSON.stringify(version.cells)) === text);
 }
 
 /**
- * For one child's versions, in order of arrival. The officer is asked about the newest change. The
- * verdict also holds for those "alike", and the "waiting" ones come up after it.
+ * Stores a piece of a file: a copy for each row, and a version for each that is spelt in a new way.
+ * It marks the children who now have several versions or already had a history, and gives the
+ * number who are new.
  */
-export function standingsOf(versions) {
-  const [first, ...later] = versions;
-  const chosen = versions.filter(({ verdict }) => verdict === "replace");
-  const held = heldOf(first, chosen);
-  const open = new Set(undecidedChanges(first, later, chosen));
-  const asked = newestOf(withoutRepeats(open));
-  const seen = new SeenAnswers([first]);
+export async function storeRows(sql, importSeq, rows) {
+  const { known, lastSeq, withHistory } = await findKnown(
+    sql,
+    rows.map((row) => row[AT.ChildID]),
+  );
+  const knownBefore = known.size;
+  const added = [];
+  const copies = rows.map((row) => {
+    const id = row[AT.ChildID];
+    const cells = row.slice(0, LINE);
+    const versions = known.get(id);
+    let version = versions && sameVersion(versions, cells);
+    if (!version) {
+      version = { seq: lastSeq + added.length + 1, cells };
+      added.push(version);
+      if (versions) {
+        versions.push(version);
+        withHistory.push(id);
+      } else known.set(id, [version]);
+    }
+    return [version.seq, row[LINE]];
+  });
 
-  function questionOf(version) {
-    if (!open.has(version)) return null;
-    if (version === asked) return "asked";
-    return version.answers === asked.answers ? "alike" : "waiting";
+  if (added.length > 0) {
+    const keys = await keysOf(
+      sql,
+      added.map(({ cells }) => cells),
+    );
+    await sql.run(INSERT, [
+      JSON.stringify(added.map(({ cells, seq }, at) => cells.concat(keys[at], seq))),
+    ]);
   }
-
-  function arrivalOf(version) {
-    if (version === first) return "new";
-    return (version.verdict || open.has(version)) && seen.add(version) ? "change" : "same";
-  }
-
-  return versions.map((version) => ({
-    seq: version.seq,
-    arrival: arrivalOf(version),
-    question: questionOf(version),
-    isHeld: version === held,
-    isGone: version === held && isMissingFrom(held.latestVisit, versions),
-  }));
+  await sql.run(
+    `INSERT OR IGNORE INTO copies SELECT ?, * FROM (${jsonRows("?", ["seq", "line"])})`,
+    [importSeq, JSON.stringify(copies)],
+  );
+  if (withHistory.length > 0) await markChildren(sql, withHistory);
+  return known.size - knownBefore;
 }

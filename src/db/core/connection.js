@@ -1,5 +1,6 @@
 import { AppError } from "../../utils/errors.js";
 import { MIGRATIONS } from "../migrations/index.js";
+import { refreshDerived } from "./derived.js";
 import { firstRow } from "./sql.js";
 import { inTransaction } from "./transaction.js";
 
@@ -24,11 +25,13 @@ export async function versionOf(connection) {
 }
 
 async function migrate(connection, version) {
-  for (let next = version; next < MIGRATIONS.length; next++) {
-    await inTransaction(connection, (sql) =>
-      sql.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(connection, async (sql) => {
+    await sql.exec(
+      `${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${MIGRATIONS.length}`,
     );
-  }
+    if (version > 0) await refreshDerived(sql);
+  });
 }
 
 /** Gives the function that opens a database file and brings it up to this release's schema. */

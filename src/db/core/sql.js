@@ -1,3 +1,5 @@
+import { searchWordsOf } from "../../domain/names.js";
+
 /** For the app's own constants. What users enter is always bound as a parameter. */
 export const literal = (value) =>
   typeof value === "string" ? `'${value.replaceAll("'", "''")}'` : String(Number(value));
@@ -8,15 +10,21 @@ export const labelSql = (column, list) =>
     .map(({ code, label }) => `WHEN ${literal(code)} THEN ${literal(label)}`)
     .join(" ")} ELSE '' END`;
 
-/**
- * The same for two names that differ only in spaces or the case of A to Z. The indexes of villages
- * repeat this text. `foldName` folds more, so never compare the result of one with the other's.
- */
-export const foldSql = (column) => `replace(lower(${column}), ' ', '')`;
+/** The condition, for `allOf`, that the folded name in `column` holds every word of `search`. */
+export function holdsWords(column, search) {
+  const words = searchWordsOf(search).map((word, at) => [`$word${at}`, word]);
+  return [
+    words.map(([param]) => `instr(${column}, ${param})`).join(" AND ") || "0",
+    Object.fromEntries(words),
+  ];
+}
 
-/** Whether `column` holds the text bound as `containing(text)`, in any case. */
-export const containsSql = (column, param) => `${column} LIKE ${param} ESCAPE '!'`;
-export const containing = (text) => `%${text.replace(/[%_!]/g, "!$&")}%`;
+/** The values of the JSON array bound to `param`, for IN. */
+export const listed = (param) => `(SELECT value FROM json_each(${param}))`;
+
+/** Selects the JSON array of arrays bound to `param`, with its values under `names`. */
+export const jsonRows = (param, names) =>
+  `SELECT ${names.map((name, at) => `value ->> ${at} AS ${name}`).join(", ")} FROM json_each(${param})`;
 
 /** Joins those of `[condition, params]` that are given into `{ where, params }`. */
 export function allOf(conditions) {
@@ -50,18 +58,47 @@ export const firstJson = async (sql, query, params) =>
 const storedValues = (record) =>
   Object.values(record).map((value) => (typeof value === "boolean" ? Number(value) : value));
 
-export function insertRecord(sql, table, record) {
-  const columns = Object.keys(record).map(columnOf);
+/** `computed` gives further columns as SQL. */
+export function insertRecord(sql, table, record, computed = {}) {
+  const columns = Object.keys({ ...record, ...computed }).map(columnOf);
+  const values = [...Object.keys(record).map(() => "?"), ...Object.values(computed)];
   return sql.run(
-    `INSERT INTO ${table} (${columns.join(", ")}) VALUES (${columns.map(() => "?").join(", ")})`,
+    `INSERT INTO ${table} (${columns.join(", ")}) VALUES (${values.join(", ")})`,
     storedValues(record),
   );
 }
 
-export function updateRecord(sql, table, id, changes) {
+export function updateRecord(sql, table, id, changes, condition = "1") {
   const assignments = Object.keys(changes).map((field) => `${columnOf(field)} = ?`);
-  return sql.run(`UPDATE ${table} SET ${assignments.join(", ")} WHERE id = ?`, [
+  return sql.run(`UPDATE ${table} SET ${assignments.join(", ")} WHERE id = ? AND ${condition}`, [
     ...storedValues(changes),
     id,
   ]);
 }
+
+/** Stores `records`, which all have a `seq` and then the same fields, in one statement. */
+export async function updateRecords(sql, table, records) {
+  if (records.length === 0) return;
+  const columns = Object.keys(records[0]).map(columnOf);
+  const assignments = columns.slice(1).map((column) => `${column} = given.${column}`);
+  await sql.run(
+    `UPDATE ${table} SET ${assignments.join(", ")} FROM (${jsonRows("?", columns)}) given WHERE ${table}.seq = given.seq`,
+    [JSON.stringify(records.map(Object.values))],
+  );
+}
+
+const RECORDS_AT_A_TIME = 2000;
+
+/** Awaits `onPage(records)` for all that `select` gives, in order of their `seq`. */
+export async function forEachPage(sql, select, onPage) {
+  const pageAfter = (seq) =>
+    sql.all(`SELECT * FROM (${select}) WHERE seq > ? ORDER BY seq LIMIT ${RECORDS_AT_A_TIME}`, [
+      seq,
+    ]);
+  for (let page = await pageAfter(0); page.length > 0; page = await pageAfter(page.at(-1).seq))
+    await onPage(page);
+}
+
+/** Aggregates that tell two sets of IDs apart, even where they are of one size. The check is part of the workbook. */
+export const countAndCheck = (id) =>
+  `count(*) AS count, ifnull(sum(unicode(${id}) + 131 * unicode(substr(${id}, -1)) + 17161 * unicode(substr(${id}, -2))), 0) AS "check"`;

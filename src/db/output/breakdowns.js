@@ -1,7 +1,7 @@
 import { COMMUNITIES } from "../../config/answers.js";
 import { OTHER } from "../../config/codeList.js";
 import { COMPILED_ROWS } from "../compile/compiledRows.js";
-import { foldSql, literal } from "../core/sql.js";
+import { literal } from "../core/sql.js";
 import { AGE, AGE_BAND, HAS_SPECIAL_NEEDS, hasStatus, OUT_OF_SCHOOL, TOTALS } from "./rowSource.js";
 
 // Whatever was typed beside "Other" counts as one, or a district's table would have no end.
@@ -31,7 +31,7 @@ const BREAKDOWNS = {
   disability: { name: "disability_type", only: HAS_SPECIAL_NEEDS, order: MOST_FIRST },
   village: {
     name: "village",
-    sameWhen: foldSql("village"),
+    sameWhen: "village_key",
     within: "block_key",
     parent: "block",
     order: BY_RATE,

@@ -1,8 +1,9 @@
 import { GENDERS } from "../../config/answers.js";
 import { READY_LISTS } from "../../config/childLists.js";
 import { REASONS } from "../../config/reasons.js";
+import { foldName } from "../../domain/names.js";
 import { cleanText } from "../../utils/text.js";
-import { allOf, containing, containsSql, foldSql, literal } from "../core/sql.js";
+import { allOf, holdsWords, literal } from "../core/sql.js";
 import {
   AGE,
   AGE_BAND,
@@ -14,10 +15,7 @@ import {
 } from "./rowSource.js";
 
 const aged = ([from, to]) => `${AGE} BETWEEN ${from} AND ${to}`;
-const named = (column, param, name) => [
-  `${foldSql(column)} = ${foldSql(param)}`,
-  { [param]: name },
-];
+const named = (key, name) => [`${key} = $${key}`, { [`$${key}`]: foldName(name) }];
 
 // An unanswered question counts as "without": that child needs a visit too.
 const KINDS = {
@@ -33,16 +31,15 @@ const CONDITIONS = {
     const { kind, ages } = READY_LISTS.withCode(code);
     return [ages ? `${KINDS[kind]} AND ${aged(ages)}` : KINDS[kind]];
   },
-  search: (text) =>
-    text && [containsSql("child_name", "$search"), { $search: containing(cleanText(text)) }],
+  search: (text) => cleanText(text) && holdsWords("name_key", text),
   status: (code) => [hasStatus(code)],
   specialNeeds: () => [HAS_SPECIAL_NEEDS],
   gender: (code) => [`gender = ${literal(GENDERS.labelOf(code))}`],
   ageBand: (code) => [`${AGE_BAND} = ${literal(code)}`],
   reason: (code) => [`reason = ${literal(REASONS.labelOf(code))}`],
-  village: (name) => named("village", "$village", name),
+  village: (name) => named("village_key", name),
   block: (key) => ["block_key = $block", { $block: key }],
-  surveyor: (name) => named("surveyor_name", "$surveyor", name),
+  surveyor: (name) => named("surveyor_key", name),
   device: (tag) => ["device_tag = $device", { $device: tag }],
 };
 

@@ -1,12 +1,11 @@
-import { fieldsSql, firstColumn, firstRow, firstValue, foldSql, pageSql } from "../core/sql.js";
-import { NUMBER_ORDER } from "../survey/numberOrder.js";
-import { ROW_FIELDS } from "./rowSource.js";
+import { DETAIL_FIELDS, ROW_FIELDS } from "../core/rowFields.js";
+import { firstColumn, firstRow, firstValue, pageSql } from "../core/sql.js";
 import { selectedSql } from "./selection.js";
 
-const FIELDS = `${ROW_FIELDS}, ${fieldsSql(["memberCount", "motherName", "fatherName", "schoolType"])}`;
+const FIELDS = `${ROW_FIELDS}, ${DETAIL_FIELDS}`;
 
 /** The order in which someone would walk from door to door. */
-export const DOOR_ORDER = `block_key, ${foldSql("village")}, ${foldSql("habitation")}, ${NUMBER_ORDER}, household_id`;
+export const DOOR_ORDER = "block_key, village_key, door_key, household_id";
 export const WALKING_ORDER = `${DOOR_ORDER}, dob, row_key`;
 
 export const listRows = (sql, page, { order = "row_key", ...selection }) =>
@@ -24,12 +23,11 @@ export function countRows(sql, { source, where, params, fitsTallies }) {
 export const findRow = (sql, source, childId) =>
   firstRow(sql, `SELECT ${FIELDS} FROM (${source.rows}) WHERE child_id = ?`, [childId]);
 
-/** The different names in `column`, apart from case and spacing. */
-export function listNames(sql, selection, column) {
-  const spellings = `SELECT DISTINCT ${column} AS spelling FROM ${selectedSql(selection)}`;
-  return firstColumn(
+/** The names in `column` that differ by their `key`. */
+export const listNames = (sql, selection, column, key) =>
+  firstColumn(
     sql,
-    `SELECT min(spelling) AS name FROM (${spellings}) WHERE spelling <> '' GROUP BY ${foldSql("spelling")}`,
+    `SELECT min(name) FROM (SELECT DISTINCT ${column} AS name, ${key} AS key FROM ${selectedSql(selection)})
+    WHERE name <> '' GROUP BY key`,
     selection.params,
   );
-}

@@ -1,7 +1,9 @@
 import { MIN_AGE_OVER_CLASS, SCHOOL_CLASS } from "../../config/limits.js";
 import { COMPLETED_SCHOOL, REASONS } from "../../config/reasons.js";
-import { foldSql, literal, pageSql } from "../core/sql.js";
-import { AGE, ROW_FIELDS } from "./rowSource.js";
+import { IN_OPEN_SURVEY } from "../core/openSurvey.js";
+import { ROW_FIELDS } from "../core/rowFields.js";
+import { literal, pageSql } from "../core/sql.js";
+import { AGE } from "./rowSource.js";
 
 const LAST_CLASS = "CAST(last_class AS INTEGER)";
 const CLASS_TOO_HIGH = `last_class <> '' AND ${LAST_CLASS} > ${AGE} - ${MIN_AGE_OVER_CLASS}`;
@@ -11,8 +13,8 @@ const LEFT_BEFORE_THE_END = `reason = ${literal(REASONS.labelOf(COMPLETED_SCHOOL
 
 const IN_TWO_HOUSEHOLDS = `row_key IN (
   SELECT value FROM (
-    SELECT json_group_array(seq) AS alike FROM children
-    GROUP BY dob, gender, ${foldSql("name")} HAVING min(household_id) <> max(household_id)
+    SELECT json_group_array(seq) AS alike FROM children WHERE ${IN_OPEN_SURVEY}
+    GROUP BY dob, gender, name_key HAVING min(household_id) <> max(household_id)
   ), json_each(alike))`;
 
 /**
@@ -37,6 +39,6 @@ export const listExportWarnings = (sql, page, source, flagged) =>
   sql.all(
     `SELECT d.value ->> 1 AS warning, json_array_length($flagged) AS total, ${ROW_FIELDS}
     FROM json_each($flagged) d CROSS JOIN (${source.rows}) ON row_key = d.value ->> 0
-    ORDER BY warning DESC, dob, ${foldSql("child_name")}, row_key ${pageSql(page)}`,
+    ORDER BY warning DESC, dob, name_key, row_key ${pageSql(page)}`,
     { $flagged: flagged },
   );

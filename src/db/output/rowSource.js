@@ -2,7 +2,6 @@ import { EDUCATION_STATUSES, SPECIAL_NEEDS, YES_NO } from "../../config/answers.
 import { AGE_BANDS, OVER_AGE } from "../../config/childLists.js";
 import { MAX_CHILD_AGE, SCHOOL_AGE } from "../../config/limits.js";
 import { REASONS } from "../../config/reasons.js";
-import { COLUMNS } from "../../domain/columns.js";
 import { findProfile } from "../account/profile.js";
 import { COMPILED_ROWS } from "../compile/compiledRows.js";
 import { literal } from "../core/sql.js";
@@ -15,7 +14,8 @@ import { SURVEYED_ROWS } from "../survey/surveyedRows.js";
  *   - the 28 columns, as text in the file's spelling and never NULL;
  *   - `row_key`, a unique integer, and `entry_order`, which keeps a household together;
  *   - `block_key`, the same for all rows that count as one block;
- *   - member_count, mother_name, father_name and school_type, which only a surveyor has;
+ *   - village_key, name_key, school_key and surveyor_key, by `foldName`, and door_key;
+ *   - member_count, mother_name, father_name and school_type, which a CSV does not bring;
  *   - `n`, the number of children that the row stands for: 1.
  * `tallies` is the same children, ready counted into `n` by status, cwsn, age and reason.
  */
@@ -23,9 +23,6 @@ export async function sourceOf(sql) {
   const { role } = await findProfile(sql);
   return role === "officer" ? COMPILED_ROWS : SURVEYED_ROWS;
 }
-
-/** The 28 columns under their names in the file: `row.ChildName`. */
-export const ROW_FIELDS = COLUMNS.map(({ column, name }) => `${column} AS ${name}`).join(", ");
 
 export const AGE = "CAST(age AS INTEGER)";
 export const AGE_BAND = `CASE ${AGE_BANDS.options

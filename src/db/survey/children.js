@@ -1,4 +1,6 @@
-import { fieldsSql, insertRecord, updateRecord } from "../core/sql.js";
+import { foldName } from "../../domain/names.js";
+import { IN_OPEN_SURVEY, insertInSurvey, updateInSurvey } from "../core/openSurvey.js";
+import { fieldsSql, forEachPage, updateRecords } from "../core/sql.js";
 
 const FIELDS = fieldsSql([
   "id",
@@ -27,9 +29,10 @@ const FIELDS = fieldsSql([
 const asBoolean = (stored) => (stored === null ? null : Boolean(stored));
 
 export async function listChildren(sql, householdId) {
-  const rows = await sql.all(`SELECT ${FIELDS} FROM children WHERE household_id = ? ORDER BY seq`, [
-    householdId,
-  ]);
+  const rows = await sql.all(
+    `SELECT ${FIELDS} FROM children WHERE household_id = ? AND ${IN_OPEN_SURVEY} ORDER BY +seq`,
+    [householdId],
+  );
   return rows.map((row) => ({
     ...row,
     isCwsn: asBoolean(row.isCwsn),
@@ -38,11 +41,28 @@ export async function listChildren(sql, householdId) {
   }));
 }
 
-export const insertChild = (sql, child) => insertRecord(sql, "children", child);
+const keysOf = ({ name, schoolName }) => ({
+  nameKey: foldName(name),
+  schoolKey: foldName(schoolName ?? ""),
+});
 
-export const updateChild = (sql, id, changes) => updateRecord(sql, "children", id, changes);
+export const refreshChildKeys = (sql) =>
+  forEachPage(sql, "SELECT seq, name, school_name AS schoolName FROM children", (page) =>
+    updateRecords(
+      sql,
+      "children",
+      page.map((child) => ({ seq: child.seq, ...keysOf(child) })),
+    ),
+  );
 
-export const deleteChild = (sql, id) => sql.run("DELETE FROM children WHERE id = ?", [id]);
+export const insertChild = (sql, child) =>
+  insertInSurvey(sql, "children", { ...child, ...keysOf(child) });
+
+export const updateChild = (sql, id, answers) =>
+  updateInSurvey(sql, "children", id, { ...answers, ...keysOf(answers) });
+
+export const deleteChild = (sql, id) =>
+  sql.run(`DELETE FROM children WHERE id = ? AND ${IN_OPEN_SURVEY}`, [id]);
 
 export const deleteChildren = (sql, householdId) =>
-  sql.run("DELETE FROM children WHERE household_id = ?", [householdId]);
+  sql.run(`DELETE FROM children WHERE household_id = ? AND ${IN_OPEN_SURVEY}`, [householdId]);

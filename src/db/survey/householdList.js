@@ -1,17 +1,18 @@
-import { cleanText, toAsciiDigits } from "../../utils/text.js";
+import { EVERY_ROW } from "../../config/limits.js";
+import { numberSearchedFor } from "../../domain/householdNumbers.js";
+import { foldName } from "../../domain/names.js";
+import { cleanText } from "../../utils/text.js";
+import { IN_OPEN_SURVEY } from "../core/openSurvey.js";
 import {
   allOf,
-  containing,
-  containsSql,
   fieldsSql,
   firstColumn,
   firstRow,
   firstValue,
-  foldSql,
+  holdsWords,
   literal,
   pageSql,
 } from "../core/sql.js";
-import { NUMBER_ORDER } from "./numberOrder.js";
 
 const FIELDS = fieldsSql([
   "id",
@@ -42,35 +43,57 @@ const CHILD_KINDS = {
   specialNeeds: "is_cwsn",
 };
 
-const ORDERS = { saved: "save_order DESC, seq DESC", number: `${NUMBER_ORDER}, seq` };
+const ORDERS = { saved: "save_order DESC, seq DESC", number: "number_order, seq" };
 
-const UNEXPORTED = "state = 'completed' AND NOT exported_since_completion";
-const ITS_CHILDREN = "FROM children WHERE household_id = households.id";
+const UNEXPORTED = `${IN_OPEN_SURVEY} AND state = 'completed' AND NOT exported_since_completion`;
+const ITS_CHILDREN =
+  "FROM children WHERE household_id = households.id AND survey = households.survey";
 
-export function listHouseholds(
+function pageOf(sql, page, conditions, order) {
+  const { where, params } = allOf(conditions);
+  return sql.all(
+    `SELECT ${FIELDS}, (SELECT count(*) ${ITS_CHILDREN}) AS childCount
+    FROM households WHERE ${where} ORDER BY ${order} ${pageSql(page)}`,
+    params,
+  );
+}
+
+/** A search puts the households with exactly that number first. */
+export async function listHouseholds(
   sql,
   page,
   { group = "all", has = [], village, outside, search = "", order = "saved" },
 ) {
-  const text = cleanText(search);
-  const { where, params } = allOf([
+  const conditions = [
+    [IN_OPEN_SURVEY],
     [GROUPS[group]],
-    village && [`${foldSql("village")} = ${foldSql("$village")}`, { $village: village }],
+    village && ["village_key = $village", { $village: foldName(village) }],
     outside && [
       "(district_code, block_code) IS NOT ($district, $block)",
       { $district: outside.districtCode, $block: outside.blockCode },
     ],
-    text && [
-      `${containsSql("head_name", "$name")} OR ${containsSql("household_no", "$number")}`,
-      { $name: containing(text), $number: containing(toAsciiDigits(text)) },
-    ],
     ...has.map((kind) => [`EXISTS (SELECT 1 ${ITS_CHILDREN} AND ${CHILD_KINDS[kind]})`]),
-  ]);
-  return sql.all(
-    `SELECT ${FIELDS}, (SELECT count(*) ${ITS_CHILDREN}) AS childCount
-    FROM households WHERE ${where} ORDER BY ${ORDERS[order]} ${pageSql(page)}`,
-    params,
+  ];
+  if (cleanText(search) === "") return pageOf(sql, page, conditions, ORDERS[order]);
+
+  const $number = numberSearchedFor(search);
+  const [holdsName, words] = holdsWords("head_key", search);
+  const exact = await pageOf(
+    sql,
+    EVERY_ROW,
+    [...conditions, ["number_key = $number", { $number }]],
+    "district_code, block_code",
   );
+  const first = exact.slice(page.offset, page.offset + page.limit);
+  const rest = {
+    offset: Math.max(0, page.offset - exact.length),
+    limit: page.limit - first.length,
+  };
+  const isLike = [
+    `number_key <> $number AND (${holdsName} OR instr(number_key, $number))`,
+    { $number, ...words },
+  ];
+  return [...first, ...(await pageOf(sql, rest, [...conditions, isLike], ORDERS[order]))];
 }
 
 const GROUP_COUNTS = Object.entries(GROUPS).map(
@@ -78,14 +101,15 @@ const GROUP_COUNTS = Object.entries(GROUPS).map(
 );
 
 export const countHouseholds = (sql) =>
-  firstRow(sql, `SELECT ${GROUP_COUNTS.join(", ")} FROM household_tallies`);
+  firstRow(sql, `SELECT ${GROUP_COUNTS.join(", ")} FROM household_tallies WHERE ${IN_OPEN_SURVEY}`);
 
 /** A timestamp starts with its local day, and "T" sorts before "U". */
 export const countCompletedOn = (sql, day) =>
-  firstValue(sql, "SELECT count(*) FROM households WHERE completed_at BETWEEN ? AND ?", [
-    day,
-    `${day}U`,
-  ]);
+  firstValue(
+    sql,
+    `SELECT count(*) FROM households WHERE ${IN_OPEN_SURVEY} AND completed_at BETWEEN ? AND ?`,
+    [day, `${day}U`],
+  );
 
 /**
  * Those completed by `instant` and in no export since. It counts the few recent ones and takes them
@@ -103,5 +127,5 @@ export const countUnexportedSince = (sql, instant) =>
 export const listVillages = (sql) =>
   firstColumn(
     sql,
-    `SELECT min(village) FROM village_tallies WHERE n > 0 AND village <> '' GROUP BY ${foldSql("village")}`,
+    `SELECT min(village) FROM village_tallies WHERE ${IN_OPEN_SURVEY} AND n > 0 AND village <> '' GROUP BY village_key`,
   );

@@ -2,6 +2,7 @@ import { SCHOOL_TYPES } from "../../config/answers.js";
 import { OTHER } from "../../config/codeList.js";
 import { COLUMNS, OTHER_PREFIX } from "../../domain/columns.js";
 import { LOST_SCRIPT } from "../../domain/names.js";
+import { IN_OPEN_SURVEY, OPEN_SURVEY } from "../core/openSurvey.js";
 import { labelSql, literal } from "../core/sql.js";
 
 const STORED_IN = {
@@ -56,12 +57,18 @@ export const BLOCK_KEY = "h.district_code || '/' || h.block_code";
 
 const TALLIED = COLUMNS.filter(({ name }) => ["Status", "CWSN", "Age", "Reason"].includes(name));
 
+// Without likely(), SQLite would go through the whole survey to find one child.
+const rowsIn = (survey) => `
+  SELECT c.seq AS row_key, h.seq AS entry_order, 1 AS n, c.survey, h.state, ${surveyedCellsSql(COLUMNS)},
+    ${BLOCK_KEY} AS block_key, h.village_key, c.name_key, h.door_key, c.school_key, '' AS surveyor_key,
+    c.mother_name, c.father_name, ${labelSql("c.school_type", SCHOOL_TYPES)} AS school_type, h.member_count
+  FROM children c JOIN households h ON h.id = c.household_id AND h.survey = c.survey
+  WHERE likely(c.survey = ${survey})`;
+
 /** The surveyor's row source. Its rows also carry their household's `state`. */
 export const SURVEYED_ROWS = {
-  rows: `
-    SELECT c.seq AS row_key, ${BLOCK_KEY} AS block_key, 1 AS n,
-      ${surveyedCellsSql(COLUMNS)}, h.seq AS entry_order, h.state, h.member_count,
-      c.mother_name, c.father_name, ${labelSql("c.school_type", SCHOOL_TYPES)} AS school_type
-    FROM children c JOIN households h ON h.id = c.household_id`,
-  tallies: `SELECT ${surveyedCellsSql(TALLIED)}, n FROM child_tallies c`,
+  role: "surveyor",
+  rowsIn,
+  rows: rowsIn(OPEN_SURVEY),
+  tallies: `SELECT ${surveyedCellsSql(TALLIED)}, n FROM child_tallies c WHERE ${IN_OPEN_SURVEY}`,
 };

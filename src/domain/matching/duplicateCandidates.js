@@ -11,8 +11,9 @@ function ownOutlines(name, relative) {
 }
 
 /** Two records of one child share a key even with a slip in the child's name or the head's. */
-function keysOf({ name, head, door }) {
+function keysOf({ name, head, mother, door }) {
   const keys = new Set([`${name.whole.outline}=${head.whole.outline}`]);
+  if (mother.words.length > 0) keys.add(`${name.whole.outline}=${mother.whole.outline}`);
   const headWords = ownOutlines(head, name);
   for (const word of ownOutlines(name, head)) {
     keys.add(`${word[0]}#${door}`);
@@ -22,30 +23,21 @@ function keysOf({ name, head, door }) {
   return keys;
 }
 
-function toBuckets(records) {
-  const buckets = new Map();
-  records.forEach((record, index) => {
-    for (const key of keysOf(record)) {
-      if (buckets.has(key)) buckets.get(key).push(index);
-      else buckets.set(key, [index]);
-    }
-  });
-  return [...buckets.values()];
-}
-
 /**
- * The pairs worth comparing, among records sorted by name. In a large group a record meets only
- * its nearest neighbours under each of its keys, so the work grows in step with the group.
+ * Takes the `size` records of a group in order of name, and gives for each the earlier ones worth
+ * comparing. In a large group those are its nearest under each of its keys, so the work grows in
+ * step with the group.
  */
-export function duplicateCandidates(records) {
-  const inFull = records.length <= LARGEST_COMPARED_IN_FULL;
-  const buckets = inFull ? [[...records.keys()]] : toBuckets(records);
-  const reach = inFull ? records.length : NEIGHBOURS;
-  const later = records.map(() => new Set());
-  for (const bucket of buckets) {
-    bucket.forEach((index, at) => {
-      for (const other of bucket.slice(at + 1, at + 1 + reach)) later[index].add(records[other]);
-    });
-  }
-  return records.flatMap((record, index) => [...later[index]].map((other) => [record, other]));
+export function createCandidateFinder(size) {
+  const inFull = size <= LARGEST_COMPARED_IN_FULL;
+  const buckets = new Map();
+  return (record) => {
+    const candidates = new Set();
+    for (const key of inFull ? [""] : keysOf(record)) {
+      const bucket = buckets.get(key) ?? [];
+      bucket.forEach((earlier) => candidates.add(earlier));
+      buckets.set(key, (inFull ? bucket : bucket.slice(1 - NEIGHBOURS)).concat(record));
+    }
+    return candidates;
+  };
 }

@@ -1,13 +1,16 @@
+import { compareBy, compareValues } from "../../utils/compare.js";
 import { memoize } from "../../utils/memoize.js";
+import { sumBy } from "../../utils/sum.js";
 import { toAsciiDigits } from "../../utils/text.js";
 import { foldName } from "../names.js";
 import { areAlikeNames, canBeRelatives, nameDistance, readName } from "./alikeNames.js";
-import { duplicateCandidates } from "./duplicateCandidates.js";
+import { birthGroups, canBeOneBirth } from "./birthDates.js";
+import { createCandidateFinder } from "./duplicateCandidates.js";
 
 // Four records of one child give all six pairs; hundreds give a chain, not every combination.
 const MOST_PAIRS_LED = 3;
 
-const compareText = (a, b) => Number(a > b) - Number(a < b);
+const STEPS_BETWEEN_PAUSES = 1000;
 
 // A village has far fewer names than people.
 const nameOf = memoize(readName);
@@ -17,7 +20,8 @@ function readRecord(child) {
   const head = nameOf(child.headName ?? "");
   const door = foldName(toAsciiDigits(child.householdNo ?? "")).replace(/^0+/, "");
   const order = `${name.whole.outline} ${head.whole.outline} ${child.childId}`;
-  return { child, name, head, door, order };
+  const [mother, father] = [nameOf(child.motherName ?? ""), nameOf(child.fatherName ?? "")];
+  return { child, name, head, mother, father, door, order };
 }
 
 const canBeOneHabitation = (a, b) => !a || !b || areAlikeNames(readName(a), readName(b));
@@ -29,17 +33,29 @@ const isOneHouseUnderTwoHeads = (a, b) =>
   canBeRelatives(a.head, b.head) &&
   canBeOneHabitation(a.child.habitation, b.child.habitation);
 
-const canBeOneChild = ([a, b]) =>
+/** Both parents, where both records name them, say more than the head does. */
+function canBeOneFamily(a, b) {
+  const parents = ["mother", "father"]
+    .filter((parent) => a[parent].words.length > 0 && b[parent].words.length > 0)
+    .map((parent) => areAlikeNames(a[parent], b[parent]));
+  if (parents.length === 2 && parents[0] === parents[1]) return parents[0];
+  return areAlikeNames(a.head, b.head) || isOneHouseUnderTwoHeads(a, b);
+}
+
+const canBeOneChild = (a, b) =>
   a.child.householdId !== b.child.householdId &&
+  canBeOneBirth(a.child.dob, b.child.dob) &&
   areAlikeNames(a.name, b.name) &&
-  (areAlikeNames(a.head, b.head) || isOneHouseUnderTwoHeads(a, b));
+  canBeOneFamily(a, b);
 
 /** A child is at most one child of another household: the closest in name, and so not its twin. */
 function keepClosest(matches) {
   const taken = new Set();
   const pairsLed = new Map();
   const pairs = [];
-  for (const { a, b } of matches.sort((x, y) => x.distance - y.distance || x.index - y.index)) {
+  for (const { a, b } of matches.sort(
+    (x, y) => x.distance - y.distance || compareValues(x.order, y.order),
+  )) {
     const seats = [`${a.childId} ${b.householdId}`, `${b.childId} ${a.householdId}`];
     if (seats.some((seat) => taken.has(seat))) continue;
     for (const seat of seats) taken.add(seat);
@@ -50,18 +66,34 @@ function keepClosest(matches) {
 }
 
 /**
- * Among children who share block, village, birth date and gender, the pairs of records that are
- * likely to be one child. The smaller childId comes first, and the children's order has no effect.
+ * Among children who share a village and a gender, the pairs of records that are likely to be one
+ * child. The smaller childId comes first, and the children's order has no effect. It yields the
+ * share of its work that is done, so that a caller can pause, and returns the pairs.
  */
-export function findPossibleDuplicates(children) {
-  const records = children.map(readRecord).sort((a, b) => compareText(a.order, b.order));
-  const matches = duplicateCandidates(records)
-    .filter(canBeOneChild)
-    .map(([a, b], index) => ({
-      a: a.child,
-      b: b.child,
-      distance: nameDistance(a.name, b.name),
-      index,
-    }));
-  return keepClosest(matches).map((pair) => pair.sort((a, b) => compareText(a.childId, b.childId)));
+export function* findPossibleDuplicates(children) {
+  const groups = birthGroups(children);
+  const steps = 2 * sumBy(groups, ({ length }) => length);
+  const matches = [];
+  let done = 0;
+  for (const group of groups) {
+    const records = [];
+    for (const child of group) {
+      records.push(readRecord(child));
+      if (++done % STEPS_BETWEEN_PAUSES === 0) yield done / steps;
+    }
+    const candidatesFor = createCandidateFinder(group.length);
+    for (const b of records.sort((x, y) => compareValues(x.order, y.order))) {
+      for (const a of candidatesFor(b)) {
+        if (canBeOneChild(a, b))
+          matches.push({
+            a: a.child,
+            b: b.child,
+            distance: nameDistance(a.name, b.name),
+            order: a.order + b.order,
+          });
+      }
+      if (++done % STEPS_BETWEEN_PAUSES === 0) yield done / steps;
+    }
+  }
+  return keepClosest(matches).map((pair) => pair.sort(compareBy(({ childId }) => childId)));
 }

@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from "fflate";
 import XLSX from "xlsx/dist/xlsx.mini.min.js";
-import { escapeForSheet } from "./sheetEscapes.js";
+import { escapeForSheet } from "../xlsx/escapes.js";
 import { SUMMARY_WIDTHS, summaryCells } from "./summarySheet.js";
 
 export const CHILDREN_SHEET = "xl/worksheets/sheet1.xml";

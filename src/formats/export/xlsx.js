@@ -1,6 +1,6 @@
-import { escapeSheetRows } from "./sheetEscapes.js";
+import { escapeSheetRows } from "../xlsx/escapes.js";
+import { createZip } from "../zip/createZip.js";
 import { CHILDREN_SHEET, emptyWorkbook } from "./workbook.js";
-import { createZip } from "./zip.js";
 
 /** Streams the child rows into a workbook from SheetJS, which alone would need 1.7 GB for a block. */
 export function createXlsx(contents) {

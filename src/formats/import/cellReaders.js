@@ -14,7 +14,8 @@ function presentText(cell) {
   return NO_VALUE.test(text) ? "" : text;
 }
 
-const readId = (cell) => (OUR_ID.test(cell) ? cell : presentText(cell).toLowerCase() || null);
+export const readId = (cell) =>
+  OUR_ID.test(cell) ? cell : presentText(cell).toLowerCase() || null;
 
 function readName(cell) {
   const name = typedText(cell);
@@ -47,8 +48,9 @@ const BY_NAME = {
   District: () => visibleText,
   Block: () => (cell) => presentText(cell) || null,
   HeadName: () => readName,
-  ChildName: () => readName,
-  Age: (column) => readerOf(column, AGES, (cell) => AGES[findInteger(cell)] ?? null),
+  ChildName: () => (cell) => readName(cell) || null,
+  // An age that cannot be read is worked out, once the row's dates are known.
+  Age: (column) => readerOf(column, AGES, (cell) => findInteger(cell) ?? ""),
   DeviceTag: () => (cell) => visibleText(cell).toUpperCase(),
 };
 

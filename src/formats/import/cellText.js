@@ -17,6 +17,10 @@ export function typedText(cell) {
   return text[0] === "'" && GUARDED_FORMULA.test(text) ? text.slice(1) : text;
 }
 
+/** A workbook's text is as typed, so it takes the guard that a CSV would have, for `typedText` to take off. */
+export const withFormulaGuard = (text) =>
+  text[0] === "'" && GUARDED_FORMULA.test(text) ? `'${text}` : text;
+
 const narrow = (text) => text.normalize("NFKC");
 
 /** What the app wrote by itself, where nothing invisible or full-width belongs. */

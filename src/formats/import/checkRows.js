@@ -1,6 +1,7 @@
+import { importedAge } from "../../domain/age.js";
 import { AT, COLUMNS } from "../../domain/columns.js";
 import { countOf, toAsciiDigits } from "../../utils/text.js";
-import { cellReadersWith } from "./cellReaders.js";
+import { cellReadersWith, readId } from "./cellReaders.js";
 import { typedText } from "./cellText.js";
 import { createDateReaders } from "./dateCells.js";
 import { COLUMN_REJECTIONS, REJECTIONS } from "./rejections.js";
@@ -20,6 +21,9 @@ const rejection = ({ cells, line }, reason, detail) => ({
   child: typedText(cells[AT.ChildName] ?? ""),
   reason,
   detail,
+  village: typedText(cells[AT.Village] ?? ""),
+  householdNo: typedText(cells[AT.HouseholdNo] ?? ""),
+  ids: [AT.HouseholdID, AT.ChildID].map((at) => readId(cells[at] ?? "")).filter(Boolean),
 });
 
 function rejectShape(record) {
@@ -38,7 +42,7 @@ function readChangedCells(cells, cellsAbove, readers, values) {
 }
 
 /** Sorts records into `rows` in our own spelling, each ending in its line number, and `rejected`. */
-export function checkRows(records, { today, utcOffsetMinutes, order }) {
+export function checkRows(records, { today, fileDate, utcOffsetMinutes, order }) {
   const dateReaders = createDateReaders({ today, utcOffsetMinutes, order });
   const readers = cellReadersWith(dateReaders);
   const rows = [];
@@ -49,6 +53,8 @@ export function checkRows(records, { today, utcOffsetMinutes, order }) {
   function rejectCell(record, index) {
     const { name, kind } = COLUMNS[index];
     const cell = record.cells[index];
+    if (name === "ChildName" && typedText(cell) === "")
+      return rejection(record, REJECTIONS.noChildName, "");
     const doubt = kind in dateReaders && dateReaders.doubtAbout(cell);
     return rejection(record, doubt || COLUMN_REJECTIONS[name], typedText(cell));
   }
@@ -70,6 +76,9 @@ export function checkRows(records, { today, utcOffsetMinutes, order }) {
       }
       row[AT.HouseholdNo] = completedHouseholdNo(row[AT.HouseholdNo]);
     }
+    row[AT.Age] = importedAge(row[AT.Age], row[AT.DOB], row[AT.SurveyedAt], fileDate);
+    if (row[AT.Age] === null)
+      return rejected.push(rejection(record, REJECTIONS.unfitAge, typedText(cells[AT.Age])));
     return rows.push(row);
   }
 

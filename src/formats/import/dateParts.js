@@ -1,4 +1,4 @@
-import { calendarDate, DAY_MS } from "../../utils/dates.js";
+import { calendarDate, DAY_MS, yearOf } from "../../utils/dates.js";
 import { toAsciiDigits } from "../../utils/text.js";
 import { numberOf } from "./numbers.js";
 
@@ -46,13 +46,18 @@ function timeOf(text) {
   return { seconds: hours * 3600 + minute * 60 + Number(second), ...zone };
 }
 
-function fromSerial(serial, thisYear) {
+/** A spreadsheet's serial number as "2015-03-04", with "T10:32:00" unless it is midnight. */
+export function serialText(serial) {
   if (!(serial >= SERIAL.min && serial <= SERIAL.max)) return null;
   const seconds = Math.round(serial * DAY_SECONDS);
-  const instant = new Date(SERIAL.epoch + seconds * 1000);
-  if (instant.getUTCFullYear() > thisYear + 1) return null;
-  const date = instant.toISOString().slice(0, 10);
-  return { dayFirst: date, monthFirst: date, time: { seconds: seconds % DAY_SECONDS } };
+  return new Date(SERIAL.epoch + seconds * 1000)
+    .toISOString()
+    .slice(0, seconds % DAY_SECONDS ? 19 : 10);
+}
+
+function fromSerial(serial, thisYear) {
+  const text = serialText(serial);
+  return text && yearOf(text) <= thisYear + 1 ? dateParts(text, thisYear) : null;
 }
 
 function fullYear(digits, thisYear) {

@@ -20,16 +20,20 @@ const FOLLOW_UP_HEADER = FOLLOW_UP_COLUMNS.map(({ name }) => name).join();
 const isCloser = (one, other) =>
   !other || (one.known - other.known || one.filled - other.filled) > 0;
 
+function namesIn(cells, line) {
+  // papaparse leaves the quotes on a cell that has a space before them.
+  const names = cells.map((cell) => visibleText(cell).replace(/^"(.*)"$/, "$1"));
+  while (names[names.length - 1] === "") names.pop();
+  const known = names.filter((name) => LOOSE_NAMES.has(looseName(name))).length;
+  const filled = names.filter((name) => MORE_THAN_SEPARATORS.test(name)).length;
+  return { names, known, filled, line };
+}
+
 /** The line's cells under the separator that shows most of our column names. */
 function asHeader(text, line) {
   return SEPARATORS.map((separator) => {
     const [cells = []] = Papa.parse(text, { delimiter: separator, newline: "\n" }).data;
-    // papaparse leaves the quotes on a cell that has a space before them.
-    const names = cells.map((cell) => visibleText(cell).replace(/^"(.*)"$/, "$1"));
-    while (names[names.length - 1] === "") names.pop();
-    const known = names.filter((name) => LOOSE_NAMES.has(looseName(name))).length;
-    const filled = names.filter((name) => MORE_THAN_SEPARATORS.test(name)).length;
-    return { separator, names, known, filled, line };
+    return { separator, ...namesIn(cells, line) };
   }).reduce((best, reading) => (isCloser(reading, best) ? reading : best));
 }
 
@@ -45,12 +49,14 @@ function differenceOf({ names, known }) {
   return known === 0 ? expected : `${expected} but is ${names[at] ? shown(at) : "missing"}`;
 }
 
-function separatorOf(header) {
+function requireExact(header) {
   const difference = differenceOf(header);
-  if (header.names.join() === FOLLOW_UP_HEADER) throw refuse.followUpList(difference);
+  if (header.names.join().startsWith(FOLLOW_UP_HEADER)) throw refuse.followUpList(difference);
   if (difference) throw refuse.wrongHeader(header.line, difference);
-  return header.separator;
+  return header;
 }
+
+const separatorOf = (header) => requireExact(header).separator;
 
 const isChildRow = (text, { names }) =>
   LEADING_ID.test(text) ||
@@ -61,13 +67,15 @@ function isStartOfHeader({ names }) {
   return names.length > 0 && start !== whole && whole.startsWith(start);
 }
 
+const failureOf = (closest) =>
+  closest?.filled ? refuse.wrongHeader(closest.line, differenceOf(closest)) : refuse.empty();
+
 /** Looks for the header below any title lines. */
 export function createHeaderSearch() {
   let closest = null;
   const titles = { lines: 0, length: 0 };
 
-  const failure = () =>
-    closest?.filled ? refuse.wrongHeader(closest.line, differenceOf(closest)) : refuse.empty();
+  const failure = () => failureOf(closest);
 
   /** The separator if this line is the header, or null for a title. */
   function offer(text, line, hasLineEnd) {
@@ -85,6 +93,32 @@ export function createHeaderSearch() {
   }
 
   return { offer, failure };
+}
+
+/**
+ * The same for a workbook, whose other sheets may hold anything. `startSheet()` gives the function
+ * that takes each row's cells, and says whether they are the header.
+ */
+export function createSheetHeaderSearch() {
+  let closest = null;
+  return {
+    failure: () => failureOf(closest),
+    startSheet() {
+      let childLine = null;
+      return (cells, line) => {
+        if (line > MAX_TITLE_LINES && !cells.includes(HEADER[0])) return false;
+        const header = namesIn(cells, line);
+        if (isCloser(header, closest)) closest = header;
+        if (header.known < HALF_THE_COLUMNS) {
+          if (isChildRow(cells[0], header)) childLine ??= line;
+          return false;
+        }
+        requireExact(header);
+        if (childLine) throw refuse.rowBeforeHeader(childLine, HEADER[0]);
+        return true;
+      };
+    },
+  };
 }
 
 /**

@@ -1,17 +1,16 @@
 import Papa from "papaparse";
 import { DEVICE_TAG_LENGTH, MAX_IMPORT_CELL_LENGTH, MAX_TEXT_LENGTH } from "../../config/limits.js";
 import { AT, HEADER, OTHER_PREFIX } from "../../domain/columns.js";
-import { isBlank, typedText, visibleText } from "./cellText.js";
+import { isBlank, visibleText } from "./cellText.js";
 import { readText } from "./readText.js";
 import { refuse } from "./refusals.js";
 import { createRowCutter } from "./rowCutter.js";
+import { isTooLong } from "./sizes.js";
 
 // Long strings outlive quick garbage collections, so a piece is decoded and parsed in parts.
 const TEXT_BYTES = 60 * 1024;
 const LONGEST_TYPED_CELL = OTHER_PREFIX.length + MAX_TEXT_LENGTH;
 const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
-
-const isTooLong = (cell) => Array.from(typedText(cell)).length > MAX_IMPORT_CELL_LENGTH;
 
 /** The parser outlives its call, so cells left in its `data` would slow every garbage collection. */
 function parseCells(texts, delimiter) {

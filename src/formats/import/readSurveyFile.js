@@ -7,17 +7,8 @@ import { DATE_DOUBTS } from "./rejections.js";
 const PIECE_BYTES = 256 * 1024;
 const DOUBTS = new Set(Object.values(DATE_DOUBTS));
 
-/**
- * Reads `file`, `{ size, open }`, and awaits `onPiece({ rows, rejected, bytesRead })` for each piece.
- * A row is its 28 cells in our own spelling and then its line number; a rejection is
- * `{ line, child, reason, detail }`. `bytesRead` never falls, and ends at the file's size.
- *
- * Resolves `{ cutShort }`. Throws the AppError `file_refused`, possibly after some pieces.
- */
-export async function readSurveyFile(
-  file,
-  { onPiece, today, utcOffsetMinutes, pieceBytes = PIECE_BYTES },
-) {
+/** Checks the records that `read(onRecords, isLookingAhead)` hands over, from a CSV or a workbook alike. */
+export function checkPieces(read, { onPiece, today, fileDate = today, utcOffsetMinutes }) {
   let order = UNKNOWN_ORDER;
   let bytesChecked = 0;
   let bytesAhead = 0;
@@ -27,17 +18,17 @@ export async function readSurveyFile(
 
   async function lookAheadForOrder() {
     const scan = createOrderScan(today);
-    await readRecords(file, pieceBytes, (records, bytesRead) => {
+    await read((records, bytesRead) => {
       records.forEach(scan.add);
       bytesAhead = bytesRead;
       return onPiece({ rows: [], rejected: [], bytesRead: progress() });
-    });
+    }, true);
     return scan.result();
   }
 
-  return readRecords(file, pieceBytes, async (records, bytesRead) => {
+  return read(async (records, bytesRead) => {
     bytesChecked = bytesRead;
-    const check = () => checkRows(records, { today, utcOffsetMinutes, order });
+    const check = () => checkRows(records, { today, fileDate, utcOffsetMinutes, order });
     let piece = check();
     // Any date in the file can settle the order or contradict it. Our own files never ask.
     if (order === UNKNOWN_ORDER && piece.rejected.some(({ reason }) => DOUBTS.has(reason))) {
@@ -47,3 +38,13 @@ export async function readSurveyFile(
     await onPiece({ ...piece, bytesRead: progress() });
   });
 }
+
+/**
+ * Reads a CSV `file`, and awaits `onPiece({ rows, rejected, bytesRead })` for each piece. A row is
+ * its 28 cells in our own spelling and then its line number. `bytesRead` never falls, and ends at
+ * the file's size.
+ *
+ * Resolves `{ cutShort }`. Throws the AppError `file_refused`, possibly after some pieces.
+ */
+export const readSurveyFile = (file, { pieceBytes = PIECE_BYTES, ...options }) =>
+  checkPieces((onRecords) => readRecords(file, pieceBytes, onRecords), options);

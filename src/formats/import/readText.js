@@ -4,17 +4,20 @@ import { refuse } from "./refusals.js";
 
 const SIGNATURE_BYTES = 16;
 const OTHER_KINDS = [
-  [/^PK\x03\x04/, "an Excel workbook (.xlsx) or another zip file"],
-  [/^\xD0\xCF\x11\xE0/, "an Excel workbook (.xls) or another Office file"],
+  [/^\xD0\xCF\x11\xE0/, "an old Excel workbook (.xls), or one with a password"],
   [/^%PDF-/, "a PDF"],
   [/^(\x89PNG|\xFF\xD8\xFF|GIF8[79]a|RIFF[^]{4}WEBP|[^]{4}ftyp(hei|mif|avif))/, "a picture"],
 ];
 
-function decoderFor(firstBytes) {
-  if (firstBytes.length === 0) throw refuse.empty();
+export function refuseOtherKinds(firstBytes) {
   const start = isomorphicDecode(firstBytes.subarray(0, SIGNATURE_BYTES));
   const [, kind] = OTHER_KINDS.find(([signature]) => signature.test(start)) ?? [];
   if (kind) throw refuse.otherKind(kind);
+}
+
+function decoderFor(firstBytes) {
+  if (firstBytes.length === 0) throw refuse.empty();
+  refuseOtherKinds(firstBytes);
   return new TextDecoder(getBOMEncoding(firstBytes) ?? "utf-8", { fatal: true });
 }
 

@@ -6,6 +6,8 @@ export const REJECTIONS = {
   cutShort: "The file is cut short in the middle of this row.",
   tooFewCells: "The row has too few cells.",
   tooManyCells: "The row has too many cells.",
+  noChildName: "The row has no child's name.",
+  unfitAge: "The age is more than a year from what the date of birth (DOB) gives.",
   bornInFuture: "The date of birth (DOB) is in the future.",
 };
 
@@ -25,7 +27,6 @@ export const COLUMN_REJECTIONS = {
   ChildName: `The child's name ${LOST_SCRIPT}`,
   Gender: "The gender is not Male, Female or Transgender.",
   DOB: `The date of birth (DOB) ${NOT_A_DATE}`,
-  Age: "The age cannot be read as whole years.",
   Status: "The status is not Enrolled, Dropout or Never enrolled.",
   CWSN: "Special needs (CWSN) is not Yes or No.",
   SurveyedAt: `The time of the survey (SurveyedAt) ${NOT_A_DATE}`,

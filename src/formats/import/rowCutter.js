@@ -1,15 +1,10 @@
-import { TextEncoder } from "@exodus/bytes/encoding-lite.js";
 import { MAX_IMPORT_ROW_BYTES } from "../../config/limits.js";
 import { createHeaderSearch, findRepeatedHeader } from "./header.js";
 import { createQuotedRowMatcher } from "./quoting.js";
 import { refuse } from "./refusals.js";
+import { isOverLimit } from "./sizes.js";
 
 const LINE_END = /\r\n?|\n/;
-const MOST_BYTES_A_CHARACTER = 3;
-
-const isOverLimit = (text) =>
-  text.length * MOST_BYTES_A_CHARACTER > MAX_IMPORT_ROW_BYTES &&
-  new TextEncoder().encode(text).length > MAX_IMPORT_ROW_BYTES;
 
 /** Finds the next CR or LF, or the end. Without a JIT, `indexOf` is far quicker than a pattern. */
 function createLineEndFinder(text) {

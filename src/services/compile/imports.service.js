@@ -1,37 +1,16 @@
-import { findProfile } from "../../db/account/profile.js";
-import { refreshBlocks } from "../../db/compile/blocks.js";
-import {
-  findImport,
-  finishImport,
-  insertImport,
-  insertRejections,
-  listImports,
-  listReasons,
-  listRejections,
-} from "../../db/compile/imports.js";
-import { forgetPairSearch } from "../../db/compile/pairs.js";
-import { settle } from "../../db/compile/settle.js";
-import { storeRows } from "../../db/compile/storeRows.js";
-import { dropSpentDecisions, removeImport } from "../../db/compile/undo.js";
-import { AT } from "../../domain/columns.js";
-import { fileNameOf, newestFirst } from "../../formats/fileNames.js";
-import { reasonHeading, rejectionLine, reportOpening } from "../../formats/importReport.js";
-import { timestampOf, todayOf } from "../../utils/dates.js";
+import { storeExtras } from "../../db/compile/extras.js";
+import { finishImport, insertImport, nextPick } from "../../db/compile/files.js";
+import { forgetDuplicateSearch } from "../../db/compile/possibleDuplicates.js";
+import { recount } from "../../db/compile/recount.js";
+import { insertRejections } from "../../db/compile/rejections.js";
+import { removeImport } from "../../db/compile/undo.js";
+import { storeRows } from "../../db/compile/versions.js";
+import { newestFirst } from "../../formats/fileNames.js";
+import { localTime, timestampOf } from "../../utils/dates.js";
 import { createCheckpoint } from "../../utils/progress.js";
-import { formatCount } from "../../utils/text.js";
 
 // A commit writes out most pages of the ID indexes, so small files share one.
 const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
-const NAMED_SENDERS = 2;
-const REPORT_PAGE = 5000;
-
-function sendersText(names) {
-  const named = [...names].filter(Boolean);
-  const more = named.length - NAMED_SENDERS;
-  return (
-    named.slice(0, NAMED_SENDERS).join(", ") + (more > 0 ? ` and ${formatCount(more)} more` : "")
-  );
-}
 
 /** The first of these files, and as many more as may share its commit. */
 function firstBatchOf(waiting) {
@@ -39,78 +18,91 @@ function firstBatchOf(waiting) {
   return waiting.filter(({ size }, at) => (bytes += size) <= SHARED_COMMIT_BYTES || at === 0);
 }
 
-/** The files that an officer receives. */
-export function createImportService({ device: { clock, filePicker, files }, db, outbox }) {
-  async function afterRowsChanged(sql, betweenPages) {
-    await settle(sql, betweenPages);
-    await refreshBlocks(sql);
-    await forgetPairSearch(sql);
+/** Takes files in, and back out. */
+export function createImportService({ device: { clock }, db, inbox }) {
+  async function afterRowsChanged(sql, options) {
+    await recount(sql, options);
+    await forgetDuplicateSearch(sql);
   }
 
-  async function store(sql, { name, uri, size }, report) {
-    const { readSurveyFile } = await import("../../formats/import/readSurveyFile.js");
-    const seq = await insertImport(sql, { fileName: name, importedAt: timestampOf(clock) });
-    const counts = { rowCount: 0, rejected: 0 };
-    const senders = new Set();
+  async function store(sql, file, report) {
+    const record = {
+      fileName: file.name,
+      pick: file.pick,
+      importedAt: timestampOf(clock),
+      refusal: file.refusal ?? null,
+    };
+    const seq = await insertImport(sql, record);
+    if (file.refusal) return seq;
+
+    const { openSurveyFile } = await import("../../formats/import/openSurveyFile.js");
+    const { about, read } = await openSurveyFile(file, {
+      ...localTime(clock),
+      pause: () => report(0),
+    });
+    const counts = { rowCount: 0, accepted: 0, rejected: 0 };
+    const onExtras = (kind, rows) => storeExtras(sql, seq, kind, rows);
 
     async function onPiece({ rows, rejected, bytesRead }) {
-      if (rows.length > 0) await storeRows(sql, seq, rows);
-      if (rejected.length > 0) await insertRejections(sql, seq, rejected);
-      rows.forEach((row) => senders.add(row[AT.SurveyorName]));
+      if (rows.length > 0) counts.accepted += await storeRows(sql, seq, rows);
+      if (rejected.length > 0) {
+        await insertRejections(sql, seq, rejected);
+        await onExtras(
+          "rejected",
+          rejected.flatMap(({ ids }) => ids.map((id) => [id])),
+        );
+      }
       counts.rowCount += rows.length;
       counts.rejected += rejected.length;
       await report(bytesRead);
     }
-    const { cutShort } = await readSurveyFile(
-      { size, open: () => files.openReader(uri) },
-      {
-        onPiece,
-        today: todayOf(clock),
-        utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()),
-      },
-    );
-
-    await finishImport(sql, seq, { ...counts, cutShort, senders: sendersText(senders) });
-    await afterRowsChanged(sql, () => report(size));
+    const { cutShort } = await read({ onPiece, onExtras });
+    await finishImport(sql, seq, { ...counts, cutShort, about });
     return seq;
   }
 
-  /**
-   * Stores files up to the first that fails, each whole or not at all, and gives the `seq` of each.
-   * A refusal is kept too, for the officer to see and pass on.
-   */
+  /** One transaction. `stored` gathers each file's `seq`, and so shows where a failure came. */
+  const storeTogether = (batch, stored, reportOf) =>
+    db.write(async (sql) => {
+      for (const file of batch) stored.push(await store(sql, file, reportOf(file)));
+      const last = batch.at(-1);
+      await afterRowsChanged(sql, {
+        newFiles: stored.filter((_seq, at) => !batch[at].refusal),
+        checkpoint: () => reportOf(last)(last.size),
+      });
+      return stored;
+    });
+
+  /** Stores files up to the first that fails, each whole or not at all. A refusal is noted on its file. */
   async function storeBatch(batch) {
     const stored = [];
     try {
-      await db.write(async (sql) => {
-        for (const file of batch) stored.push(await store(sql, file, file.report));
-      });
-      return stored;
+      return await storeTogether(batch, stored, (file) => file.report);
     } catch (error) {
       const failedAt = Math.min(stored.length, batch.length - 1);
       // The rollback also took out the files that were done.
-      const kept = [];
-      for (const file of batch.slice(0, failedAt))
-        kept.push(await db.write((sql) => store(sql, file, () => clock.yieldToScreen())));
+      const kept =
+        failedAt > 0
+          ? await storeTogether(batch.slice(0, failedAt), [], () => clock.yieldToScreen)
+          : [];
       if (error.code !== "file_refused") throw error;
-      const refused = {
-        fileName: batch[failedAt].name,
-        importedAt: timestampOf(clock),
-        refusal: error.message,
-      };
-      return [...kept, await db.write((sql) => insertImport(sql, refused))];
+      batch[failedAt].refusal = error.message;
+      return kept;
     }
   }
 
-  /** Takes `[{ name, uri, size }]`, and gives each file's `seq` in the order that they went in. */
-  async function addFiles(picked, progress) {
-    const checkpoint = createCheckpoint(clock, progress);
+  async function storeAll(files, checkpoint) {
+    const pick = await db.read(nextPick);
     let total = 0;
-    const queue = newestFirst(picked).map((file, at) => {
+    const queue = newestFirst(files).map((file, at) => {
       const before = total;
-      const detail = `File ${at + 1} of ${picked.length}`;
       total += file.size;
-      return { ...file, report: (bytesRead) => checkpoint(before + bytesRead, total, detail) };
+      return {
+        ...file,
+        pick,
+        report: (bytesRead) =>
+          checkpoint(before + bytesRead, total, `File ${at + 1} of ${files.length}`),
+      };
     });
     const added = [];
     while (added.length < queue.length)
@@ -118,54 +110,35 @@ export function createImportService({ device: { clock, filePicker, files }, db, 
     return added;
   }
 
+  /** Takes `[{ name, uri, size }]`, and gives each file's `seq` in the order that they went in. */
+  function addFiles(files, progress) {
+    const checkpoint = createCheckpoint(clock, progress);
+    return inbox.withUnpacked(
+      files,
+      () => checkpoint(0, 1, "Unpacking"),
+      (found) => storeAll(found, checkpoint),
+    );
+  }
+
   return {
     addFiles,
-    pick: () => filePicker.pick({ multiple: true }),
+    pick: () => inbox.pick({ multiple: true }),
 
-    /** The picker's copies are plain text, so they go at once. The sweep takes any that will not. */
     addPicked: (picked, progress) =>
-      addFiles(picked, progress).finally(() =>
-        Promise.allSettled(picked.map(({ uri }) => files.remove(uri))),
-      ),
+      inbox
+        .withCopies(
+          picked,
+          { pause: createCheckpoint(clock, { signal: progress?.signal }) },
+          (copies) => addFiles(copies, progress),
+        )
+        .finally(() => inbox.release(picked)),
 
     undo: (seq, progress) =>
       db.write(async (sql) => {
         const checkpoint = createCheckpoint(clock, progress);
         await checkpoint(0);
         await removeImport(sql, seq, checkpoint);
-        await afterRowsChanged(sql, () => checkpoint(1, 1));
-        await dropSpentDecisions(sql, seq);
-      }),
-
-    list: (page, fromSeq) => db.read((sql) => listImports(sql, page, fromSeq ?? 0)),
-    rejections: (page, ofReason) => db.read((sql) => listRejections(sql, page, ofReason)),
-
-    get: (seq) =>
-      db.read(async (sql) => {
-        const file = await findImport(sql, seq);
-        return file && { ...file, reasons: await listReasons(sql, seq) };
-      }),
-
-    /** A file's result as a text file, to send back to its surveyor. */
-    writeResult: (seq, progress) =>
-      db.read(async (sql) => {
-        const checkpoint = createCheckpoint(clock, progress);
-        const fileName = fileNameOf("result", await findProfile(sql), timestampOf(clock), "txt");
-        return outbox.write(fileName, async (append) => {
-          await append(reportOpening(await findImport(sql, seq)));
-          for (const group of await listReasons(sql, seq)) {
-            await append(reasonHeading(group));
-            for (let offset = 0; offset < group.count; offset += REPORT_PAGE) {
-              await checkpoint(offset, group.count);
-              const page = await listRejections(
-                sql,
-                { offset, limit: REPORT_PAGE },
-                { seq, ...group },
-              );
-              await append(page.map((rejection) => `${rejectionLine(rejection)}\r\n`).join(""));
-            }
-          }
-        });
+        await afterRowsChanged(sql, { checkpoint: () => checkpoint(1, 1) });
       }),
   };
 }

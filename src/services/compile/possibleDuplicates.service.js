@@ -2,17 +2,31 @@ import { COMPILED_ROWS } from "../../db/compile/compiledRows.js";
 import {
   countOpenPairs,
   insertPairs,
-  listLookalikeKeys,
   listPairs,
-  loadLookalikes,
-  markPairsSearched,
-} from "../../db/compile/pairs.js";
+  listVillageRowKeys,
+  loadForMatching,
+  markSearched,
+} from "../../db/compile/possibleDuplicates.js";
 import { grandTotals } from "../../db/output/selection.js";
-import { createCheckpoint } from "../../utils/progress.js";
+import { alikePlacePairs } from "../../domain/matching/alikePlaces.js";
+import { findPossibleDuplicates } from "../../domain/matching/possibleDuplicates.js";
+import { groupBy } from "../../utils/groupBy.js";
+import { linkedGroups } from "../../utils/linkedGroups.js";
+import { createCheckpoint, inSteps } from "../../utils/progress.js";
+import { sumBy } from "../../utils/sum.js";
 
-const GROUPS_AT_A_TIME = 500;
 // A block is searched in passing. A district takes long enough that the officer should ask for it.
 const SEARCHED_UNASKED = 50_000;
+
+/** The row keys of each village together with those of the villages whose names are like it. */
+const alikeVillages = (villages) =>
+  [...groupBy(villages, ({ blockKey }) => blockKey).values()].flatMap((inBlock) => {
+    const places = [...groupBy(inBlock, ({ village }) => village).values()];
+    return linkedGroups(
+      places,
+      alikePlacePairs(places, ([{ village }]) => village),
+    ).map((group) => group.flat());
+  });
 
 /** Children who were probably recorded twice. Nothing here changes a count. */
 export function createPossibleDuplicateService({ device: { clock }, db }) {
@@ -21,24 +35,33 @@ export function createPossibleDuplicateService({ device: { clock }, db }) {
       if ((await countOpenPairs(sql)) !== null) return;
       const checkpoint = createCheckpoint(clock, progress);
       await checkpoint(0);
-      const { findPossibleDuplicates } =
-        await import("../../domain/matching/possibleDuplicates.js");
-      const keys = await listLookalikeKeys(sql);
-      for (let done = 0; done < keys.length; done += GROUPS_AT_A_TIME) {
-        await checkpoint(done, keys.length);
-        const groups = await loadLookalikes(sql, keys.slice(done, done + GROUPS_AT_A_TIME));
-        const pairs = groups.flatMap((group) => findPossibleDuplicates(group));
-        await insertPairs(
+      const villages = await listVillageRowKeys(sql);
+      const total = sumBy(villages, ({ children }) => children);
+      let done = 0;
+      for (const group of alikeVillages(villages)) {
+        const children = await loadForMatching(
           sql,
-          pairs.map((pair) => pair.map(({ childId }) => childId)),
+          group.flatMap(({ keys }) => JSON.parse(keys)),
         );
+        for (const ofGender of groupBy(children, ({ gender }) => gender).values()) {
+          const pairs = await inSteps(findPossibleDuplicates(ofGender), (share) =>
+            checkpoint(done + share * ofGender.length, total),
+          );
+          if (pairs.length > 0)
+            await insertPairs(
+              sql,
+              pairs.map((pair) => pair.map(({ childId }) => childId)),
+            );
+          done += ofGender.length;
+        }
+        await checkpoint(done, total);
       }
-      await markPairsSearched(sql);
+      await markSearched(sql);
     });
 
   return {
     search,
-    list: (page, isDecided) => db.read((sql) => listPairs(sql, page, Boolean(isDecided))),
+    list: (page) => db.read((sql) => listPairs(sql, page)),
 
     /** Null where a search is still to be asked for. */
     async openCount() {

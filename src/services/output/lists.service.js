@@ -14,14 +14,14 @@ export function createListService({ db, rowFiles }) {
   const over = (filter, read) =>
     db.read(async (sql) => read(sql, await filterSelection(sql, filter)));
 
-  const namesIn = (column) => (filter) =>
-    over(filter, (sql, selection) => listNames(sql, selection, column));
+  const namesIn = (column, key) => (filter) =>
+    over(filter, (sql, selection) => listNames(sql, selection, column, key));
 
   return {
     page: (page, filter) => over(filter, (sql, selection) => listRows(sql, page, selection)),
     count: (filter) => over(filter, countRows),
-    villages: namesIn("village"),
-    surveyors: namesIn("surveyor_name"),
+    villages: namesIn("village", "village_key"),
+    surveyors: namesIn("surveyor_name", "surveyor_key"),
     child: (childId) => db.read(async (sql) => findRow(sql, await sourceOf(sql), childId)),
 
     /** Logs nothing and locks nothing. */

@@ -1,4 +1,4 @@
-import { findHousehold, findNumberHolder, firstFreeNumber } from "../../db/survey/households.js";
+import { findHousehold, findNumberOwner, firstFreeNumber } from "../../db/survey/households.js";
 import { listUnfinished } from "../../db/survey/unfinishedChildren.js";
 import { numberClashText, numbersBeside } from "../../domain/householdNumbers.js";
 import { AppError } from "../../utils/errors.js";
@@ -14,7 +14,7 @@ export async function findEditable(sql, id) {
 
 /** Who else in the household's block has `number`, and a free one to use. Null if nobody has. */
 export async function findNumberClash(sql, household, number) {
-  const owner = number !== "" && (await findNumberHolder(sql, household, number));
+  const owner = number !== "" && (await findNumberOwner(sql, household, number));
   if (!owner) return null;
   const freeNumber = await firstFreeNumber(sql, household, numbersBeside(number));
   return { freeNumber, message: numberClashText(owner, freeNumber) };

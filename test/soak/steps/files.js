@@ -67,7 +67,7 @@ export const FILE_STEPS = {
 
   async undo({ model: { data }, phone, random }) {
     if (data?.role !== "officer" || data.imports.length === 0) return null;
-    const { seq, fileName } = random.pick(await phone.services.imports.list(EVERY_ROW));
+    const { seq, fileName } = random.pick(await phone.services.receivedFiles.list());
     return {
       run: ({ imports }) => imports.undo(seq),
       apply: (model) =>

@@ -1,3 +1,5 @@
+import { missingFileError } from "../../../src/device/errors.js";
+
 const documentsDir = "file:///documents/";
 const cacheDir = "file:///cache/";
 
@@ -38,6 +40,14 @@ export function createDisk(shelf) {
     return { name: nameOf(uri), uri, isFolder: isFolder(uri), modifiedAt };
   }
 
+  // As on Android, another app's file can be copied but not opened.
+  const outside = new Map();
+  function offer(file) {
+    const uri = `content://browser/${outside.size}`;
+    outside.set(uri, file);
+    return { name: file.name, uri, size: file.size };
+  }
+
   const files = {
     documentsDir,
     cacheDir,
@@ -57,6 +67,14 @@ export function createDisk(shelf) {
       for (const uri of remove) put[to + uri.slice(from.length)] = await entryAt(uri);
       await shelf.update({ remove, put });
     },
+    async copy(from, to) {
+      await checkFree(to);
+      if (outside.has(from))
+        return write(to, new Uint8Array(await outside.get(from).arrayBuffer()));
+      if (!(await exists(from))) throw missingFileError();
+      return write(to, await read(from));
+    },
+    release: async (uri) => void (uri.startsWith(cacheDir) && (await files.remove(uri))),
     remove: async (uri) => shelf.update({ remove: await withContents(uri) }),
     async openWriter(uri) {
       await checkFree(uri);
@@ -70,14 +88,13 @@ export function createDisk(shelf) {
         close: async () => write(uri, new Uint8Array(await new Blob(pieces).arrayBuffer())),
       };
     },
-    async openReader(uri) {
+    async openReader(uri, offset = 0) {
       const bytes = await read(uri);
-      let offset = 0;
       return {
         read: async (maxBytes) => bytes.slice(offset, (offset += maxBytes)),
         close: async () => {},
       };
     },
   };
-  return { files, exists, read, write };
+  return { files, exists, read, write, offer };
 }

@@ -44,7 +44,7 @@ export async function createBrowserDevice() {
     settings: keyValueOn(shelves.settings),
     files: disk.files,
     sharing: createSharing(disk),
-    filePicker: createFilePicker(disk.files),
+    filePicker: createFilePicker(disk),
     datePicker,
     printer: createPrinter(disk.files),
     crypto,

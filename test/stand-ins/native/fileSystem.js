@@ -36,12 +36,23 @@ class FileSystemFile extends NativePath {
   create() {
     fs.writeFileSync(this.path, "", { flag: "wx" });
   }
+  async copy(to) {
+    fs.copyFileSync(
+      this.path,
+      to.stats?.isDirectory() ? `${to.path}/${this.name}` : to.path,
+      fs.constants.COPYFILE_EXCL,
+    );
+  }
+
   open(mode) {
     const handle = fs.openSync(this.path, mode === "r" ? "r" : "a+");
     return {
+      offset: 0,
       readBytes(length) {
         const bytes = new Uint8Array(length);
-        return bytes.slice(0, fs.readSync(handle, bytes));
+        const count = fs.readSync(handle, bytes, { position: this.offset });
+        this.offset += count;
+        return bytes.slice(0, count);
       },
       writeBytes(bytes) {
         if (!ArrayBuffer.isView(bytes)) throw new TypeError("Cannot convert to a ByteArray");

@@ -1,6 +1,6 @@
 import { Buffer } from "node:buffer";
 import fs from "node:fs";
-import { storageError, translatingErrors } from "../../../src/device/errors.js";
+import { missingFileError, storageError, translatingErrors } from "../../../src/device/errors.js";
 
 function describeEntry(folderUri, name) {
   const stats = fs.statSync(folderUri + name);
@@ -9,12 +9,14 @@ function describeEntry(folderUri, name) {
   return { name, uri, isFolder, modifiedAt: Math.round(stats.mtimeMs) };
 }
 
-function openReader(uri) {
+function openReader(uri, offset = 0) {
   const handle = fs.openSync(uri, "r");
   return translatingErrors(storageError, {
     read(maxBytes) {
       const bytes = new Uint8Array(maxBytes);
-      return bytes.subarray(0, fs.readSync(handle, bytes));
+      const length = fs.readSync(handle, bytes, { position: offset });
+      offset += length;
+      return bytes.subarray(0, length);
     },
     close: () => fs.closeSync(handle),
   });
@@ -43,6 +45,11 @@ export function createFiles(folder, clock) {
       if (fs.existsSync(to)) throw new Error("Destination already exists");
       fs.renameSync(from, to);
     },
+    copy(from, to) {
+      if (!fs.existsSync(from)) throw missingFileError();
+      fs.copyFileSync(from, to, fs.constants.COPYFILE_EXCL);
+    },
+    release: (uri) => void (uri.startsWith(cacheDir) && fs.rmSync(uri, { force: true })),
     remove: (uri) => fs.rmSync(uri, { recursive: true, force: true }),
     openWriter(uri) {
       const handle = fs.openSync(uri, "wx");

@@ -1,6 +1,5 @@
 import fs from "node:fs";
 import { csvOf } from "../../../dev/sample/rows.js";
-import { EVERY_ROW } from "../../../src/config/limits.js";
 import { injectFaults } from "../../stand-ins/faults.js";
 import { cancellingAt, day, DRAFT, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
 
@@ -105,7 +104,7 @@ describe("whole or not at all", () => {
       { fileName: "4.csv", accepted: 1 },
       { fileName: "5.csv", refusal: expect.stringContaining("empty") },
     ]);
-    expect(await officer.imports.list(EVERY_ROW)).toHaveLength(5);
+    expect(await officer.receivedFiles.list()).toHaveLength(5);
     expect(await officer.countedIds()).toEqual(["a", "b", "c"]);
   });
 
@@ -124,7 +123,7 @@ describe("whole or not at all", () => {
     ];
     await expect(officer.pick(files, cancellingAt(3))).rejects.toMatchObject({ code: "cancelled" });
     expect(await officer.countedIds()).toEqual(["a"]);
-    expect(await officer.imports.list(EVERY_ROW)).toMatchObject([{ fileName: "1.csv" }]);
+    expect(await officer.receivedFiles.list()).toMatchObject([{ fileName: "1.csv" }]);
     const { list, cacheDir } = officer.device.files;
     expect(await list(`${cacheDir}DocumentPicker/`)).toEqual([]);
   });
@@ -158,7 +157,7 @@ test("progress never falls, and ends at the size of all the files", async () => 
 
 describe("a file's result", () => {
   const textOf = async ({ seq }) =>
-    fs.readFileSync((await officer.imports.writeResult(seq)).uri, "utf8");
+    fs.readFileSync((await officer.receivedFiles.writeResult(seq)).uri, "utf8");
 
   test("thousands of rejections are grouped by reason, and paged across pieces", async () => {
     const rows = Array.from({ length: 4000 }, (_, at) =>
@@ -166,7 +165,7 @@ describe("a file's result", () => {
     );
     const { seq, rejected, reasons } = await officer.receive(rows);
     expect([rejected, ...reasons.map(({ count }) => count)]).toEqual([4000, 3000, 1000]);
-    const page = await officer.imports.rejections(
+    const page = await officer.receivedFiles.rejections(
       { offset: 300, limit: 600 },
       { seq, ...reasons[1] },
     );

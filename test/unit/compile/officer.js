@@ -68,7 +68,7 @@ export async function newOfficer(options) {
       counted: await counted(),
       overview: await compile.overview(),
       merges: await compile.merges(),
-      files: unnumbered(await imports.list(EVERY_ROW)),
+      files: unnumbered(await receivedFiles.list()),
       changes: unnumbered(await decisions.changes(EVERY_ROW)),
       gone: unnumbered(await decisions.gone(EVERY_ROW)),
       leftOut: await decisions.leftOut(EVERY_ROW),

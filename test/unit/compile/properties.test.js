@@ -1,5 +1,4 @@
 import { createRandom } from "../../../dev/sample/random.js";
-import { EVERY_ROW } from "../../../src/config/limits.js";
 import { settle } from "../../../src/db/compile/settle.js";
 import { unsettleHouseholds } from "../../../src/db/compile/visits.js";
 import { AT } from "../../../src/domain/columns.js";
@@ -20,7 +19,7 @@ async function live(seed, check) {
     await officer.receive(rows, name);
     await check?.(officer, files);
     while (random.chance(65)) {
-      const received = await officer.imports.list(EVERY_ROW);
+      const received = await officer.receivedFiles.list();
       if (received.length > 2 && random.chance(25))
         await officer.imports.undo(random.pick(received).seq);
       else await decideSomething(random, officer);

@@ -1,4 +1,3 @@
-import { EVERY_ROW } from "../../../src/config/limits.js";
 import { COLUMNS } from "../../../src/domain/columns.js";
 import { cancellingAt, day, DROPOUT, newOfficer, row, sampleRows } from "./officer.js";
 
@@ -15,7 +14,7 @@ test("a child that another file also brought stays, as that file had it", async 
     { ChildID: "a" },
     { ChildID: "b", Status: "Dropout" },
   ]);
-  expect(await officer.imports.list(EVERY_ROW)).toMatchObject([
+  expect(await officer.receivedFiles.list()).toMatchObject([
     { accepted: 2, duplicates: 0, changed: 0 },
   ]);
 });
@@ -45,7 +44,10 @@ test("a long file that repeats itself is handed on, then taken back to nothing",
   const first = await officer.receive([...rows, ...rows]);
   const second = await officer.receive(rows.slice(100).reverse());
   await officer.imports.undo(first.seq);
-  expect(await officer.imports.get(second.seq)).toMatchObject({ accepted: 2100, duplicates: 0 });
+  expect(await officer.receivedFiles.get(second.seq)).toMatchObject({
+    accepted: 2100,
+    duplicates: 0,
+  });
   expect((await officer.totals()).children).toBe(2100);
   await officer.imports.undo(second.seq);
   expect(await officer.everythingShown()).toEqual(empty);
@@ -56,7 +58,7 @@ test("a cancelled undo takes nothing back", async () => {
   await expect(officer.imports.undo(file.seq, cancellingAt(3))).rejects.toMatchObject({
     code: "cancelled",
   });
-  expect(await officer.imports.get(file.seq)).toEqual(file);
+  expect(await officer.receivedFiles.get(file.seq)).toEqual(file);
   expect((await officer.totals()).children).toBe(2200);
 });
 
@@ -65,7 +67,7 @@ test("a second undo of one file never reaches the next import", async () => {
   await officer.imports.undo(seq);
   await officer.receive([row("b")]);
   await officer.imports.undo(seq);
-  expect([await officer.imports.get(seq), await officer.countedIds()]).toEqual([null, ["b"]]);
+  expect([await officer.receivedFiles.get(seq), await officer.countedIds()]).toEqual([null, ["b"]]);
 });
 
 test("a version that its own file replaced far below stands again once handed on", async () => {

@@ -1,7 +1,7 @@
 import { Buffer } from "node:buffer";
 import { gunzipSync } from "node:zlib";
 import { createRandom } from "../../../dev/sample/random.js";
-import { createZip } from "../../../src/formats/export/zip.js";
+import { createZip } from "../../../src/formats/zip/createZip.js";
 
 const GZIP_HEADER = Buffer.from("1f8b0800000000000003", "hex");
 

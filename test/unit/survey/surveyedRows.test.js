@@ -1,7 +1,7 @@
 import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { rowsOf } from "../../../dev/sample/rows.js";
 import { storeHouseholds } from "../../../dev/sample/store.js";
-import { ROW_FIELDS } from "../../../src/db/output/rowSource.js";
+import { ROW_FIELDS } from "../../../src/db/core/rowFields.js";
 import { SURVEYED_ROWS } from "../../../src/db/survey/surveyedRows.js";
 import { phoneOf } from "../../support/phone.js";
 

@@ -1,0 +1,99 @@
+import { rankFiles } from "../../domain/compile/files.js";
+import { groupBy } from "../../utils/groupBy.js";
+import { IN_OPEN_SURVEY, insertInSurvey } from "../core/openSurvey.js";
+import { fieldsSql, firstValue, jsonRows, listed, updateRecords } from "../core/sql.js";
+import { versionsIn } from "./marks.js";
+
+const NO_ROWS = { rowTags: [], surveyors: [], blocks: [], firstSurveyed: null, lastSurveyed: null };
+
+/** Notes what a file's rows say about the file, for the rules of src/domain/compile/files.js. */
+export const noteRowFacts = (sql, $import) =>
+  sql.run(
+    `UPDATE imports SET row_facts = (
+      SELECT json_object(
+        'rowTags', json(tags), 'surveyors', json(surveyors), 'zone', zone,
+        'firstSurveyed', earliest * 1000, 'lastSurveyed', latest * 1000,
+        'blocks', (SELECT json_group_array(DISTINCT json_object('district', district, 'block', block))
+          FROM places WHERE seq IN ${listed("place_seqs")}))
+      FROM (
+        SELECT json_group_array(DISTINCT device_tag) AS tags, json_group_array(DISTINCT surveyor_name) AS surveyors,
+          json_group_array(DISTINCT place) AS place_seqs, substr(max(surveyed_at), 20) AS zone,
+          min(unixepoch(surveyed_at)) AS earliest, max(unixepoch(surveyed_at)) AS latest
+        FROM ${versionsIn("$import")}))
+    WHERE seq = $import`,
+    { $import },
+  );
+
+const FIELDS = fieldsSql([
+  "seq",
+  "pick",
+  "fileName",
+  "importedAt",
+  "rowCount",
+  "accepted",
+  "rejected",
+  "cutShort",
+  "refusal",
+  "about",
+  "rowFacts",
+]);
+
+/** Every file of the survey, refused ones too, in order of arrival. */
+export async function listFiles(sql) {
+  const files = await sql.all(`SELECT ${FIELDS} FROM imports WHERE ${IN_OPEN_SURVEY} ORDER BY seq`);
+  return files.map(({ about, rowFacts, ...file }) => ({
+    ...file,
+    ...(JSON.parse(rowFacts) ?? NO_ROWS),
+    about: JSON.parse(about),
+  }));
+}
+
+/** The files that went in, as `rankFiles` gives them. */
+export async function loadReceived(sql) {
+  const files = rankFiles((await listFiles(sql)).filter(({ refusal }) => !refusal));
+  return {
+    files,
+    filesBySeq: new Map(files.map((file) => [file.seq, file])),
+    filesBySender: groupBy(files, ({ sender }) => sender),
+  };
+}
+
+/** Gives each file `repeats`: its sender's earlier files with which it shares a household. */
+export async function addRepeats(sql, { files, filesBySender }) {
+  const pairs = files
+    .filter(({ about }) => !about)
+    .flatMap(({ seq, sender, rank }) =>
+      filesBySender
+        .get(sender)
+        .filter((other) => other.rank < rank)
+        .map((earlier) => [seq, earlier.seq]),
+    );
+  await sql.run(
+    `INSERT INTO overlaps SELECT later, earlier, EXISTS (
+      SELECT 1 FROM ${versionsIn("pair.later")} CROSS JOIN versions other USING (household_id, survey)
+      CROSS JOIN copies ON version_seq = other.seq AND import_seq = pair.earlier)
+    FROM (${jsonRows("?", ["later", "earlier"])} EXCEPT SELECT later, earlier FROM overlaps) pair`,
+    [JSON.stringify(pairs)],
+  );
+  const shared = groupBy(
+    await sql.all("SELECT later, earlier FROM overlaps WHERE share_household"),
+    ({ later }) => later,
+  );
+  for (const file of files)
+    file.repeats = (shared.get(file.seq) ?? []).map(({ earlier }) => earlier);
+}
+
+export const nextPick = (sql) => firstValue(sql, "SELECT ifnull(max(pick), 0) + 1 FROM imports");
+
+export const insertImport = async (sql, file) =>
+  (await insertInSurvey(sql, "imports", file)).lastInsertRowId;
+
+export async function finishImport(sql, seq, { about, ...counts }) {
+  await updateRecords(sql, "imports", [
+    { seq, ...counts, about: about ? JSON.stringify(about) : null },
+  ]);
+  await noteRowFacts(sql, seq);
+}
+
+export const countFiles = (sql) =>
+  firstValue(sql, `SELECT count(*) FROM imports WHERE ${IN_OPEN_SURVEY}`);

@@ -1,0 +1,29 @@
+import { findProfile } from "../../db/account/profile.js";
+import { listReceivedVillages } from "../../db/compile/places.js";
+import { areaOf } from "../../domain/areas.js";
+import { gatherPlaces, likelyMerges } from "../../domain/compile/likelyMerges.js";
+import { blockKeyOf, villageIdOf } from "../../domain/places.js";
+
+const namesOf = ({ district, block, village }) => JSON.stringify({ district, block, village });
+
+async function listPlaces(sql) {
+  const { districtName: district, blockName: block } = areaOf(await findProfile(sql));
+  const received = await listReceivedVillages(sql);
+  const asBlock = ({ village: _village, ...place }) => place;
+  const places = {
+    blocks: gatherPlaces(received.map(asBlock), block ? [{ district, block }] : [], blockKeyOf),
+    villages: gatherPlaces(received, [], villageIdOf),
+  };
+  return { ...places, likely: likelyMerges(places) };
+}
+
+/** The blocks and villages that the officer's children are counted in. */
+export function createPlaceService({ db, decisions }) {
+  return {
+    list: () => db.read(listPlaces),
+
+    /** Two blocks, or two villages of one block. */
+    merge: (from, into) =>
+      decisions.record({ kind: "merge", subject: namesOf(from), other: namesOf(into) }),
+  };
+}

@@ -1,0 +1,1 @@
+export const sumBy = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
