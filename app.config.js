@@ -18,6 +18,18 @@ const BLOCKED_PERMISSIONS = [
   "WRITE_EXTERNAL_STORAGE",
 ];
 
+// Apps label a CSV in many ways. text/plain is left out: expo-sharing drops such a file.
+const RECEIVED_TYPES = [
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  "application/vnd.ms-excel",
+  "application/zip",
+  "application/x-zip-compressed",
+  "application/octet-stream",
+  "application/csv",
+  "text/csv",
+  "text/comma-separated-values",
+];
+
 /** 1.2.3 is 1002003, so that a later version always installs over an earlier one. */
 const buildNumberOf = (version) =>
   version.split(".", 3).reduce((number, part) => number * 1000 + parseInt(part, 10), 0);
@@ -44,6 +56,13 @@ export default function appConfig({ projectRoot }) {
       versionCode: buildNumberOf(version),
       allowBackup: false,
       blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
+      intentFilters: [
+        {
+          action: "VIEW",
+          category: ["DEFAULT"],
+          data: RECEIVED_TYPES.map((mimeType) => ({ scheme: "content", mimeType })),
+        },
+      ],
       adaptiveIcon: {
         backgroundColor: COLORS.primary,
         foregroundImage: "./assets/android-icon-foreground.png",
@@ -53,6 +72,21 @@ export default function appConfig({ projectRoot }) {
     plugins: [
       ["expo-router", { sitemap: false }],
       ["expo-sqlite", { useSQLCipher: true }],
+      [
+        "expo-sharing",
+        {
+          android: {
+            enabled: true,
+            singleShareMimeTypes: RECEIVED_TYPES,
+            multipleShareMimeTypes: RECEIVED_TYPES,
+          },
+          ios: {
+            enabled: true,
+            appGroupId: `group.${APP_ID}`,
+            activationRule: { supportsFileWithMaxCount: 200 },
+          },
+        },
+      ],
       // From Android 12, allowBackup does not stop a transfer to a new phone. This plugin's rules
       // do: they leave out all files and the keystore's entries.
       ["expo-secure-store", { configureAndroidBackup: true, faceIDPermission: false }],

@@ -15,7 +15,7 @@ const PLAIN_NODE = LAYERS.slice(2).flat();
 
 const DEVICE_MODULES = {
   regex:
-    "^(expo-(sqlite|secure-store|crypto|file-system|sharing|document-picker|print|haptics|screen-capture)" +
+    "^(expo-(sqlite|secure-store|crypto|file-system|sharing|document-picker|print|haptics|screen-capture|keep-awake)" +
     "|@react-native-async-storage|@react-native-community/datetimepicker)",
   message: "Reach the phone through the device that is handed in.",
 };

@@ -7,10 +7,6 @@ export const EXPORT_SCOPES = defineCodeList([
 ]);
 
 export const EXPORT_FORMATS = defineCodeList([
-  ["csv", "CSV", { hint: "For your officer's app" }],
-  [
-    "xlsx",
-    "Excel (xlsx)",
-    { hint: "For reading in a spreadsheet. An officer's app cannot import it" },
-  ],
+  ["xlsx", "Excel (xlsx)", { hint: "For your officer's app. It carries everything" }],
+  ["csv", "CSV", { hint: "The 28 columns alone" }],
 ]);

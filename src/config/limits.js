@@ -17,7 +17,19 @@ export const ATTEMPTS_BEFORE_LOCKOUT = 5;
 export const LOCKOUT_MS = 60_000;
 export const LOCK_AFTER_BACKGROUND_MS = 5 * 60_000;
 
-export const BACKUP_REMINDER_DAYS = 3;
+export const EXPORT_REMINDER_DAYS = 3;
+export const BACKUP_REMINDER_DAYS = 7;
+export const QUIET_AFTER_DAYS = 7;
+export const FOLLOW_UP_AFTER_DAYS = 30;
+/** Records further apart than this are taken to be of different surveys. */
+export const SURVEY_GAP_DAYS = 183;
+export const EARLIEST_PHONE_DATE = "2025-01-01";
+export const RECOVERY_CODE_LENGTH = 20;
+export const MAX_PLAN_ROWS = 20_000;
+export const MAX_PLAN_BYTES = 5 * MB;
+export const MAX_LOADED_CHILDREN = 10_000;
+/** A rate of fewer children is shown with its count, and never ranked. */
+export const FEWEST_FOR_A_RATE = 20;
 export const LOW_STORAGE_BYTES = 20 * MB;
 export const WORKSHEET_ROWS = 1_048_576;
 

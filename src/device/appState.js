@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from "expo-screen-capture";
 import { AppState, Platform } from "react-native";
 
@@ -15,6 +16,8 @@ export const appState = {
     });
     return () => subscription.remove();
   },
+
+  keepAwake: (isOn) => (isOn ? activateKeepAwakeAsync : deactivateKeepAwake)("job"),
 
   // Android's flag goes with its window, and the library ignores a key that it has seen before.
   hideFromSwitcher: () =>

@@ -13,6 +13,13 @@ export const unreadableError = (cause) =>
 export const missingFileError = () =>
   new AppError("missing_file", "This file is no longer there. Choose it again.");
 
+export const nameTakenError = (cause) =>
+  new AppError(
+    "name_taken",
+    "That folder already has a file of this name. Choose another folder.",
+    { cause },
+  );
+
 export const noCipherError = () =>
   new AppError("no_cipher", "This copy of Dehleez cannot encrypt, so it stores nothing.");
 

@@ -9,6 +9,7 @@ import { haptics } from "./haptics.js";
 import { printer } from "./printer.js";
 import { secrets } from "./secrets.js";
 import { settings } from "./settings.js";
+import { createSharedFiles } from "./sharedFiles.js";
 import { sharing } from "./sharing.js";
 
 export const createPhoneDevice = () => ({
@@ -18,6 +19,7 @@ export const createPhoneDevice = () => ({
   files,
   sharing,
   filePicker,
+  sharedFiles: createSharedFiles(),
   datePicker,
   printer,
   crypto,

@@ -1,8 +1,11 @@
 import { Orientation, printAsync, printToFileAsync } from "expo-print";
 import { storageCalls } from "./storageCalls.js";
 
-// In points. The library's own default is US Letter.
-const a4 = (landscape) => (landscape ? { width: 842, height: 595 } : { width: 595, height: 842 });
+// In points. The library's own default is US Letter, scaled on Android by the phone's font size.
+const a4 = (landscape) => ({
+  textZoom: 100,
+  ...(landscape ? { width: 842, height: 595 } : { width: 595, height: 842 }),
+});
 
 export const printer = storageCalls({
   async toPdf(html, { landscape } = {}) {

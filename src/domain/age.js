@@ -1,8 +1,12 @@
+import { MAX_CHILD_AGE } from "../config/limits.js";
 import { yearOf } from "../utils/dates.js";
 
 /** Whole years. A child born on 29 February gains a year on 1 March. */
 export const ageOn = (dob, day) =>
   yearOf(day) - yearOf(dob) - (day.slice(5, 10) < dob.slice(5) ? 1 : 0);
+
+/** A child accepted at 18 who has since turned 19 keeps 18. */
+export const recordedAge = (dob, today) => Math.min(MAX_CHILD_AGE, ageOn(dob, today));
 
 /**
  * The age to store for an imported row, or null where the `stated` one is over a year out. A draft

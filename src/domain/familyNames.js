@@ -1,3 +1,5 @@
+import { foldName } from "./names.js";
+
 // A woman's title, which stands where a family name would.
 const NOT_HANDED_DOWN =
   /^(devi|kumari|bai|bibi|begum|khatun|khatoon|देवी|कुमारी|बाई|बेगम|खातून|দেবী|বিবি|বেগম|খাতুন)$/i;
@@ -11,4 +13,4 @@ export const familyNameOf = (headName) =>
 
 /** The head is one parent at most. */
 export const isHeadAParent = (headName, { motherName, fatherName }) =>
-  motherName === headName || fatherName === headName;
+  [motherName, fatherName].map(foldName).includes(foldName(headName));

@@ -18,13 +18,27 @@ export function numbersAfter(number) {
 }
 
 /** What a second household at the same door could be called: 12A, 12B, and then the next doors. */
-export function numbersBeside(number) {
+function numbersBeside(number) {
   const door = number.replace(/(\d)[a-z]$/i, "$1");
   return [...LETTERS.map((letter) => door + letter).filter(fits), ...numbersAfter(number)];
 }
 
+/** Free numbers to try: 12A in the owner's village, or with the village's initial in another. */
+export function numbersInstead(number, village, ownerVillage) {
+  const [initial = ""] = /^\p{L}/u.exec(village) ?? [];
+  const isElsewhere = initial !== "" && foldName(village) !== foldName(ownerVillage);
+  return [
+    ...(isElsewhere ? [initial.toUpperCase() + number].filter(fits) : []),
+    ...numbersBeside(number),
+  ];
+}
+
 export function numberClashText(owner, freeNumber) {
-  const whose = [owner.headName || "a draft with no name", owner.village]
+  const whose = [
+    owner.headName || "a draft with no name",
+    owner.village,
+    owner.isToConfirm && "still to confirm",
+  ]
     .filter(Boolean)
     .join(", ");
   const advice = freeNumber ? `${freeNumber} is free` : "Use another number";

@@ -25,6 +25,7 @@ const ROWS = [
   ["block", "Block", text],
   ["tag", "Device tag", { ...text, read: (cell) => tags.read(cell)[0] }],
   ["earlierTags", "Earlier device tags", tags],
+  ["nameInPlan", "Name in the plan", text],
   ["number", "Export number", number],
   ["madeAt", "Exported at", { ...text, read: (cell, readTime) => readTime(cell) || undefined }],
   ["scope", "Scope", text],

@@ -1,7 +1,7 @@
 import { refuseOtherKinds } from "./import/readText.js";
 import { refuse } from "./import/refusals.js";
 import { readBytes } from "./readBytes.js";
-import { listEntries } from "./zip/directory.js";
+import { readDirectory } from "./zip/directory.js";
 
 const ZIP_STARTS = ["80,75,3,4", "80,75,5,6"];
 const OTHER_DOCUMENT = /^(\[Content_Types\]\.xml|META-INF\/manifest\.xml|AndroidManifest\.xml)$/;
@@ -24,7 +24,7 @@ export async function formatOf(file) {
   if (file.size === 0) throw refuse.empty();
   const start = await readBytes(file, 0, SAMPLE_BYTES);
   if (ZIP_STARTS.includes(start.subarray(0, 4).join())) {
-    const entries = await listEntries(file);
+    const entries = await readDirectory(file);
     return { format: kindOfZip(entries), entries };
   }
   refuseOtherKinds(start);

@@ -1,5 +1,5 @@
 import { markup } from "./markup.js";
-import { CELL_PADDING, roomOn, RULE, TEXT } from "./styles.js";
+import { CELL_PADDING, roomOn, RULE, TEXT, TITLE_HEIGHT } from "./styles.js";
 import { linesOf, tableOf, widthsOf } from "./table.js";
 import { countLines } from "./textLines.js";
 
@@ -35,16 +35,41 @@ function fill(items, room) {
 }
 
 /**
- * One table for each sheet, with no group cut in two if it can be helped. The pages are cut here
- * because iOS repeats no table heading by itself. A sheet that is misjudged runs on, and loses nothing.
+ * The body of each sheet for `sections` of `{ title, columns, groups }`, with no group cut in two if
+ * it can be helped. The pages are cut here because iOS repeats no table heading by itself. A sheet
+ * that is misjudged runs on, and loses nothing.
  */
-export function pagedTable(columns, groups, paper) {
-  const { width, height } = roomOn(paper);
-  const widths = widthsOf(columns, width).map((outer) => outer - 2 * CELL_PADDING.x - RULE);
-  const headings = columns.map(({ heading }) => heading);
-  const room = height - heightOf(headings, widths) - RULE;
-  const parts = groups.flatMap((group) => partsOf(group, widths, room));
-  return fill(parts, room).map(
-    ({ items }) => markup`<main class="flowing">${tableOf(columns, items)}</main>`,
-  );
+export function pagedTables(sections, paper, ending) {
+  const { width, height: room } = roomOn(paper);
+  const sheets = [];
+  let left = 0;
+  function needRoom(height) {
+    if (height <= left) return;
+    sheets.push([]);
+    left = room;
+  }
+
+  for (const { title, columns, groups } of sections) {
+    const widths = widthsOf(columns, width).map((outer) => outer - 2 * CELL_PADDING.x - RULE);
+    const top =
+      heightOf(
+        columns.map(({ heading }) => heading),
+        widths,
+      ) +
+      RULE +
+      (title ? TITLE_HEIGHT : 0);
+    const parts = groups.flatMap((group) => partsOf(group, widths, room - top));
+    while (parts.length > 0) {
+      needRoom(top + parts[0].height);
+      const [{ items, height }] = fill(parts, left - top);
+      parts.splice(0, items.length);
+      sheets.at(-1).push(markup`${title && markup`<h2>${title}</h2>`}${tableOf(columns, items)}`);
+      left = parts.length > 0 ? 0 : left - top - height;
+    }
+  }
+  if (ending) {
+    needRoom(ending.height);
+    sheets.at(-1).push(ending.html);
+  }
+  return sheets.map((contents) => markup`<main class="flowing">${contents}</main>`);
 }

@@ -2,7 +2,7 @@ import { HOUSEHOLD_STATES, VISIT_OUTCOMES } from "../config/answers.js";
 import { countOfChildren } from "../domain/wording.js";
 import { formatDate } from "../utils/dates.js";
 import { countOf } from "../utils/text.js";
-import { pagedTable } from "./pagedTable.js";
+import { pagedTables } from "./pagedTable.js";
 import { sheetsOf } from "./sheets.js";
 import {
   areaHolding,
@@ -52,7 +52,6 @@ const CHILD_COLUMNS = [
   {
     heading: "Parents",
     share: 18,
-    onlyFor: "surveyor",
     cell: parentLines,
   },
   { heading: "Education", share: 25, cell: educationLines },
@@ -64,7 +63,6 @@ const whyNoChild = ({ visitOutcome, visitNote }) =>
 
 /** Each of `households` has a row's household cells, and its rows as `children`. */
 export function villageRegister({ households }, about) {
-  // An officer's rows come from files, which name no parents.
   const [ofHousehold, ofChild] = [HOUSEHOLD_COLUMNS, CHILD_COLUMNS].map((columns) =>
     columns.filter(({ onlyFor = about.profile.role }) => onlyFor === about.profile.role),
   );
@@ -81,7 +79,7 @@ export function villageRegister({ households }, about) {
     scope: `${countOf(households.length, "household")}, ${countOfChildren(childCount)}`,
   };
   return sheetsOf(
-    pagedTable([...ofHousehold, ...ofChild], groups, PAPER),
+    pagedTables([{ columns: [...ofHousehold, ...ofChild], groups }], PAPER),
     { ...heading, ...PAPER },
     about,
   );

@@ -4,6 +4,7 @@ import { markup } from "./markup.js";
 export const TEXT = { size: 11, line: 16 };
 export const CELL_PADDING = { x: 5, y: 3 };
 export const RULE = 1;
+export const TITLE_HEIGHT = 34;
 const A4 = { short: 793, long: 1122 };
 const MARGIN = 38;
 const HEADER = 62;
@@ -37,6 +38,8 @@ header .made { flex: none; max-width: 38%; margin-left: 16px; text-align: right 
 header p { line-height: 20px }
 header .made p:first-child, h1 { line-height: 26px }
 h1 { font-size: 18px }
+h2 { height: ${TITLE_HEIGHT - 12}px; padding-top: 12px; font-size: 13px; line-height: 20px; white-space: nowrap; overflow: hidden }
+.ending { padding-top: 50px }
 .note { margin-top: 8px; font-size: 10px; line-height: 13px }
 header p, h1, .figures td { white-space: nowrap; overflow: hidden; text-overflow: ellipsis }
 footer { height: ${FOOTER}px; padding-top: 6px; font-size: 10px }
@@ -47,7 +50,7 @@ th { vertical-align: bottom; border-bottom-color: currentColor }
 .number { text-align: right; font-variant-numeric: tabular-nums }
 td.name:not([colspan]) p:first-child { font-weight: bold }
 .tiles { display: flex; border: ${RULE}px solid; border-radius: 6px }
-.tiles div { flex: auto; padding: 4px 10px }
+.tiles div { flex: auto; padding: 4px 6px }
 .tiles div + div { border-left: ${RULE}px solid gray }
 .tiles b { display: block; font-size: 17px; line-height: 22px }
 .figures { margin-top: 12px }

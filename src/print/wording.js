@@ -1,9 +1,11 @@
 import { SPECIAL_NEEDS, YES_NO } from "../config/answers.js";
 import { foldName } from "../domain/names.js";
+import { isolated } from "../utils/text.js";
 
-export const joined = (parts, separator = ", ") => parts.filter(Boolean).join(separator);
+export const joined = (parts, separator = ", ") =>
+  parts.filter(Boolean).map(isolated).join(separator);
 
-export const labelled = (label, value) => (value ? `${label} ${value}` : "");
+export const labelled = (label, value) => (value ? `${label} ${isolated(value)}` : "");
 
 const areaName = (village, block, district) =>
   joined(

@@ -4,7 +4,7 @@ import { createTwinSecrets } from "./twinSecrets.js";
 
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
-const ROOM_FOR_A_SECRET = 1024 * 1024;
+export const ROOM_FOR_A_SECRET = 1024 * 1024;
 
 /** Each database's key and PIN, under its own id, so a new database never writes over an old key. */
 export function createKeyring({ device: { secrets, crypto, files } }) {
@@ -22,18 +22,17 @@ export function createKeyring({ device: { secrets, crypto, files } }) {
     keyOf: (id) => twins.get(`key-${id}`),
     setKey: (id, key) => keep(`key-${id}`, key),
 
-    hasPin: async (id) => (await twins.get(`pin-${id}`)) !== null,
-
-    async setPin(id, pin) {
+    /** A PIN as it is stored: a salt and a hash. */
+    async hashPin(pin) {
       const pinSalt = await randomHex(SALT_BYTES);
-      await keep(
-        `pin-${id}`,
-        JSON.stringify({ pinSalt, pinHash: await crypto.sha256(pinSalt + pin) }),
-      );
+      return JSON.stringify({ pinSalt, pinHash: await crypto.sha256(pinSalt + pin) });
     },
+    hashedPinOf: (id) => twins.get(`pin-${id}`),
+    setHashedPin: (id, hashed) => keep(`pin-${id}`, hashed),
 
-    async isPin(id, pin) {
-      const stored = JSON.parse(await twins.get(`pin-${id}`));
+    /** `findCopy` gives the database's own copy of its PIN, for when the keystore has lost both of its. */
+    async isPin(id, pin, findCopy) {
+      const stored = JSON.parse((await twins.get(`pin-${id}`)) ?? (await findCopy()));
       return stored !== null && (await crypto.sha256(stored.pinSalt + pin)) === stored.pinHash;
     },
 

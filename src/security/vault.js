@@ -1,4 +1,4 @@
-import { findProfile } from "../db/account/profile.js";
+import { findProfile, updateProfile } from "../db/account/profile.js";
 import { createConnector } from "../db/core/connection.js";
 import { AppError } from "../utils/errors.js";
 
@@ -51,6 +51,7 @@ export function createVault({ device, keyring, lockout }) {
 
   return {
     list,
+    destroy,
     inUse: async () => (await list())[0],
     putInUse: async (file) => restage(file, Number((await list())[0]?.stage ?? 0) + 1),
     beginWipe: (file) => restage(file, "wiping"),
@@ -85,11 +86,14 @@ export function createVault({ device, keyring, lockout }) {
       const uri = uriOf("building", id);
       try {
         const key = await keyring.newKey();
+        const pinCopy = await keyring.hashPin(pin);
         await copy?.(uri, key);
         const connection = await connect(uri, key, { isNew: !copy });
-        await fill(connection).finally(() => connection.close());
+        await fill(connection)
+          .then(() => updateProfile(connection, { pinCopy }))
+          .finally(() => connection.close());
         await keyring.setKey(id, key);
-        await keyring.setPin(id, pin);
+        await keyring.setHashedPin(id, pinCopy);
         return { id, uri };
       } catch (error) {
         await destroy({ id, uri });

@@ -17,17 +17,23 @@ import { createReceivedFileService } from "./compile/receivedFiles.service.js";
 import { createReporterService } from "./compile/reporters.service.js";
 import { createInboxService } from "./files/inbox.service.js";
 import { createOutboxService } from "./files/outbox.service.js";
+import { createFollowUpService } from "./followUps/followUps.service.js";
 import { createExportService } from "./output/exports.service.js";
 import { createListService } from "./output/lists.service.js";
 import { createPrintService } from "./output/print.service.js";
 import { createReportService } from "./output/reports.service.js";
 import { createRowFileService } from "./output/rowFiles.service.js";
+import { createCoverageService } from "./plan/coverage.service.js";
+import { createPlanService } from "./plan/plans.service.js";
 import { createAutosaveService } from "./survey/autosave.service.js";
 import { createChildService } from "./survey/children.service.js";
 import { createHouseholdListService } from "./survey/householdList.service.js";
 import { createHouseholdService } from "./survey/households.service.js";
 import { createHouseholdStateService } from "./survey/householdStates.service.js";
 import { createMoveService } from "./survey/moves.service.js";
+import { createLoadingService } from "./surveys/loading.service.js";
+import { createSurveyService } from "./surveys/surveys.service.js";
+import { createToConfirmService } from "./surveys/toConfirm.service.js";
 
 // Each factory is handed the device, the database and everything above it.
 const FACTORIES = {
@@ -57,6 +63,12 @@ const FACTORIES = {
   reporters: createReporterService,
   places: createPlaceService,
   possibleDuplicates: createPossibleDuplicateService,
+  plans: createPlanService,
+  coverage: createCoverageService,
+  followUps: createFollowUpService,
+  surveys: createSurveyService,
+  toConfirm: createToConfirmService,
+  loading: createLoadingService,
   lists: createListService,
   reports: createReportService,
   print: createPrintService,

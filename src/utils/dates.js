@@ -29,6 +29,13 @@ export const localTime = (clock) => ({
   utcOffsetMinutes: clock.utcOffsetMinutes(clock.now()),
 });
 
+const midnightOf = (date) => Date.parse(`${date.slice(0, 10)}T00:00:00Z`);
+
+export const daysBetween = (from, to) => (midnightOf(to) - midnightOf(from)) / DAY_MS;
+
+export const addDays = (date, days) =>
+  timestampOf({ utcOffsetMinutes: () => 0 }, midnightOf(date) + days * DAY_MS).slice(0, 10);
+
 export const yearOf = (date) => Number(date.slice(0, 4));
 
 /** "5 Jan 2027", from a calendar date or a timestamp. */

@@ -44,5 +44,10 @@ export function formatBytes(bytes) {
   return `${Math.floor(size * 10) / 10} ${unit}`;
 }
 
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+/** Keeps Urdu text from changing places with what stands beside it. */
+export const isolated = (text) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+
 /** "No. 12 · Dubra", from the parts that are given. */
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+export const dotted = (...parts) => parts.filter(Boolean).map(isolated).join(" · ");

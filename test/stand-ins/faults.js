@@ -19,14 +19,15 @@ const CALLS = {
     "openWriter",
     "openReader",
   ],
-  sharing: ["share"],
+  sharing: ["share", "shareText", "saveToFolder"],
+  sharedFiles: ["take", "clear"],
   filePicker: ["pick"],
   datePicker: ["pick"],
   printer: ["toPdf", "print"],
   crypto: ["randomBytes", "sha256"],
   haptics: ["success", "error"],
   clock: ["yieldToScreen"],
-  appState: ["hideFromSwitcher"],
+  appState: ["hideFromSwitcher", "keepAwake"],
 };
 
 /** The calls that give a handle, whose own calls are named "connection.run" and so on. */

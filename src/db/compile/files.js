@@ -97,3 +97,19 @@ export async function finishImport(sql, seq, { about, ...counts }) {
 
 export const countFiles = (sql) =>
   firstValue(sql, `SELECT count(*) FROM imports WHERE ${IN_OPEN_SURVEY}`);
+
+/** Each survey, with the `middle` time of its files and the `{ tag, surveyId }` of its `workbooks`. */
+export async function listSurveysReceived(sql) {
+  const surveys = await sql.all(`
+    SELECT seq, name, started_at AS startedAt, is_open AS isOpen,
+      (SELECT json_group_array((row_facts ->> 'firstSurveyed' + row_facts ->> 'lastSurveyed') / 2)
+        FROM imports WHERE survey = surveys.seq AND row_facts ->> 'firstSurveyed' IS NOT NULL) AS middles,
+      (SELECT json_group_array(DISTINCT json_object('tag', about ->> 'tag', 'surveyId', about ->> 'surveyId'))
+        FROM imports WHERE survey = surveys.seq AND about IS NOT NULL) AS workbooks
+    FROM surveys ORDER BY seq`);
+  return surveys.map((survey) => ({
+    ...survey,
+    middles: JSON.parse(survey.middles),
+    workbooks: JSON.parse(survey.workbooks),
+  }));
+}

@@ -7,6 +7,11 @@ import { addRepeats, loadReceived } from "./files.js";
 import { loadHistories } from "./histories.js";
 import { markAfterImport } from "./marks.js";
 import { refreshPlaces } from "./places.js";
+import {
+  addReceivedEntries,
+  moveEntriesToKept,
+  rebuildReceivedEntries,
+} from "./receivedFollowUps.js";
 
 const CHILDREN_AT_A_TIME = 500;
 
@@ -88,7 +93,7 @@ async function dropDuplicates(sql) {
  * The one step after any change to files or decisions: it works out again which versions count,
  * where they count, and what the officer is asked. `newFiles` are those just stored.
  */
-export async function recount(sql, { newFiles = [], checkpoint } = {}) {
+export async function recount(sql, { newFiles = [], isAfterUndo, checkpoint } = {}) {
   const received = await loadReceived(sql);
   await addRepeats(sql, received);
   for (const seq of newFiles) await markAfterImport(sql, received.filesBySeq.get(seq), received);
@@ -101,4 +106,6 @@ export async function recount(sql, { newFiles = [], checkpoint } = {}) {
   await dropDuplicates(sql);
   await refreshPlaces(sql);
   await refreshExtras(sql, received.filesBySeq);
+  await (isAfterUndo ? rebuildReceivedEntries(sql) : addReceivedEntries(sql, newFiles));
+  await moveEntriesToKept(sql);
 }

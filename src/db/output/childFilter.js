@@ -1,62 +1,81 @@
-import { GENDERS } from "../../config/answers.js";
 import { READY_LISTS } from "../../config/childLists.js";
-import { REASONS } from "../../config/reasons.js";
-import { foldName } from "../../domain/names.js";
+import { MAX_CHILD_AGE } from "../../config/limits.js";
 import { cleanText } from "../../utils/text.js";
-import { allOf, holdsWords, literal } from "../core/sql.js";
-import {
-  AGE,
-  AGE_BAND,
-  HAS_SPECIAL_NEEDS,
-  hasStatus,
-  OUT_OF_SCHOOL,
-  sourceOf,
-  YES,
-} from "./rowSource.js";
-
-const aged = ([from, to]) => `${AGE} BETWEEN ${from} AND ${to}`;
-const named = (key, name) => [`${key} = $${key}`, { [`$${key}`]: foldName(name) }];
+import { SURVEY_BEFORE } from "../core/openSurvey.js";
+import { allOf, holdsWords, listed, literal } from "../core/sql.js";
+import { dueSql, hasOutcomeSql, openDuringSql, stageSql } from "../followUps/states.js";
+import { dimensionOf } from "./dimensions.js";
+import { AGE, HAS_SPECIAL_NEEDS, hasStatus, OUT_OF_SCHOOL, sourceOf, YES } from "./rowSource.js";
 
 // An unanswered question counts as "without": that child needs a visit too.
 const KINDS = {
-  outOfSchool: OUT_OF_SCHOOL,
-  noCertificate: `${HAS_SPECIAL_NEEDS} AND certificate <> ${YES}`,
-  noSupport: `${HAS_SPECIAL_NEEDS} AND support <> ${YES}`,
-  notEnrolled: `NOT ${hasStatus("enrolled")}`,
-  fromDraft: "surveyed_at = ''",
+  outOfSchool: () => OUT_OF_SCHOOL,
+  noCertificate: ({ role }) =>
+    `${HAS_SPECIAL_NEEDS} AND certificate <> ${YES} AND NOT ${hasOutcomeSql(role, ["certified"])}`,
+  noSupport: ({ role }) =>
+    `${HAS_SPECIAL_NEEDS} AND support <> ${YES} AND NOT ${hasOutcomeSql(role, ["supported"])}`,
+  notEnrolled: () => `NOT ${hasStatus("enrolled")}`,
+  fromDraft: () => "surveyed_at = ''",
+  due: ({ role }, { today }) => `${OUT_OF_SCHOOL} AND ${dueSql(role, today)}`,
+  pending: ({ role }) => `${OUT_OF_SCHOOL} AND ${stageSql(role)} = 'pending'`,
+  backInSchool: ({ role }) => `${OUT_OF_SCHOOL} AND ${stageSql(role)} = 'in_school'`,
 };
+const TALLIED_KINDS = ["outOfSchool", "notEnrolled"];
 
+/** The filters that are not one value of a dimension. */
 const CONDITIONS = {
-  list(code) {
+  list(code, source, filter) {
     const { kind, ages } = READY_LISTS.withCode(code);
-    return [ages ? `${KINDS[kind]} AND ${aged(ages)}` : KINDS[kind]];
+    const where = KINDS[kind](source, filter);
+    return {
+      condition: [ages ? `${where} AND ${AGE} BETWEEN ${ages[0]} AND ${ages[1]}` : where],
+      isTallied: TALLIED_KINDS.includes(kind),
+    };
   },
-  search: (text) => cleanText(text) && holdsWords("name_key", text),
-  status: (code) => [hasStatus(code)],
-  specialNeeds: () => [HAS_SPECIAL_NEEDS],
-  gender: (code) => [`gender = ${literal(GENDERS.labelOf(code))}`],
-  ageBand: (code) => [`${AGE_BAND} = ${literal(code)}`],
-  reason: (code) => [`reason = ${literal(REASONS.labelOf(code))}`],
-  village: (name) => named("village_key", name),
-  block: (key) => ["block_key = $block", { $block: key }],
-  surveyor: (name) => named("surveyor_key", name),
-  device: (tag) => ["device_tag = $device", { $device: tag }],
+  search: (search) => cleanText(search) && { condition: holdsWords("name_key", search) },
+  devices: (tags) => ({
+    condition: [`device_tag IN ${listed("$devices")}`, { $devices: JSON.stringify(tags) }],
+  }),
+  period: (period, { role }, { specialNeeds }) => ({
+    condition: [
+      `substr(surveyed_at, 1, 10) <= ${literal(period.to)} AND ${specialNeeds ? "1" : openDuringSql(role, period)}`,
+    ],
+  }),
 };
 
-const IN_TALLIES = ["status", "specialNeeds", "ageBand", "reason", "outOfSchool", "notEnrolled"];
-
-const isInTallies = (name, value) =>
-  IN_TALLIES.includes(name === "list" ? READY_LISTS.withCode(value).kind : name);
-
-/** The selection of the user's own children that pass `filter`, whose keys are those above. */
-export async function filterSelection(sql, filter) {
-  const given = Object.keys(CONDITIONS).filter(
-    (name) => filter[name] != null && filter[name] !== false,
-  );
-  const conditions = given.map((name) => CONDITIONS[name](filter[name]));
+function conditionOf(name, source, filter) {
+  const value = filter[name];
+  if (value == null || value === false) return null;
+  const dimension = dimensionOf(name, source, filter);
+  if (!dimension) return CONDITIONS[name]?.(value, source, filter);
   return {
-    source: await sourceOf(sql),
-    fitsTallies: given.every((name, at) => !conditions[at] || isInTallies(name, filter[name])),
-    ...allOf(conditions),
+    condition: [`${dimension.key} = $${name}`, { [`$${name}`]: dimension.toKey(value) }],
+    isTallied: dimension.isTallied,
   };
 }
+
+/** The children of the survey before who are not in this one, though young enough to be. */
+const notFoundAgain = (source) => ({
+  ...source,
+  rows: `SELECT * FROM (${source.rowsIn(SURVEY_BEFORE)}) earlier
+    WHERE ${AGE} < ${MAX_CHILD_AGE} AND NOT EXISTS (SELECT 1 FROM (${source.rows}) WHERE child_id = earlier.child_id)`,
+});
+
+/** The children of `source` that pass `filter`, whose keys are dimensions or those above. */
+export function selectionOf(source, filter) {
+  if (filter.since === "not_found")
+    return {
+      ...selectionOf(notFoundAgain(source), { ...filter, since: null }),
+      fitsTallies: false,
+    };
+  const parts = Object.keys(filter)
+    .map((name) => conditionOf(name, source, filter))
+    .filter(Boolean);
+  return {
+    source,
+    fitsTallies: parts.every(({ isTallied }) => isTallied),
+    ...allOf(parts.map(({ condition }) => condition)),
+  };
+}
+
+export const filterSelection = async (sql, filter) => selectionOf(await sourceOf(sql), filter);

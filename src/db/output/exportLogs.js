@@ -1,5 +1,9 @@
-import { allOf, fieldsSql, firstRow, insertRecord, pageSql } from "../core/sql.js";
+import { EVERY_ROW } from "../../config/limits.js";
+import { COMPILED_ROWS } from "../compile/compiledRows.js";
+import { IN_OPEN_SURVEY, insertInSurvey } from "../core/openSurvey.js";
+import { allOf, fieldsSql, firstValue, pageSql, updateRecord } from "../core/sql.js";
 import { SURVEYED_ROWS } from "../survey/surveyedRows.js";
+import { selectionOf } from "./childFilter.js";
 import { blockSelection, selectedSql } from "./selection.js";
 
 const FIELDS = fieldsSql([
@@ -11,6 +15,12 @@ const FIELDS = fieldsSql([
   "fromDate",
   "toDate",
   "blockKey",
+  "blockName",
+  "village",
+  "surveyor",
+  "repeatOf",
+  "lockedCount",
+  "handedOver",
   "fileName",
   "householdCount",
   "childCount",
@@ -28,36 +38,72 @@ function surveyorScope({ repeatOf, scope, fromDate, toDate }) {
   return scope === "range" && [completedInRange, { $from: fromDate, $to: toDate }];
 }
 
+function officerScope({ blockKey, village, surveyor }) {
+  if (village == null && surveyor == null) return blockSelection(blockKey);
+  return selectionOf(COMPILED_ROWS, { block: blockKey, village, surveyor });
+}
+
 /** The children that an export of this scope holds. */
 export const exportSelection = (request) =>
   request.role === "officer"
-    ? blockSelection(request.blockKey)
+    ? officerScope(request)
     : { source: SURVEYED_ROWS, ...allOf([surveyorScope(request)]) };
 
-export const findExport = (sql, id) =>
-  firstRow(sql, `SELECT ${FIELDS} FROM export_logs WHERE id = ?`, [id]);
+const IS_UNCHANGED = `EXISTS (SELECT 1 FROM households WHERE id = household_id AND ${IN_OPEN_SURVEY} AND save_order = sent.save_order)`;
+const CHANGED_SINCE = `(SELECT count(*) FROM export_households sent WHERE export_seq = log.seq AND NOT ${IS_UNCHANGED})`;
 
-export async function listExports(sql, page, role) {
+async function logsWhere(sql, condition, params, page) {
   const logs = await sql.all(
-    `SELECT ${FIELDS} FROM export_logs WHERE role = ? ORDER BY seq DESC ${pageSql(page)}`,
-    [role],
+    `SELECT *, ${CHANGED_SINCE} AS changedSince FROM (
+      SELECT ${FIELDS} FROM export_logs WHERE ${condition} AND ${IN_OPEN_SURVEY} ORDER BY seq DESC ${pageSql(page)}) log`,
+    params,
   );
   return logs.map((log) => ({ ...log, finalised: Boolean(log.finalised) }));
 }
 
-export const insertExport = async (sql, log) =>
-  (await insertRecord(sql, "export_logs", log)).lastInsertRowId;
+export const findExport = async (sql, id) =>
+  (await logsWhere(sql, "id = ?", [id], EVERY_ROW))[0] ?? null;
 
-/** Notes which households an export held, and locks the completed ones if it finalises. */
-export async function markExported(sql, exportSeq, selection, finalised) {
+/** `changedSince` counts an export's households that have since been changed or deleted. */
+export const listExports = (sql, page, role) => logsWhere(sql, "role = ?", [role], page);
+
+export const nextExportNumber = (sql) =>
+  firstValue(sql, "SELECT ifnull(max(seq), 0) + 1 FROM export_logs");
+
+export const insertExport = (sql, log) => insertInSurvey(sql, "export_logs", log);
+
+export const updateExport = (sql, id, changes) => updateRecord(sql, "export_logs", id, changes);
+
+/** Notes which households an export held, and as of which save. */
+export async function markExported(sql, $export, selection) {
   await sql.run(
-    `INSERT OR IGNORE INTO export_households SELECT $newExport, household_id FROM ${selectedSql(selection)}`,
-    { ...selection.params, $newExport: exportSeq },
+    `INSERT INTO export_households SELECT $newExport, id, save_order FROM households
+    WHERE ${IN_OPEN_SURVEY} AND +id IN (SELECT household_id FROM ${selectedSql(selection)})`,
+    { ...selection.params, $newExport: $export },
   );
   // The + has SQLite go in table order. By id it would decrypt each page many times over.
   await sql.run(
-    `UPDATE households SET exported_since_completion = 1${finalised ? ", state = 'exported'" : ""}
-    WHERE state = 'completed' ${finalised ? "" : "AND NOT exported_since_completion"} AND +id IN ${IN_EXPORT}`,
-    { $export: exportSeq },
+    `UPDATE households SET exported_since_completion = (state = 'completed'), unsent_since = NULL
+    WHERE ${IN_OPEN_SURVEY} AND state <> 'exported' AND NOT exported_since_completion AND +id IN ${IN_EXPORT}`,
+    { $export },
   );
 }
+
+/** Locks the completed households that still stand as that export had them, and gives their number. */
+export async function lockUnchanged(sql, $export) {
+  const { changes } = await sql.run(
+    `UPDATE households SET state = 'exported' WHERE ${IN_OPEN_SURVEY} AND state = 'completed'
+      AND save_order = (SELECT save_order FROM export_households WHERE export_seq = $export AND household_id = id)`,
+    { $export },
+  );
+  return changes;
+}
+
+/** How many of a selection's households were exported before, and have not changed since. */
+export const countSentBefore = (sql, selection) =>
+  firstValue(
+    sql,
+    `SELECT count(*) FROM households WHERE ${IN_OPEN_SURVEY} AND (exported_since_completion OR state = 'exported')
+      AND +id IN (SELECT household_id FROM ${selectedSql(selection)})`,
+    selection.params,
+  );

@@ -17,12 +17,18 @@ const IN_TWO_HOUSEHOLDS = `row_key IN (
     GROUP BY dob, gender, name_key HAVING min(household_id) <> max(household_id)
   ), json_each(alike))`;
 
+const SHARES_ITS_NUMBER = `state = 'draft' AND household_id IN (
+  SELECT own.id FROM households own JOIN households other USING (number_key, survey, district_code, block_code)
+  WHERE own.${IN_OPEN_SURVEY} AND own.state = 'draft' AND number_key <> ''
+    AND (other.state <> 'draft' OR other.numbered_in_save < own.numbered_in_save))`;
+
 /**
  * Aggregates for `scanSelection`: how many rows are `fromDrafts`, and the `flagged` about answers that
  * are allowed but unlikely. The officer has a wider search for children recorded twice.
  */
-export function exportWarningAggregates(role) {
-  const warning = `CASE ${role === "surveyor" ? `WHEN ${IN_TWO_HOUSEHOLDS} THEN 'twoHouseholds'` : ""}
+export function exportWarningAggregates(role, today) {
+  const warning = `CASE ${role === "surveyor" ? `WHEN ${SHARES_ITS_NUMBER} THEN 'usedNumber' WHEN ${IN_TWO_HOUSEHOLDS} THEN 'twoHouseholds'` : ""}
+    WHEN substr(surveyed_at, 1, 10) > ${literal(today)} THEN 'inFuture'
     WHEN ${CLASS_TOO_HIGH} THEN 'classTooHigh' WHEN ${YEAR_TOO_EARLY} THEN 'yearTooEarly'
     WHEN ${LEFT_BEFORE_THE_END} THEN 'leftBeforeTheEnd' END`;
   return {

@@ -36,7 +36,7 @@ const LEARNING_ELSEWHERE = REASONS.options
   .filter((reason) => reason.notOutOfSchool)
   .map(({ label }) => literal(label));
 
-const OF_SCHOOL_AGE = `${AGE} BETWEEN ${SCHOOL_AGE} AND ${MAX_CHILD_AGE}`;
+export const OF_SCHOOL_AGE = `${AGE} BETWEEN ${SCHOOL_AGE} AND ${MAX_CHILD_AGE}`;
 export const OUT_OF_SCHOOL = `NOT ${hasStatus("enrolled")} AND ${OF_SCHOOL_AGE} AND reason NOT IN (${LEARNING_ELSEWHERE.join(", ")})`;
 
 /** Every figure that the app shows is one of these, over a source's rows or its tallies. */
@@ -44,6 +44,7 @@ export const TOTALS = [
   ["children", "1"],
   ...EDUCATION_STATUSES.options.map(({ code, total }) => [total, hasStatus(code)]),
   [SPECIAL_NEEDS.total, HAS_SPECIAL_NEEDS],
+  ["underSchoolAge", `${hasStatus("never_enrolled")} AND ${AGE} < ${SCHOOL_AGE}`],
   ["ofSchoolAge", OF_SCHOOL_AGE],
   ["outOfSchool", OUT_OF_SCHOOL],
 ]

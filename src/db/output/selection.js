@@ -16,7 +16,7 @@ export const blockSelection = (blockKey = null) => ({
   ...allOf([blockKey && ["block_key = $block", { $block: blockKey }]]),
 });
 
-export const selectedSql = ({ source, where }) => `(${source.rows}) WHERE (${where})`;
+export const selectedSql = ({ source, where }) => `(${source.rows}) child WHERE (${where})`;
 
 /**
  * The selected rows' `keys` in order, with their counts and any other `aggregates`, which may name
@@ -90,19 +90,19 @@ export const selectionOfKeys = (source, keys) => ({
  * cell. `lineSql` may also name a row's `place` in the file, from 0. The LIMIT keeps SQLite from
  * working a cell out again each time that it is named.
  */
-export const joinRows = (sql, source, { keys, firstPlace }, columns, { lineSql, pageType }) =>
+export const joinRows = (sql, rows, { keys, firstPlace }, columns, { lineSql, pageType }) =>
   firstValue(
     sql,
     `SELECT CAST(group_concat(${lineSql}, '') AS ${pageType}) AS page FROM (
-      SELECT CAST(? + k.key AS INTEGER) AS place, ${columns.map(({ column }) => `r.${column}`).join(", ")}
-      FROM json_each(?) k CROSS JOIN (${source.rows}) r ON r.row_key = k.value LIMIT -1)`,
+      SELECT CAST(? + k.key AS INTEGER) AS place, ${columns.map(({ column }) => `ifnull(r.${column}, '') AS ${column}`)}
+      FROM json_each(?) k CROSS JOIN (${rows}) r ON r.row_key = k.value LIMIT -1)`,
     [firstPlace, JSON.stringify(keys)],
   );
 
 export const totalsByBlock = (sql, { source, where, params, isWholeBlocks }) =>
   sql.all(
     `SELECT block_key AS blockKey, district, block, ${TOTALS}
-    FROM (${isWholeBlocks ? source.tallies : source.rows}) WHERE ${where}
+    FROM (${isWholeBlocks ? source.tallies : source.rows}) child WHERE ${where}
     GROUP BY block_key ORDER BY district COLLATE NOCASE, block COLLATE NOCASE`,
     params,
   );

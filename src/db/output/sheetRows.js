@@ -1,6 +1,3 @@
-// Cell addresses are optional, but simple viewers lose cells without them. They add half to the time
-// and size, so past what one surveyor holds, only the first cell of each row has one.
-const FULLY_ADDRESSED_ROWS = 5000;
 const ROW_NUMBER = "place + 2";
 
 const escaped = (cell) =>
@@ -18,18 +15,16 @@ const dateCell = (cell, style) =>
 
 // An imported class may be "V", and a spreadsheet keeps only 15 digits.
 const integerCell = (cell) =>
-  `iif(CAST(CAST(${cell} AS INTEGER) AS TEXT) = ${cell} AND length(${cell}) <= 15,
+  `iif(CAST(CAST(${cell} AS INTEGER) AS TEXT) = CAST(${cell} AS TEXT) AND length(${cell}) <= 15,
     concat('><v>', ${cell}, '</v></c>'), ${textCell(cell)})`;
 
 const CELLS = { date: dateCell, integer: integerCell };
 
-export function sheetRowSql({ columns, rowCount }, { letters, dateStyle }) {
+/** Every cell has its address. That is optional, but some readers shift cells without one. */
+export function sheetRowSql(columns, { letters, dateStyle }) {
   const cells = columns.map(({ column, kind }, index) => {
-    const [empty, opening] =
-      index === 0 || rowCount <= FULLY_ADDRESSED_ROWS
-        ? ["''", `format('<c r="${letters[index]}%d"', ${ROW_NUMBER})`]
-        : ["'<c/>'", "'<c'"];
-    return `iif(${column} = '', ${empty}, ${opening} || ${(CELLS[kind] ?? textCell)(column, dateStyle)})`;
+    const opening = `format('<c r="${letters[index]}%d"', ${ROW_NUMBER})`;
+    return `iif(${column} = '', '', ${opening} || ${(CELLS[kind] ?? textCell)(column, dateStyle)})`;
   });
   return `concat('<row r="', ${ROW_NUMBER}, '">', ${cells.join(", ")}, '</row>')`;
 }

@@ -1,6 +1,6 @@
 import { foldName } from "../../domain/names.js";
 import { IN_OPEN_SURVEY, insertInSurvey, updateInSurvey } from "../core/openSurvey.js";
-import { fieldsSql, forEachPage, updateRecords } from "../core/sql.js";
+import { fieldsSql, firstValue, forEachPage, listed, updateRecords } from "../core/sql.js";
 
 const FIELDS = fieldsSql([
   "id",
@@ -66,3 +66,8 @@ export const deleteChild = (sql, id) =>
 
 export const deleteChildren = (sql, householdId) =>
   sql.run(`DELETE FROM children WHERE household_id = ? AND ${IN_OPEN_SURVEY}`, [householdId]);
+
+export const hasAnyChild = (sql, ids) =>
+  firstValue(sql, `SELECT 1 FROM children WHERE id IN ${listed("?")} AND ${IN_OPEN_SURVEY}`, [
+    JSON.stringify(ids),
+  ]);

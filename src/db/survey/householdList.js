@@ -28,7 +28,7 @@ const FIELDS = fieldsSql([
 
 const GROUPS = {
   all: "1",
-  draft: "state = 'draft'",
+  draft: "state = 'draft' AND visit_outcome IS NOT 'no_children'",
   completed: "state = 'completed'",
   exported: "state = 'exported'",
   editable: "state <> 'exported'",
@@ -112,7 +112,7 @@ export const countCompletedOn = (sql, day) =>
   );
 
 /**
- * Those completed by `instant` and in no export since. It counts the few recent ones and takes them
+ * Those whose unsent work dates from `instant` or before. It counts the few recent ones and takes them
  * from the tally, so that Home is as quick with ten thousand waiting as with none.
  */
 export const countUnexportedSince = (sql, instant) =>
@@ -120,7 +120,7 @@ export const countUnexportedSince = (sql, instant) =>
     sql,
     `SELECT (SELECT ifnull(sum(n), 0) FROM household_tallies WHERE ${UNEXPORTED})
       - (SELECT count(*) FROM households WHERE ${UNEXPORTED}
-          AND completed_at >= date($seconds, 'unixepoch', '-1 day') AND unixepoch(completed_at) > $seconds)`,
+          AND unsent_since >= date($seconds, 'unixepoch', '-1 day') AND unixepoch(unsent_since) > $seconds)`,
     { $seconds: Math.floor(instant / 1000) },
   );
 
@@ -128,4 +128,13 @@ export const listVillages = (sql) =>
   firstColumn(
     sql,
     `SELECT min(village) FROM village_tallies WHERE ${IN_OPEN_SURVEY} AND n > 0 AND village <> '' GROUP BY village_key`,
+  );
+
+/** For each of these villages, the doors that are done with: completed, or marked with an outcome. */
+export const countDoors = (sql, villages) =>
+  firstColumn(
+    sql,
+    `SELECT (SELECT count(*) FROM households WHERE village_key = value AND ${IN_OPEN_SURVEY}
+      AND (state <> 'draft' OR visit_outcome IS NOT NULL)) FROM json_each(?)`,
+    [JSON.stringify(villages.map(foldName))],
   );

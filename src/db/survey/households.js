@@ -2,7 +2,15 @@ import { inSameBlock } from "../../domain/areas.js";
 import { doorKeyOf, numberKeyOf, numberOrderOf } from "../../domain/householdNumbers.js";
 import { foldName } from "../../domain/names.js";
 import { IN_OPEN_SURVEY, insertInSurvey, updateInSurvey } from "../core/openSurvey.js";
-import { fieldsSql, firstRow, firstValue, forEachPage, updateRecords } from "../core/sql.js";
+import {
+  fieldsSql,
+  firstJson,
+  firstRow,
+  firstValue,
+  forEachPage,
+  updateRecords,
+} from "../core/sql.js";
+import { NOT_YET_VISITED } from "../surveys/toConfirm.js";
 
 const FIELDS = fieldsSql([
   "id",
@@ -27,6 +35,7 @@ const FIELDS = fieldsSql([
   "createdAt",
   "updatedAt",
   "completedAt",
+  "unsentSince",
   "surveyorId",
   "deviceTag",
 ]);
@@ -35,7 +44,7 @@ const FIELDS = fieldsSql([
 const nextSaveOrder = (sql) =>
   firstValue(sql, `SELECT ifnull(max(save_order), 0) + 1 FROM households WHERE ${IN_OPEN_SURVEY}`);
 
-const keysOf = ({ village, habitation, householdNo, headName }) => ({
+export const householdKeys = ({ village, habitation, householdNo, headName }) => ({
   villageKey: foldName(village),
   headKey: foldName(headName),
   numberKey: numberKeyOf(householdNo),
@@ -48,7 +57,7 @@ export const refreshHouseholdKeys = (sql) =>
     updateRecords(
       sql,
       "households",
-      page.map((household) => ({ seq: household.seq, ...keysOf(household) })),
+      page.map((household) => ({ seq: household.seq, ...householdKeys(household) })),
     ),
   );
 
@@ -59,7 +68,7 @@ export async function insertHousehold(sql, household) {
   const saveOrder = household.saveOrder ?? (await nextSaveOrder(sql));
   await insertInSurvey(sql, "households", {
     ...household,
-    ...keysOf(household),
+    ...householdKeys(household),
     saveOrder,
     numberedInSave: saveOrder,
   });
@@ -74,7 +83,7 @@ export async function updateHousehold(sql, id, changes) {
     numberKeyOf(before.householdNo) === numberKeyOf(after.householdNo);
   await updateInSurvey(sql, "households", id, {
     ...changes,
-    ...keysOf(after),
+    ...householdKeys(after),
     saveOrder,
     ...(!keepsNumber && { numberedInSave: saveOrder }),
   });
@@ -83,24 +92,52 @@ export async function updateHousehold(sql, id, changes) {
 export const deleteHousehold = (sql, id) =>
   sql.run(`DELETE FROM households WHERE id = ? AND ${IN_OPEN_SURVEY}`, [id]);
 
-const numbered = (key) =>
-  `households WHERE number_key = ${key} AND ${IN_OPEN_SURVEY} AND district_code = ? AND block_code = ?`;
+const hasNumber = (key) =>
+  `number_key = ${key} AND ${IN_OPEN_SURVEY} AND district_code = $district AND block_code = $block`;
 
-/** The household of that block which had this number first, unless it is the one with this `id`. */
+/**
+ * The household of that block which had this number first, unless it is the one with this `id`. A
+ * household that is still to confirm keeps its number.
+ */
 export async function findNumberOwner(sql, { id, districtCode, blockCode }, number) {
+  const params = { $number: numberKeyOf(number), $district: districtCode, $block: blockCode };
   const owner = await firstRow(
     sql,
-    `SELECT ${FIELDS} FROM ${numbered("?")} ORDER BY state = 'draft', numbered_in_save LIMIT 1`,
-    [numberKeyOf(number), districtCode, blockCode],
+    `SELECT ${FIELDS} FROM households WHERE ${hasNumber("$number")} ORDER BY state = 'draft', numbered_in_save LIMIT 1`,
+    params,
   );
-  return owner?.id === id ? null : owner;
+  if (owner && (owner.id !== id || owner.state !== "draft")) return owner.id === id ? null : owner;
+  const awaited = await firstJson(
+    sql,
+    `SELECT record FROM ${NOT_YET_VISITED} AND ${hasNumber("$number")}`,
+    params,
+  );
+  return awaited && awaited.id !== id ? { ...awaited, isToConfirm: true } : null;
 }
 
 export async function firstFreeNumber(sql, { districtCode, blockCode }, numbers) {
   const at = await firstValue(
     sql,
-    `SELECT key FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM ${numbered("value")}) LIMIT 1`,
-    [JSON.stringify(numbers.map(numberKeyOf)), districtCode, blockCode],
+    `SELECT key FROM json_each($keys) WHERE NOT EXISTS (SELECT 1 FROM households WHERE ${hasNumber("value")})
+      AND NOT EXISTS (SELECT 1 FROM ${NOT_YET_VISITED} AND ${hasNumber("value")}) LIMIT 1`,
+    { $keys: JSON.stringify(numbers.map(numberKeyOf)), $district: districtCode, $block: blockCode },
   );
   return numbers[at] ?? null;
 }
+
+/** The number of the household last saved in that village, of those that have one. */
+export const lastNumberIn = (sql, village) =>
+  firstValue(
+    sql,
+    `SELECT household_no FROM households WHERE village_key = ? AND ${IN_OPEN_SURVEY} AND household_no <> '' ORDER BY save_order DESC LIMIT 1`,
+    [foldName(village)],
+  );
+
+export const findLastSaved = (sql) =>
+  firstRow(
+    sql,
+    `SELECT ${FIELDS} FROM households WHERE ${IN_OPEN_SURVEY} ORDER BY save_order DESC LIMIT 1`,
+  );
+
+export const forEachHouseholdPage = (sql, onPage) =>
+  forEachPage(sql, `SELECT seq, ${FIELDS} FROM households WHERE +${IN_OPEN_SURVEY}`, onPage);

@@ -36,3 +36,9 @@ export const gatherPlaces = (received, own, keyOf) =>
       rows: sumBy(spellings, ({ rows }) => rows),
     }),
   ).sort(compareBy(({ key }) => key));
+
+/** The villages that have come for a block whose villages are planned, and are not among them. */
+export function villagesOutsidePlan(villages) {
+  const plannedBlocks = new Set(villages.filter(({ isOwn }) => isOwn).map(blockKeyOf));
+  return villages.filter((village) => !village.isOwn && plannedBlocks.has(blockKeyOf(village)));
+}

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { ROLES } from "../../config/answers.js";
-import { PIN_LENGTH } from "../../config/limits.js";
+import { PIN_LENGTH, RECOVERY_CODE_LENGTH } from "../../config/limits.js";
+import { plainCode } from "../recoveryCode.js";
 import {
   choiceOf,
   digitText,
@@ -20,6 +21,14 @@ function newPinProblem(pin) {
   if (pin === "") return missing(`Choose a PIN of ${rule}`);
   if (!/^\d+$/.test(pin) || pin.length > PIN_LENGTH.max) return invalid(`Use ${rule}`);
   return pin.length < PIN_LENGTH.min && partial(`Use ${rule}`);
+}
+
+function codeLengthProblem(code) {
+  const { length } = plainCode(code);
+  const message = `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits. This has ${length}`;
+  return (
+    length !== RECOVERY_CODE_LENGTH && (length < RECOVERY_CODE_LENGTH ? partial : invalid)(message)
+  );
 }
 
 const matchProblem = (typed, wanted, message) =>
@@ -54,7 +63,16 @@ const PARTS = {
   },
   code: {
     fields: { code: digitText },
-    rules: ({ code }) => ({ code: required(code, "Enter the recovery code") }),
+    rules: ({ code }) => ({
+      code: required(code, "Enter the recovery code") || codeLengthProblem(code),
+    }),
+  },
+  surveyName: {
+    fields: { surveyName: text },
+    rules: ({ surveyName }) => ({
+      surveyName:
+        required(surveyName, "Name the survey, such as 2028") || withinLength(surveyName, 30),
+    }),
   },
   wipeWord: {
     fields: { word: text },

@@ -3,6 +3,7 @@ import { MAX_CHILD_AGE } from "../../config/limits.js";
 import { calendarDate, yearOf } from "../../utils/dates.js";
 import { toAsciiDigits } from "../../utils/text.js";
 import { ageOn } from "../age.js";
+import { isDateUnset, SET_THE_DATE } from "../phoneDate.js";
 import { digitText, invalid, missing, partial, required, withRules } from "./rules.js";
 
 const WHOLE_DATE = /^(\d\d?)\/(\d\d?)\/(\d{4})$/;
@@ -29,21 +30,25 @@ export function readTypedDate(typed) {
 
 export const asTypedDate = (date) => date.split("-").reverse().join("/");
 
-export function birthDateProblem(typed, today) {
+/** `savedDob` was accepted before, and stays so however old the child has grown. */
+export function birthDateProblem(typed, today, savedDob) {
   if (typed === "") return missing("Enter the date of birth");
   if (!WHOLE_DATE.test(typed)) return partial("Day, month and year, such as 04/03/2015");
   const dob = readTypedDate(typed);
   if (!dob) return invalid("The calendar has no such date. Type day, month, year: 04/03/2015");
+  if (isDateUnset(today)) return invalid(SET_THE_DATE);
   if (dob > today) return invalid("Date of birth cannot be in the future");
   const age = ageOn(dob, today);
   return (
-    age > MAX_CHILD_AGE && invalid(`Age must be 0–${MAX_CHILD_AGE} years. This date gives ${age}`)
+    age > MAX_CHILD_AGE &&
+    dob !== savedDob &&
+    invalid(`Age must be 0–${MAX_CHILD_AGE} years. This date gives ${age}`)
   );
 }
 
 /** The date of birth, if what is typed is one that the survey takes. */
-export const validBirthDate = (typed, today) =>
-  birthDateProblem(typed, today) ? null : readTypedDate(typed);
+export const validBirthDate = (typed, today, savedDob) =>
+  birthDateProblem(typed, today, savedDob) ? null : readTypedDate(typed);
 
 export const firstOfJanuaryAtAge = (age, today) => calendarDate(yearOf(today) - age, 1, 1);
 

@@ -9,7 +9,7 @@ import {
 } from "../../config/limits.js";
 import { COMPLETED_SCHOOL, REASONS } from "../../config/reasons.js";
 import { yearOf } from "../../utils/dates.js";
-import { ageOn } from "../age.js";
+import { recordedAge } from "../age.js";
 import { hasLostScript } from "../names.js";
 import { asTypedDate, birthDateProblem, readTypedDate, validBirthDate } from "./birthDate.js";
 import {
@@ -125,13 +125,13 @@ const reasonProblem = ({ reason, educationStatus }, age) =>
   (!reasonsFor(educationStatus, age).some(({ code }) => code === reason) &&
     invalid("This reason does not fit the child's age or status. Choose another"));
 
-export const childSchema = (today) =>
+export const childSchema = (today, savedDob) =>
   withRules(fields, (values) => {
-    const dob = validBirthDate(values.dob, today);
-    const age = dob && ageOn(dob, today);
+    const dob = validBirthDate(values.dob, today, savedDob);
+    const age = dob && recordedAge(dob, today);
     return {
       name: nameProblem(values.name),
-      dob: birthDateProblem(values.dob, today),
+      dob: birthDateProblem(values.dob, today, savedDob),
       gender: required(values.gender, "Choose the gender"),
       motherName: withinLength(values.motherName),
       fatherName: withinLength(values.fatherName),

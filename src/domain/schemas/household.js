@@ -3,7 +3,7 @@ import { COMMUNITIES, RELIGIONS, VISIT_OUTCOMES } from "../../config/answers.js"
 import { OTHER } from "../../config/codeList.js";
 import { MOTHER_TONGUES } from "../../config/languages.js";
 import { HOUSEHOLD_NO_LENGTH, MEMBER_COUNT, NAME_LENGTH } from "../../config/limits.js";
-import { countOf } from "../../utils/text.js";
+import { cleanText, countOf } from "../../utils/text.js";
 import { countOfChildren } from "../wording.js";
 import {
   choiceOf,
@@ -55,6 +55,27 @@ function headNameProblem(name) {
   if (!LETTERS_AND_SPACES.test(name)) return invalid("Letters and spaces only, such as Md Rahim");
   if (lengthOf(name) < NAME_LENGTH.min) return partial(`Type at least ${NAME_LENGTH.min} letters`);
   return withinLength(name, NAME_LENGTH.max);
+}
+
+const ifItMends = (typed, mended, problemOf) =>
+  problemOf(typed) && !problemOf(mended) ? mended : null;
+
+/** "Md. Rafiq Sk." as "Md Rafiq Sk". Null where the name needs no mending, or cannot be mended. */
+export const mendedHeadName = (typed) =>
+  ifItMends(
+    cleanText(typed),
+    cleanText(typed.replace(/['’]/g, "").replace(/[\s.,/()_-]+/g, " ")),
+    headNameProblem,
+  );
+
+/** "C-245" as "C245", and "12/3" as "12X3", since 123 is another house. */
+export function mendedNumber(typed) {
+  const number = digitText.parse(typed);
+  return ifItMends(
+    number,
+    number.replace(/(\d)[\s.,/\\#_-]+(?=\d)/g, "$1X").replace(/[\s.,/\\#()_-]/g, ""),
+    numberProblem,
+  );
 }
 
 function memberCountProblem(count, childCount) {

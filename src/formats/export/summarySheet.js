@@ -6,15 +6,22 @@ const FIGURES = [
   ["All children", "children"],
   ["Of whom special needs", "specialNeeds"],
   ["Of whom out of school", "outOfSchool"],
+  ["Never enrolled, of whom under 6", "underSchoolAge"],
 ];
 
-export const SUMMARY_WIDTHS = [24, 20, ...FIGURES.map(([label]) => label.length + 2)];
+const WIDTHS = [32, 20, ...FIGURES.map(([label]) => label.length + 2)];
 
 /** The counts by status, and under them the same for each block. */
-export const summaryCells = (blocks) => [
+const summaryCells = (blocks) => [
   ["Status", "Children"],
   ...FIGURES.map(([label, total]) => [label, blocks.reduce((sum, block) => sum + block[total], 0)]),
   [],
   ["District", "Block", ...FIGURES.map(([label]) => label)],
   ...blocks.map((row) => [row.district, row.block, ...FIGURES.map(([, total]) => row[total])]),
 ];
+
+export const summarySheet = (blocks) => ({
+  name: "Summary",
+  cells: summaryCells(blocks),
+  widths: WIDTHS,
+});

@@ -26,14 +26,21 @@ export function createZip() {
 
   return {
     /** Gives the function that takes the entry's bytes, the last of them with `isLast`. */
-    add(filename) {
-      const entry = { filename, compression: DEFLATE, mtime: ENTRY_TIME, size: 0, crc: 0 };
+    add(filename, { isPacked = true } = {}) {
+      const entry = {
+        filename,
+        compression: isPacked ? DEFLATE : 0,
+        mtime: ENTRY_TIME,
+        size: 0,
+        crc: 0,
+      };
       const onData = (bytes) => entry.ondata(null, bytes, false);
       zip.add(entry);
       return (bytes, isLast = false) => {
         entry.size += bytes.length;
         entry.crc = CRC32.buf(bytes, entry.crc);
-        for (let start = 0; start <= bytes.length; start += RUN_BYTES) {
+        if (!isPacked) onData(bytes);
+        for (let start = 0; isPacked && start <= bytes.length; start += RUN_BYTES) {
           const end = start + RUN_BYTES;
           deflateRun(bytes.subarray(start, end), isLast && end > bytes.length, onData);
         }

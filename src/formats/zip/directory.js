@@ -73,7 +73,7 @@ function entryAt({ bytes, u16, u32, u64 }, at) {
 export const withoutLitter = (entries) => entries.filter(({ path }) => !LITTER.test(path));
 
 /** The entries of a zip, for `readEntry`. One past a limit is refused before anything is unpacked. */
-export async function listEntries(file) {
+export async function readDirectory(file) {
   const { count, length, offset } = await findDirectory(file);
   if (length > LONGEST_DIRECTORY && length < file.size) throw refuse.tooManyFiles();
   const directory = await viewOf(file, offset, length);

@@ -1,8 +1,9 @@
-import { findRecoveryKey, updateProfile } from "../../db/account/profile.js";
+import { findPinCopy, findRecoveryKey, updateProfile } from "../../db/account/profile.js";
 import { databaseClosed } from "../../db/core/database.js";
+import { plainCode } from "../../domain/recoveryCode.js";
 import { accessSchema } from "../../domain/schemas/access.js";
 import { digitText, parseOrRefuse } from "../../domain/schemas/rules.js";
-import { newRecoveryCode, plainCode, recoveryKeyOf } from "../../security/recoveryCode.js";
+import { newRecoveryCode, recoveryKeyOf } from "../../security/recoveryCode.js";
 import { AppError } from "../../utils/errors.js";
 
 const WRONG_PIN = { code: "wrong_pin", message: "Wrong PIN." };
@@ -16,13 +17,36 @@ export function createAccessService({ device: { crypto }, db, keyring, lockout, 
     return inUse.id;
   }
 
-  async function checkPin(pin, setAsideId) {
-    const id = setAsideId ?? (await idInUse());
-    await lockout.attempt(id, () => keyring.isPin(id, digitText.parse(pin)), WRONG_PIN);
+  // Each of these is for the data in use, or for `{ id, read }` of some that was set aside.
+  const dataInUse = async () => ({ id: await idInUse(), read: db.read });
+
+  async function checkPin(pin, data) {
+    const { id, read } = data ?? (await dataInUse());
+    await lockout.attempt(
+      id,
+      () => keyring.isPin(id, digitText.parse(pin), () => read(findPinCopy)),
+      WRONG_PIN,
+    );
+  }
+
+  /** The keystore goes last, so that a failure leaves the old PIN in force. */
+  async function setPin(pin, data) {
+    const { id, read } = data ?? (await dataInUse());
+    const pinCopy = await keyring.hashPin(pin);
+    await read((sql) => updateProfile(sql, { pinCopy }));
+    await keyring.setHashedPin(id, pinCopy);
   }
 
   return {
     checkPin,
+
+    /** Brings the database's copy of the PIN up to the keystore's, or else the other way round. */
+    async mendPinCopies(id) {
+      const [stored, pinCopy] = [await keyring.hashedPinOf(id), await db.read(findPinCopy)];
+      if (stored && stored !== pinCopy)
+        await db.write((sql) => updateProfile(sql, { pinCopy: stored }));
+      if (!stored && pinCopy) await keyring.setHashedPin(id, pinCopy);
+    },
 
     /** How long until the next try at the data in use, or at data that was set aside. */
     async waitMs(setAsideId) {
@@ -33,16 +57,16 @@ export function createAccessService({ device: { crypto }, db, keyring, lockout, 
     async changePin(answers) {
       const { pin } = parseOrRefuse(accessSchema("newPin"), answers);
       await checkPin(answers.currentPin);
-      await keyring.setPin(await idInUse(), pin);
+      await setPin(pin);
     },
 
-    async resetPin(answers) {
+    async resetPin(answers, data) {
       const { code, pin } = parseOrRefuse(accessSchema("code", "newPin"), answers);
+      const { id, read } = data ?? (await dataInUse());
       const isRight = async () =>
-        (await recoveryKeyOf(crypto, code)) === (await db.read(findRecoveryKey));
-      const id = await idInUse();
+        (await recoveryKeyOf(crypto, code)) === (await read(findRecoveryKey));
       await lockout.attempt(id, isRight, WRONG_CODE);
-      await keyring.setPin(id, pin);
+      await setPin(pin, data);
     },
 
     hasRecoveryCode: async () => (await db.read(findRecoveryKey)) !== null,

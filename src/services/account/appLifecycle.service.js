@@ -15,7 +15,14 @@ export function createAppLifecycleService({
     away ??= {
       since: clock.monotonic(),
       leftAt: clock.now(),
-      noted: settings.set(LAST_BACKGROUND_AT, String(clock.now())),
+      // Someone who leaves to free some space must not come back to the lock.
+      noted: settings.set(LAST_BACKGROUND_AT, String(clock.now())).then(
+        () => true,
+        (error) => {
+          if (error.code !== "disk_full") throw error;
+          return false;
+        },
+      ),
     };
     return Promise.all([autosave.flushAndRetry(), away.noted]);
   }
@@ -34,8 +41,8 @@ export function createAppLifecycleService({
     try {
       // From memory first: while storage answered, the last screen would be in view.
       if (wasBrief(since, leftAt)) {
-        await noted;
-        staysOpen = wasBrief(since, Number(await settings.get(LAST_BACKGROUND_AT)));
+        staysOpen =
+          !(await noted) || wasBrief(since, Number(await settings.get(LAST_BACKGROUND_AT)));
       }
     } finally {
       if (!staysOpen) onLock();

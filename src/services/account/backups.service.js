@@ -1,15 +1,24 @@
-import { findProfile, findRecoveryKey, updateProfile } from "../../db/account/profile.js";
+import { MAX_UNPACKED_BYTES } from "../../config/limits.js";
+import {
+  findProfile,
+  findRecoveryKey,
+  findWorkTimes,
+  updateProfile,
+} from "../../db/account/profile.js";
 import { isWhole, versionOf } from "../../db/core/connection.js";
+import { dateNotice, isBackupDue } from "../../domain/phoneDate.js";
 import { accessSchema } from "../../domain/schemas/access.js";
 import { parseOrRefuse } from "../../domain/schemas/rules.js";
+import { BACKUP_ENTRY, formatOf } from "../../formats/fileKinds.js";
 import { fileNameOf } from "../../formats/fileNames.js";
+import { readRange } from "../../formats/readBytes.js";
 import { newDeviceTag } from "../../security/deviceTag.js";
 import { recoveryKeyOf } from "../../security/recoveryCode.js";
 import { timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
 import { createCheckpoint } from "../../utils/progress.js";
 
-const PAGE_BYTES = 4096;
+const PIECE_BYTES = 256 * 1024;
 
 const notWhole = (cause) =>
   new AppError(
@@ -40,13 +49,44 @@ function explainBadCopy(error) {
   );
 }
 
-/** A backup is the whole database as a SQLCipher file, keyed from the recovery code. */
-export function createBackupService({ device, db, session, outbox }) {
+/** A backup is the whole database as a SQLCipher file, keyed from the recovery code, in a zip. */
+export function createBackupService({ device, db, access, session, inbox, outbox }) {
   const { clock, crypto, database, files } = device;
 
+  /** Stock Android's Bluetooth carries a zip, but no file of a kind that it does not know. */
+  async function appendZipped(uri, append, checkpoint) {
+    const { createZip } = await import("../../formats/zip/createZip.js");
+    const zip = createZip();
+    const add = zip.add(BACKUP_ENTRY, { isPacked: false });
+    const length = await files.sizeOf(uri);
+    let done = 0;
+    await readRange(
+      { open: () => files.openReader(uri) },
+      { length, pieceBytes: PIECE_BYTES },
+      async (bytes) => {
+        add(bytes);
+        await append(...zip.takeReady());
+        await checkpoint(2 + (done += bytes.length) / length, 3, "Packing");
+      },
+    );
+    add(new Uint8Array(0), true);
+    zip.end();
+    await append(...zip.takeReady());
+  }
+
+  /** Gives `work` the SQLCipher file of a picked backup. The first release's had no zip around it. */
+  const withUnzipped = (picked, pause, work) =>
+    inbox.withCopy(picked, { maxBytes: MAX_UNPACKED_BYTES }, (file) =>
+      inbox.inScratch(async (newUri) => {
+        const { format, entries } = await formatOf(file);
+        if (!entries) return work(file.uri);
+        if (format !== "backup") throw notWhole();
+        const entry = entries.find(({ path }) => path === BACKUP_ENTRY);
+        return work((await inbox.extract(file, entry, await newUri(), pause)).uri);
+      }),
+    );
+
   async function withChecked(uri, key, work) {
-    const size = await files.sizeOf(uri);
-    if (size === 0 || size % PAGE_BYTES !== 0) throw notWhole();
     const backup = await database.open(uri, key).catch(explainUnreadable(notOpened));
     try {
       await versionOf(backup).catch(explainUnreadable(notWhole));
@@ -66,39 +106,70 @@ export function createBackupService({ device, db, session, outbox }) {
           "no_recovery_code",
           "Make a recovery code first: it is the key to your backups.",
         );
-      const now = timestampOf(clock);
-      const fileName = fileNameOf("backup", await db.read(findProfile), now, "dehleez");
-      const file = await outbox.produce(fileName, async (uri) => {
-        await checkpoint(0, 2, "Copying");
+      const fileName = fileNameOf("backup", await db.read(findProfile), timestampOf(clock), "zip");
+      return inbox.inScratch(async (newUri) => {
+        const uri = await newUri();
+        await checkpoint(0, 3, "Copying");
         await db.read((sql) => sql.copyTo(uri, key));
-        await checkpoint(1, 2, "Checking the copy");
+        await checkpoint(1, 3, "Checking the copy");
         await withChecked(uri, key).catch(explainBadCopy);
-        await checkpoint(2, 2);
+        return outbox.write(fileName, (append) => appendZipped(uri, append, checkpoint));
       });
-      await db.write((sql) => updateProfile(sql, { lastBackupAt: now }));
-      return file;
     },
 
+    /** A backup counts only once it has left the app. `way` is "saved" or "shared". */
+    noteKept: (way) =>
+      db.write((sql) =>
+        updateProfile(sql, { lastBackupAt: timestampOf(clock), lastBackupWay: way }),
+      ),
+
+    /** What Home and Settings say about keeping the data safe. */
+    status: () =>
+      db.read(async (sql) => {
+        const { lastBackupAt, lastBackupWay } = await findProfile(sql);
+        const [work, now] = [await findWorkTimes(sql), timestampOf(clock)];
+        return {
+          lastBackupAt,
+          lastBackupWay,
+          hasRecoveryCode: (await findRecoveryKey(sql)) !== null,
+          isDue: isBackupDue(work, lastBackupAt, now),
+          dateNotice: dateNotice(now, work.latest),
+        };
+      }),
+
+    /** Data that is in use is set aside, which takes its `currentPin`. */
     async restore(picked, answers, progress) {
       const checkpoint = createCheckpoint(clock, progress);
       const { code, pin } = parseOrRefuse(accessSchema("code", "newPin"), answers);
+      if ("currentPin" in answers) await access.checkPin(answers.currentPin);
       const deviceTag = await newDeviceTag(crypto);
       const backupKey = await recoveryKeyOf(crypto, code);
-      await checkpoint(0, 2, "Checking the backup");
-      await session.begin({
-        pin,
-        copy: (uri, key) =>
-          withChecked(picked.uri, backupKey, async (backup) => {
-            await checkpoint(1, 2, "Copying");
-            await backup.copyTo(uri, key);
+      await checkpoint(0, 3, "Checking the backup");
+      await withUnzipped(
+        picked,
+        (done, size) => checkpoint(done / size, 3, "Checking the backup"),
+        (backupUri) =>
+          session.begin({
+            pin,
+            copy: (uri, key) =>
+              withChecked(backupUri, backupKey, async (backup) => {
+                await checkpoint(2, 3, "Copying");
+                await backup.copyTo(uri, key);
+              }),
+            async fill(sql) {
+              const before = await findProfile(sql);
+              const earlierTags = `${before.earlierTags} ${before.deviceTag}`.trim();
+              await updateProfile(sql, {
+                deviceTag,
+                earlierTags,
+                lastBackupAt: timestampOf(clock),
+                lastBackupWay: "restored",
+              });
+              await checkpoint(3, 3);
+            },
           }),
-        async fill(sql) {
-          await updateProfile(sql, { deviceTag });
-          await checkpoint(2, 2);
-        },
-      });
-      // The restore stands even if the picker's copy will not go. The sweep then takes it.
-      await Promise.allSettled([files.remove(picked.uri)]);
+      );
+      await inbox.release([picked]);
     },
   };
 }

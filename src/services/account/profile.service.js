@@ -1,4 +1,4 @@
-import { findProfile, updateProfile } from "../../db/account/profile.js";
+import { findProfile, setActiveArea, updateProfile } from "../../db/account/profile.js";
 import { accessSchema } from "../../domain/schemas/access.js";
 import { parseOrRefuse } from "../../domain/schemas/rules.js";
 
@@ -13,15 +13,6 @@ export function createProfileService({ db, access }) {
       await db.write((sql) => updateProfile(sql, details));
     },
 
-    /** An officer's area may be a whole district, with no block. */
-    chooseArea: ({ districtCode, districtName, blockCode = null, blockName = null }) =>
-      db.write((sql) =>
-        updateProfile(sql, {
-          activeDistrictCode: districtCode,
-          activeDistrictName: districtName,
-          activeBlockCode: blockCode,
-          activeBlockName: blockName,
-        }),
-      ),
+    chooseArea: (area) => db.write((sql) => setActiveArea(sql, area)),
   };
 }

@@ -1,8 +1,13 @@
 import pLimit from "p-limit";
-import { findProfile, insertProfile } from "../../db/account/profile.js";
+import {
+  findPinCopy,
+  findProfile,
+  findRecoveryKey,
+  insertProfile,
+} from "../../db/account/profile.js";
 import { databaseClosed } from "../../db/core/database.js";
 import { accessSchema } from "../../domain/schemas/access.js";
-import { digitText, parseOrRefuse } from "../../domain/schemas/rules.js";
+import { parseOrRefuse } from "../../domain/schemas/rules.js";
 import { newDeviceTag } from "../../security/deviceTag.js";
 import { timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
@@ -67,11 +72,24 @@ export function createSessionService({ device, db, keyring, vault, access, outbo
     await switchTo(await vault.build(contents));
   });
 
+  async function findSetAside(id) {
+    const wanted = (await vault.list()).slice(1).find((file) => file.id === id);
+    if (!wanted) throw new AppError("not_found", "This data is no longer set aside.");
+    return wanted;
+  }
+
   async function lossOf({ id }) {
-    if (!(await keyring.hasPin(id))) return LOSS_OF_ERROR.lost_key;
     db.attach(openInUse);
     try {
       await db.read(findProfile);
+      const hasWayIn =
+        (await keyring.hashedPinOf(id)) ??
+        (await db.read(findPinCopy)) ??
+        (await db.read(findRecoveryKey));
+      if (!hasWayIn)
+        throw new AppError("lost_key", "The PIN of this data is no longer on this phone.");
+      // Tried again at each start. A full disk must not shut the user out now.
+      await Promise.allSettled([access.mendPinCopies(id)]);
       return null;
     } catch (error) {
       await db.close();
@@ -122,18 +140,24 @@ export function createSessionService({ device, db, keyring, vault, access, outbo
 
     /**
      * Puts data that was set aside back in use, and sets the present data aside. It takes that
-     * data's own PIN, or else anyone could get past a PIN by starting empty.
+     * data's own `currentPin`, or its `code` and a new `pin`. Or else anyone could get past a PIN by
+     * starting empty.
      */
-    reopen: inTurn(async (id, pin) => {
-      const [inUse, ...aside] = await vault.list();
-      const wanted = aside.find((file) => file.id === id);
-      if (!wanted) throw new AppError("not_found", "This data is no longer set aside.");
-      await (await vault.open(wanted)).close();
-      const hasOwnPin = await keyring.hasPin(id);
-      await access.checkPin(pin, hasOwnPin ? id : inUse.id);
-      if (!hasOwnPin) await keyring.setPin(id, digitText.parse(pin));
+    reopen: inTurn(async (id, answers) => {
+      const wanted = await findSetAside(id);
+      const connection = await vault.open(wanted);
+      const data = { id, read: (work) => work(connection) };
+      await (
+        answers.code ? access.resetPin(answers, data) : access.checkPin(answers.currentPin, data)
+      ).finally(() => connection.close());
       await autosave.flush();
       await switchTo(wanted);
+    }),
+
+    deleteSetAside: inTurn(async (id, answers) => {
+      const { currentPin } = parseOrRefuse(accessSchema("currentPin", "wipeWord"), answers);
+      await access.checkPin(currentPin);
+      await vault.destroy(await findSetAside(id));
     }),
 
     /** Called again after `wipe_unfinished`, it removes the rest. */

@@ -1,21 +1,37 @@
-import { storeExtras } from "../../db/compile/extras.js";
-import { finishImport, insertImport, nextPick } from "../../db/compile/files.js";
+import { nextPick } from "../../db/compile/files.js";
 import { forgetDuplicateSearch } from "../../db/compile/possibleDuplicates.js";
 import { recount } from "../../db/compile/recount.js";
-import { insertRejections } from "../../db/compile/rejections.js";
 import { removeImport } from "../../db/compile/undo.js";
-import { storeRows } from "../../db/compile/versions.js";
+import { withinSurvey } from "../../db/surveys/surveys.js";
 import { newestFirst } from "../../formats/fileNames.js";
-import { localTime, timestampOf } from "../../utils/dates.js";
 import { createCheckpoint } from "../../utils/progress.js";
+import { storeFile } from "./storeFile.js";
 
 // A commit writes out most pages of the ID indexes, so small files share one.
 const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
 
-/** The first of these files, and as many more as may share its commit. */
+const NOT_PLACED =
+  "It seems to be of another survey, so it was not imported. Start a new survey in Settings, or import it again and choose one.";
+
+/** The first of these files, and as many more of its survey as may share its commit. */
 function firstBatchOf(waiting) {
   let bytes = 0;
-  return waiting.filter(({ size }, at) => (bytes += size) <= SHARED_COMMIT_BYTES || at === 0);
+  const end = waiting.findIndex(
+    ({ size, survey }, at) =>
+      ((bytes += size) > SHARED_COMMIT_BYTES || survey !== waiting[0].survey) && at > 0,
+  );
+  return end < 0 ? waiting : waiting.slice(0, end);
+}
+
+/** Asks once for all the files of a pick that raise the same doubt. */
+function createSurveyChooser(askSurvey) {
+  const answers = new Map();
+  return async (file, route) => {
+    if (!route.doubt) return { survey: route.survey.seq };
+    const key = `${route.doubt} ${route.survey.seq} ${route.middleDay?.slice(0, 7)}`;
+    if (!answers.has(key)) answers.set(key, await askSurvey?.({ fileName: file.name, ...route }));
+    return answers.get(key) ? { survey: answers.get(key) } : { refusal: NOT_PLACED };
+  };
 }
 
 /** Takes files in, and back out. */
@@ -25,73 +41,42 @@ export function createImportService({ device: { clock }, db, inbox }) {
     await forgetDuplicateSearch(sql);
   }
 
-  async function store(sql, file, report) {
-    const record = {
-      fileName: file.name,
-      pick: file.pick,
-      importedAt: timestampOf(clock),
-      refusal: file.refusal ?? null,
-    };
-    const seq = await insertImport(sql, record);
-    if (file.refusal) return seq;
-
-    const { openSurveyFile } = await import("../../formats/import/openSurveyFile.js");
-    const { about, read } = await openSurveyFile(file, {
-      ...localTime(clock),
-      pause: () => report(0),
-    });
-    const counts = { rowCount: 0, accepted: 0, rejected: 0 };
-    const onExtras = (kind, rows) => storeExtras(sql, seq, kind, rows);
-
-    async function onPiece({ rows, rejected, bytesRead }) {
-      if (rows.length > 0) counts.accepted += await storeRows(sql, seq, rows);
-      if (rejected.length > 0) {
-        await insertRejections(sql, seq, rejected);
-        await onExtras(
-          "rejected",
-          rejected.flatMap(({ ids }) => ids.map((id) => [id])),
-        );
-      }
-      counts.rowCount += rows.length;
-      counts.rejected += rejected.length;
-      await report(bytesRead);
-    }
-    const { cutShort } = await read({ onPiece, onExtras });
-    await finishImport(sql, seq, { ...counts, cutShort, about });
-    return seq;
-  }
-
   /** One transaction. `stored` gathers each file's `seq`, and so shows where a failure came. */
   const storeTogether = (batch, stored, reportOf) =>
-    db.write(async (sql) => {
-      for (const file of batch) stored.push(await store(sql, file, reportOf(file)));
-      const last = batch.at(-1);
-      await afterRowsChanged(sql, {
-        newFiles: stored.filter((_seq, at) => !batch[at].refusal),
-        checkpoint: () => reportOf(last)(last.size),
-      });
-      return stored;
-    });
+    db.write((sql) =>
+      withinSurvey(sql, batch[0].survey, async () => {
+        for (const file of batch) stored.push(await storeFile(sql, file, clock, reportOf(file)));
+        const last = batch.at(-1);
+        await afterRowsChanged(sql, {
+          newFiles: stored.filter((_seq, at) => !batch[at].refusal),
+          checkpoint: () => reportOf(last)(last.size),
+        });
+        return stored;
+      }),
+    );
 
-  /** Stores files up to the first that fails, each whole or not at all. A refusal is noted on its file. */
-  async function storeBatch(batch) {
+  /** Stores files up to the first that fails, each whole or not at all. That one gets its refusal or its survey. */
+  async function storeBatch(batch, chooseSurvey) {
     const stored = [];
     try {
       return await storeTogether(batch, stored, (file) => file.report);
     } catch (error) {
       const failedAt = Math.min(stored.length, batch.length - 1);
+      const failed = batch[failedAt];
       // The rollback also took out the files that were done.
       const kept =
         failedAt > 0
           ? await storeTogether(batch.slice(0, failedAt), [], () => clock.yieldToScreen)
           : [];
-      if (error.code !== "file_refused") throw error;
-      batch[failedAt].refusal = error.message;
+      if (error.code === "other_survey")
+        Object.assign(failed, await chooseSurvey(failed, error.route));
+      else if (error.code === "file_refused") failed.refusal = error.message;
+      else throw error;
       return kept;
     }
   }
 
-  async function storeAll(files, checkpoint) {
+  async function storeAll(files, checkpoint, chooseSurvey) {
     const pick = await db.read(nextPick);
     let total = 0;
     const queue = newestFirst(files).map((file, at) => {
@@ -106,17 +91,20 @@ export function createImportService({ device: { clock }, db, inbox }) {
     });
     const added = [];
     while (added.length < queue.length)
-      added.push(...(await storeBatch(firstBatchOf(queue.slice(added.length)))));
+      added.push(...(await storeBatch(firstBatchOf(queue.slice(added.length)), chooseSurvey)));
     return added;
   }
 
-  /** Takes `[{ name, uri, size }]`, and gives each file's `seq` in the order that they went in. */
-  function addFiles(files, progress) {
+  /**
+   * Takes `[{ name, uri, size }]`, and gives each file's `seq` in the order that they went in.
+   * `askSurvey` gives the survey that the officer chooses for a doubtful file, or null for none.
+   */
+  function addFiles(files, progress, askSurvey) {
     const checkpoint = createCheckpoint(clock, progress);
     return inbox.withUnpacked(
       files,
       () => checkpoint(0, 1, "Unpacking"),
-      (found) => storeAll(found, checkpoint),
+      (found) => storeAll(found, checkpoint, createSurveyChooser(askSurvey)),
     );
   }
 
@@ -124,12 +112,12 @@ export function createImportService({ device: { clock }, db, inbox }) {
     addFiles,
     pick: () => inbox.pick({ multiple: true }),
 
-    addPicked: (picked, progress) =>
+    addPicked: (picked, progress, askSurvey) =>
       inbox
         .withCopies(
           picked,
           { pause: createCheckpoint(clock, { signal: progress?.signal }) },
-          (copies) => addFiles(copies, progress),
+          (copies) => addFiles(copies, progress, askSurvey),
         )
         .finally(() => inbox.release(picked)),
 
@@ -138,7 +126,7 @@ export function createImportService({ device: { clock }, db, inbox }) {
         const checkpoint = createCheckpoint(clock, progress);
         await checkpoint(0);
         await removeImport(sql, seq, checkpoint);
-        await afterRowsChanged(sql, { checkpoint: () => checkpoint(1, 1) });
+        await afterRowsChanged(sql, { isAfterUndo: true, checkpoint: () => checkpoint(1, 1) });
       }),
   };
 }

@@ -1,20 +1,40 @@
 import { findProfile } from "../../db/account/profile.js";
 import { listReceivedVillages } from "../../db/compile/places.js";
 import { areaOf } from "../../domain/areas.js";
-import { gatherPlaces, likelyMerges } from "../../domain/compile/likelyMerges.js";
+import {
+  gatherPlaces,
+  likelyMerges,
+  villagesOutsidePlan,
+} from "../../domain/compile/likelyMerges.js";
 import { blockKeyOf, villageIdOf } from "../../domain/places.js";
+import { listPlannedPlaces } from "../plan/plans.service.js";
 
 const namesOf = ({ district, block, village }) => JSON.stringify({ district, block, village });
 
 async function listPlaces(sql) {
   const { districtName: district, blockName: block } = areaOf(await findProfile(sql));
   const received = await listReceivedVillages(sql);
-  const asBlock = ({ village: _village, ...place }) => place;
+  const planned = await listPlannedPlaces(sql);
+  const asBlock = (place) => ({ district: place.district, block: place.block, rows: place.rows });
   const places = {
-    blocks: gatherPlaces(received.map(asBlock), block ? [{ district, block }] : [], blockKeyOf),
-    villages: gatherPlaces(received, [], villageIdOf),
+    blocks: gatherPlaces(
+      received.map(asBlock),
+      [...(block ? [{ district, block }] : []), ...planned.map(asBlock)],
+      blockKeyOf,
+    ),
+    villages: gatherPlaces(
+      received,
+      planned
+        .filter(({ village }) => village !== "")
+        .map((place) => ({ ...asBlock(place), village: place.village })),
+      villageIdOf,
+    ),
   };
-  return { ...places, likely: likelyMerges(places) };
+  return {
+    ...places,
+    likely: likelyMerges(places),
+    outsidePlan: villagesOutsidePlan(places.villages),
+  };
 }
 
 /** The blocks and villages that the officer's children are counted in. */

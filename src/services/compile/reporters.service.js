@@ -4,6 +4,7 @@ import { countStillSent, listReported } from "../../db/compile/reporters.js";
 import { senderProblem } from "../../domain/compile/fileProblems.js";
 import { senderNameOf } from "../../domain/compile/files.js";
 import { reportersBySurveyor, reportersByVillage } from "../../domain/compile/reporters.js";
+import { blockKeyOf } from "../../domain/places.js";
 import { compareBy, lastBy } from "../../utils/compare.js";
 
 async function describeSender(sql, own) {
@@ -14,6 +15,8 @@ async function describeSender(sql, own) {
   return {
     name: senderNameOf(own.findLast(({ about }) => about) ?? latest) || latest.fileName,
     role: latest.role,
+    nameInPlan: own.findLast(({ about }) => about)?.about.nameInPlan,
+    blockKeys: [...new Set(own.flatMap(({ blocks }) => blocks.map(blockKeyOf)))],
     tag: latest.tag,
     tags: [...new Set(own.flatMap(({ tag, about }) => [tag, ...(about?.earlierTags ?? [])]))],
     lastFileOn: lastBy(

@@ -1,13 +1,15 @@
-import { MAX_IMPORT_FILE_BYTES } from "../../config/limits.js";
+import { MAX_IMPORT_FILE_BYTES, MAX_UNPACKED_BYTES } from "../../config/limits.js";
 import { formatOf } from "../../formats/fileKinds.js";
 import { refuse } from "../../formats/import/refusals.js";
 import { withoutLitter } from "../../formats/zip/directory.js";
+import { AppError } from "../../utils/errors.js";
+import { createCheckpoint } from "../../utils/progress.js";
 
 /**
  * Files on their way in, each `{ name, uri, size }`. They are not encrypted, so no copy outlasts
  * its job. One that cannot be had comes with a `refusal` in place of its content.
  */
-export function createInboxService({ device: { crypto, filePicker, files } }) {
+export function createInboxService({ device: { clock, crypto, filePicker, files } }) {
   const readable = (file) => ({ ...file, open: (offset) => files.openReader(file.uri, offset) });
 
   const orRefusal = ({ name }, work) =>
@@ -67,6 +69,19 @@ export function createInboxService({ device: { crypto, filePicker, files } }) {
     return inside;
   }
 
+  /** Another app's file can be copied but not read, so `work` gets copies. */
+  const withCopies = (picked, { pause, maxBytes = MAX_IMPORT_FILE_BYTES }, work) =>
+    inScratch(async (newUri) => {
+      const copies = [];
+      for (const file of picked) {
+        await pause?.();
+        copies.push(
+          readable(await orRefusal(file, async () => copyOf(file, await newUri(), maxBytes))),
+        );
+      }
+      return work(copies);
+    });
+
   return {
     inScratch,
     extract,
@@ -75,18 +90,31 @@ export function createInboxService({ device: { crypto, filePicker, files } }) {
     /** Deletes whatever copies the phone made of picked or shared files. */
     release: (picked) => tidy(picked.map(({ uri }) => files.release(uri))),
 
-    /** Another app's file can be copied but not read, so `work` gets copies. */
-    withCopies: (picked, { pause, maxBytes = MAX_IMPORT_FILE_BYTES }, work) =>
-      inScratch(async (newUri) => {
-        const copies = [];
-        for (const file of picked) {
-          await pause?.();
-          copies.push(
-            readable(await orRefusal(file, async () => copyOf(file, await newUri(), maxBytes))),
-          );
-        }
-        return work(copies);
+    withCopies,
+
+    /** `withCopies` for one file, which throws its refusal. */
+    withCopy: (picked, options, work) =>
+      withCopies([picked], options, ([file]) => {
+        if (file.refusal) throw new AppError("file_refused", file.refusal);
+        return work(file);
       }),
+
+    /** The same files, each with the `kind` and `format` that its content shows, or else its `refusal`. */
+    async identify(picked, progress) {
+      const { kindOfFile } = await import("../../formats/kindOfFile.js");
+      const checkpoint = createCheckpoint(clock, progress);
+      const found = [];
+      for (const file of picked) {
+        await checkpoint(found.length, picked.length);
+        const { kind, format, refusal } = await withCopies(
+          [file],
+          { maxBytes: MAX_UNPACKED_BYTES },
+          ([copy]) => (copy.refusal ? copy : orRefusal(copy, () => kindOfFile(copy))),
+        );
+        found.push({ ...file, kind, format, refusal });
+      }
+      return found;
+    },
 
     /** `work` gets the files, with those of each zip in its place. */
     withUnpacked: (copies, pause, work) =>

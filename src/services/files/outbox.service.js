@@ -72,6 +72,11 @@ export function createOutboxService({ device, db }) {
       return sharing.share(uri, { mimeType: mimeTypeOf(fileName), title: fileName });
     },
 
+    /** Gives whether the user chose a folder and the file is now there. */
+    saveToFolder: ({ uri }) => sharing.saveToFolder(uri),
+
+    isStillThere: ({ uri }) => files.exists(uri),
+
     async sweepAtStart() {
       await strays.clear();
       await sweep();

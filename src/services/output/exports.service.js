@@ -1,35 +1,46 @@
 import { findProfile } from "../../db/account/profile.js";
-import { listRows } from "../../db/output/childRows.js";
 import {
   exportSelection,
   findExport,
   insertExport,
   listExports,
+  lockUnchanged,
   markExported,
+  nextExportNumber,
+  updateExport,
 } from "../../db/output/exportLogs.js";
-import { exportWarningAggregates, listExportWarnings } from "../../db/output/exportWarnings.js";
-import { scanSelection, selectionOfKeys } from "../../db/output/selection.js";
-import { countHouseholds } from "../../db/survey/householdList.js";
+import { closeExtraSheets, prepareExtraSheets } from "../../db/output/extraSheets.js";
+import { scanSelection, totalsByBlock } from "../../db/output/selection.js";
+import { countSentChildren, markSent } from "../../db/output/sent.js";
+import { findOpenSurvey } from "../../db/surveys/surveys.js";
+import { areaOf } from "../../domain/areas.js";
 import { COLUMNS } from "../../domain/columns.js";
-import { worksheetProblem } from "../../formats/export/worksheetLimit.js";
-import { timestampOf } from "../../utils/dates.js";
+import { placeOfExport, scopeOfExport } from "../../domain/exports.js";
+import { foldName } from "../../domain/names.js";
+import { SHEETS } from "../../domain/sheets.js";
+import { aboutSheet } from "../../formats/about.js";
+import { fileNameOf } from "../../formats/fileNames.js";
+import { timestampOf, todayOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
-
-const FIRST_ROWS = { offset: 0, limit: 3 };
-const FIRST_WARNINGS = { offset: 0, limit: 20 };
-
-async function countDraftsToSurvey(sql) {
-  const { draft, noChildren } = await countHouseholds(sql);
-  return draft - noChildren;
-}
+import { previewExport } from "./exportPreview.js";
 
 /** A screen keeps every choice that was made, so this drops those that the role and scope lack. */
 async function planOf(
   sql,
-  { format, scope = "all", fromDate, toDate, blockKey = null, finalise = false },
+  {
+    format,
+    scope = "all",
+    fromDate,
+    toDate,
+    blockKey = null,
+    village = null,
+    surveyor = null,
+    finalise = false,
+  },
 ) {
   const { role } = await findProfile(sql);
-  if (role === "officer") return { role, format, scope: "all", blockKey, finalised: false };
+  if (role === "officer")
+    return { role, format, scope: "all", blockKey, village, surveyor, finalised: false };
   return {
     role,
     format,
@@ -39,53 +50,115 @@ async function planOf(
   };
 }
 
-async function preview(sql, plan) {
-  const selection = exportSelection(plan);
-  const { keys, flagged, ...counts } = await scanSelection(
-    sql,
-    selection,
-    exportWarningAggregates(plan.role),
-  );
-  const first = selectionOfKeys(selection.source, keys.slice(0, FIRST_ROWS.limit));
-  return {
-    ...counts,
-    draftsLeftOut: plan.scope === "all" ? 0 : await countDraftsToSurvey(sql),
-    worksheetProblem: worksheetProblem(counts.childCount),
-    firstRows: await listRows(sql, FIRST_ROWS, first),
-    warnings: await listExportWarnings(sql, FIRST_WARNINGS, selection.source, flagged),
-  };
+/** The sheets of the survey workbook that follow the spec's two. */
+async function prepareFurtherSheets(sql, log, selection) {
+  const profile = await findProfile(sql);
+  const survey = await findOpenSurvey(sql);
+  const extras = await prepareExtraSheets(sql, log, selection);
+  // A surveyor's file may hold only what is new. An officer's is always whole.
+  if (log.role === "surveyor")
+    await markSent(sql, log.role, (await scanSelection(sql, selection)).keys);
+  const sent = log.role === "surveyor" && (await countSentChildren(sql));
+  return (childCount) => [
+    { ...SHEETS.details, rows: selection.source.rows },
+    ...extras,
+    aboutSheet({
+      name: profile.name,
+      role: log.role,
+      district: profile.activeDistrictName,
+      block: profile.activeBlockName,
+      tag: profile.deviceTag,
+      earlierTags: profile.earlierTags.split(" "),
+      nameInPlan: profile.nameInPlan,
+      number: log.seq,
+      madeAt: log.createdAt,
+      scope: scopeOfExport(log),
+      place: placeOfExport(log),
+      surveyId: survey.id,
+      surveyName: survey.name,
+      childCount,
+      sentCount: sent ? sent.count : childCount,
+      sentCheck: sent ? sent.check : 0,
+    }),
+  ];
 }
 
 /**
  * Survey files, for both roles. A request is `{ format, scope, finalise }`, with `fromDate` and
- * `toDate` for a range, or `blockKey` for one of an officer's blocks.
+ * `toDate` for a range. An officer's may name a `blockKey` and a `village` in it, or a `surveyor`.
  */
-export function createExportService({ device: { clock, crypto }, db, rowFiles }) {
+export function createExportService({ device: { clock, crypto }, db, areas, rowFiles }) {
+  /** Null where the file takes the code of the active area. */
+  async function codeOf(only, plan, profile) {
+    if (!only) return null;
+    if (plan.role === "surveyor") return only.blockKey.split("/").at(-1);
+    return plan.blockKey || profile.activeBlockCode
+      ? (await areas.named(only, areaOf(profile))).blockCode
+      : null;
+  }
+
   /** In one transaction with the file, so that nothing is logged or locked without it. */
-  async function write(sql, { repeatOf, ...plan }, progress) {
-    const selection = exportSelection({ ...plan, repeatOf });
-    const request = { kind: "survey", format: plan.format, selection, columns: COLUMNS };
-    const { uri, ...written } = await rowFiles.write(sql, request, progress);
-    const log = { ...plan, ...written, id: crypto.uuid(), createdAt: timestampOf(clock) };
-    const seq = await insertExport(sql, log);
-    if (plan.role === "surveyor") await markExported(sql, seq, selection, plan.finalised);
-    return { uri, ...written };
+  async function write(sql, plan, progress) {
+    const { role, format } = plan;
+    const profile = await findProfile(sql);
+    const selection = exportSelection(plan);
+    const blocks = await totalsByBlock(sql, selection);
+    const only = blocks.length === 1 ? blocks[0] : null;
+    const log = {
+      ...plan,
+      seq: await nextExportNumber(sql),
+      id: crypto.uuid(),
+      createdAt: timestampOf(clock),
+      blockName: only?.block ?? null,
+    };
+    const fileName = fileNameOf(
+      "survey",
+      profile,
+      log.createdAt,
+      format,
+      await codeOf(only, plan, profile),
+    );
+
+    const furtherSheets = format === "xlsx" && (await prepareFurtherSheets(sql, log, selection));
+    const { uri, keys, ...written } = await rowFiles.write(
+      sql,
+      { fileName, format, selection, columns: COLUMNS, blocks, furtherSheets },
+      progress,
+    );
+    if (furtherSheets) await closeExtraSheets(sql, role);
+    await markSent(sql, role, keys);
+    await insertExport(sql, { ...log, ...written });
+    if (role === "surveyor") await markExported(sql, log.seq, selection);
+    if (plan.finalised)
+      await updateExport(sql, log.id, {
+        lockedCount: await lockUnchanged(sql, plan.repeatOf ?? log.seq),
+      });
+    return { uri, id: log.id, ...written };
   }
 
   return {
     create: (request, progress) =>
       db.write(async (sql) => write(sql, await planOf(sql, request), progress)),
 
-    /** A new file of a past export's households, as they now stand. It locks nothing. */
-    again: (id, format, progress) =>
+    /** A new file of a past export's households, as they now stand. `finalise` locks those that have not changed. */
+    again: (id, { format, finalise }, progress) =>
       db.write(async (sql) => {
-        const log = await findExport(sql, id);
-        if (!log) throw new AppError("not_found", "This export is no longer on this phone.");
-        const { seq, ...past } = log;
-        return write(sql, { ...past, format, finalised: false, repeatOf: seq }, progress);
+        const past = await findExport(sql, id);
+        if (!past) throw new AppError("not_found", "This export is no longer on this phone.");
+        // An earlier release folded a block's name less.
+        const blockKey = past.blockKey && JSON.stringify(JSON.parse(past.blockKey).map(foldName));
+        return write(
+          sql,
+          { ...(await planOf(sql, { ...past, blockKey, format, finalise })), repeatOf: past.seq },
+          progress,
+        );
       }),
 
-    preview: (request) => db.read(async (sql) => preview(sql, await planOf(sql, request))),
+    /** `way` is "shared" or "saved". */
+    noteHandedOver: (id, way) => db.write((sql) => updateExport(sql, id, { handedOver: way })),
+
+    preview: (request) =>
+      db.read(async (sql) => previewExport(sql, await planOf(sql, request), todayOf(clock))),
 
     history: (page) =>
       db.read(async (sql) => listExports(sql, page, (await findProfile(sql)).role)),

@@ -1,20 +1,23 @@
 import { MAX_PRINTED_CHILDREN } from "../../config/limits.js";
 import { findProfile } from "../../db/account/profile.js";
-import { breakDown } from "../../db/output/breakdowns.js";
 import { filterSelection } from "../../db/output/childFilter.js";
 import { countRows, listRows, WALKING_ORDER } from "../../db/output/childRows.js";
+import { countGroups, totalsOf } from "../../db/output/groupCounts.js";
 import { listSurveyedHouseholds, listSurveyedVillages } from "../../db/output/registers.js";
-import { sourceOf } from "../../db/output/rowSource.js";
-import { grandTotals } from "../../db/output/selection.js";
 import { foldName } from "../../domain/names.js";
+import { sharedListTitle } from "../../domain/tables/headings.js";
 import { countOfChildren } from "../../domain/wording.js";
 import { fileNameOf } from "../../formats/fileNames.js";
+import { compareBy } from "../../utils/compare.js";
 import { timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
 import { groupBy } from "../../utils/groupBy.js";
 import { createCheckpoint } from "../../utils/progress.js";
 import { formatCount } from "../../utils/text.js";
 import { nothingToExport } from "./refusals.js";
+import { readAllTables, readTable } from "./reports.service.js";
+
+const SUMMARY_CODES = ["blocks", "villages", "ageBands", "genders", "communities", "reasons"];
 
 async function printableRows(sql, selection) {
   const count = await countRows(sql, selection);
@@ -34,12 +37,15 @@ function orRefuse(items) {
 
 /** What each kind of printed page shows. */
 const CONTENTS = {
-  list: async (sql, { filter, title }) => ({
-    title,
-    rows: orRefuse(await printableRows(sql, await filterSelection(sql, filter))),
+  list: async (sql, { filter, pageEach }, { now }) => ({
+    title: sharedListTitle(filter),
+    pageEach,
+    rows: orRefuse(
+      await printableRows(sql, await filterSelection(sql, { ...filter, today: now.slice(0, 10) })),
+    ),
   }),
 
-  async register(sql, { village, block }, { role }) {
+  async register(sql, { village, block }, { profile: { role } }) {
     const selection = await filterSelection(sql, { village, block });
     const families = groupBy(await printableRows(sql, selection), (row) => row.HouseholdID);
     const households =
@@ -54,15 +60,21 @@ const CONTENTS = {
     };
   },
 
-  async summary(sql) {
-    const source = await sourceOf(sql);
-    return {
-      totals: await grandTotals(sql, source),
-      blocks: orRefuse(await breakDown(sql, source, "block")),
-      ages: await breakDown(sql, source, "ageAndGender"),
-      reasons: await breakDown(sql, source, "reason"),
-    };
+  async summary(sql, { scope = {} }) {
+    const place = { ...scope, period: null };
+    const totals = await totalsOf(sql, place);
+    if (totals.children === 0) throw nothingToExport();
+    const tables = {};
+    for (const code of SUMMARY_CODES) tables[code] = await readTable(sql, code, place);
+    return { totals, tables, scope: place };
   },
+
+  awaited: (_sql, { lines }) => ({ lines: orRefuse(lines) }),
+
+  tables: async (sql, { scope = {} }, { checkpoint }) => ({
+    tables: await readAllTables(sql, scope, checkpoint),
+    scope,
+  }),
 };
 
 async function listRegisters(sql) {
@@ -70,21 +82,28 @@ async function listRegisters(sql) {
   const villages =
     role === "surveyor"
       ? await listSurveyedVillages(sql)
-      : await breakDown(sql, await sourceOf(sql), "village");
-  return villages
-    .map(({ name, within, block }) => ({ name, within, block }))
-    .sort((a, b) => (foldName(a.name) < foldName(b.name) ? -1 : 1));
+      : (await countGroups(sql, {}, ["block", "village"])).map(
+          ({ villageName, block, blockName }) => ({
+            name: villageName,
+            within: block,
+            block: blockName,
+          }),
+        );
+  return villages.sort(compareBy(({ name }) => foldName(name)));
 }
 
 /** Printed pages. A request is `{ kind }`, with what that kind takes above. */
 export function createPrintService({ device: { clock, files, printer }, db, outbox }) {
-  async function compose(request) {
+  async function compose(request, checkpoint) {
     const { PAGES } = await import("../../print/index.js");
     return db.read(async (sql) => {
       const about = { profile: await findProfile(sql), now: timestampOf(clock) };
       return {
         ...about,
-        ...PAGES[request.kind](await CONTENTS[request.kind](sql, request, about.profile), about),
+        ...PAGES[request.kind](
+          await CONTENTS[request.kind](sql, request, { ...about, checkpoint }),
+          about,
+        ),
       };
     });
   }
@@ -93,14 +112,14 @@ export function createPrintService({ device: { clock, files, printer }, db, outb
     /** Each village that has a register, children or none, as `{ name, within, block }`. */
     villages: () => db.read(listRegisters),
 
-    async onPaper(request) {
-      const { html, landscape } = await compose(request);
+    async onPaper(request, progress) {
+      const { html, landscape } = await compose(request, createCheckpoint(clock, progress));
       await printer.print(html, { landscape });
     },
 
     async writePdf(request, progress) {
       const checkpoint = createCheckpoint(clock, progress);
-      const { html, landscape, profile, now } = await compose(request);
+      const { html, landscape, profile, now } = await compose(request, checkpoint);
       await checkpoint(1, 2, "Laying out the pages");
       return outbox.produce(fileNameOf(request.kind, profile, now, "pdf"), async (uri) => {
         await files.move(await printer.toPdf(html, { landscape }), uri);

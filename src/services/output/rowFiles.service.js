@@ -1,34 +1,23 @@
 import { LOW_STORAGE_BYTES } from "../../config/limits.js";
-import { findProfile } from "../../db/account/profile.js";
 import { csvLineSql } from "../../db/output/csvLines.js";
 import { joinRows, openCursor, totalsByBlock } from "../../db/output/selection.js";
 import { sheetRowSql } from "../../db/output/sheetRows.js";
-import { createCsv } from "../../formats/export/csv.js";
+import { csvHeader } from "../../formats/export/csv.js";
+import { summarySheet } from "../../formats/export/summarySheet.js";
 import { worksheetProblem } from "../../formats/export/worksheetLimit.js";
-import { fileNameOf } from "../../formats/fileNames.js";
-import { timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
 import { createCheckpoint } from "../../utils/progress.js";
+import { sumBy } from "../../utils/sum.js";
+import { appendWorkbook } from "./appendWorkbook.js";
 import { nothingToExport } from "./refusals.js";
 
-// Each gives its encoder, and the `lineSql` with which SQLite writes one row of it.
-const FORMATS = {
-  csv: (_sql, { columns }) => ({
-    encoder: createCsv({ columns }),
-    lineSql: csvLineSql(columns),
-    pageType: "BLOB",
-    pageRows: 4000,
-  }),
+const PAGE_ROWS = { csv: 4000, xlsx: 500 };
 
-  async xlsx(sql, { selection, columns }, rowCount) {
-    if (worksheetProblem(rowCount)) throw new AppError("too_many_rows", worksheetProblem(rowCount));
-    // SheetJS is large, and most days nobody needs it.
-    const { createXlsx } = await import("../../formats/export/xlsx.js");
-    const encoder = createXlsx({ columns, rowCount, blocks: await totalsByBlock(sql, selection) });
-    const lineSql = sheetRowSql({ columns, rowCount }, encoder.layout);
-    return { encoder, lineSql, pageType: "TEXT", pageRows: 500 };
-  },
-};
+/** Hands out `keys` a page at a time, as a cursor does. */
+function pagesOf(keys) {
+  let taken = 0;
+  return async (limit) => keys.slice(taken, (taken += limit));
+}
 
 /** The one way from selected children to a CSV or xlsx file, a page at a time. */
 export function createRowFileService({ device: { clock, files }, outbox }) {
@@ -39,27 +28,81 @@ export function createRowFileService({ device: { clock, files }, outbox }) {
       return free < LOW_STORAGE_BYTES ? free : null;
     },
 
-    /** The caller holds the database, so the rows cannot change while the file is written. */
-    async write(sql, request, progress) {
-      const { kind, format, selection, columns } = request;
+    /**
+     * The caller holds the database, so the rows cannot change while the file is written. A
+     * workbook also gets `furtherSheets(childCount)`: one with `rows` but no `keys` has a row for
+     * each child. Gives the file, its counts and the `keys` of its children.
+     */
+    async write(sql, { fileName, format, selection, columns, blocks, furtherSheets }, progress) {
       const checkpoint = createCheckpoint(clock, progress);
       await checkpoint(0);
-      const { childCount, nextKeys, householdCount } = await openCursor(sql, selection);
+      const cursor = await openCursor(sql, selection);
+      const { childCount } = cursor;
       if (childCount === 0) throw nothingToExport();
-      const { encoder, pageRows, ...rowFormat } = await FORMATS[format](sql, request, childCount);
-      const fileName = fileNameOf(kind, await findProfile(sql), timestampOf(clock), format);
 
-      const file = await outbox.write(fileName, async (append) => {
-        await append(...encoder.start());
-        for (let firstPlace = 0; firstPlace < childCount; firstPlace += pageRows) {
-          const page = { keys: await nextKeys(pageRows), firstPlace };
-          const lines = await joinRows(sql, selection.source, page, columns, rowFormat);
-          await append(...encoder.page(lines));
-          await checkpoint(firstPlace + page.keys.length, childCount);
+      const childKeys = [];
+      async function nextChildKeys(limit) {
+        const keys = await cursor.nextKeys(limit);
+        keys.forEach((key) => childKeys.push(key));
+        return keys;
+      }
+      const children = {
+        name: "Children",
+        columns,
+        rows: selection.source.rows,
+        rowCount: childCount,
+        nextKeys: nextChildKeys,
+      };
+      const further = ((format === "xlsx" && furtherSheets?.(childCount)) || [])
+        .map((sheet) =>
+          sheet.rows
+            ? {
+                ...sheet,
+                rowCount: sheet.keys?.length ?? childCount,
+                nextKeys: pagesOf(sheet.keys ?? childKeys),
+              }
+            : sheet,
+        )
+        .filter(({ rowCount }) => rowCount !== 0);
+
+      const total = sumBy([children, ...further], (sheet) =>
+        sheet.rows ? sheet.rowCount * sheet.columns.length : 0,
+      );
+      let done = 0;
+      async function writeRows(sheet, spelling, add) {
+        for (let firstPlace = 0; firstPlace < sheet.rowCount; firstPlace += PAGE_ROWS[format]) {
+          const keys = await sheet.nextKeys(PAGE_ROWS[format]);
+          await add(await joinRows(sql, sheet.rows, { keys, firstPlace }, sheet.columns, spelling));
+          await checkpoint((done += keys.length * sheet.columns.length), total);
         }
-        await append(...encoder.end());
-      });
-      return { ...file, childCount, householdCount: householdCount() };
+      }
+
+      async function writeCsv(append) {
+        await append(csvHeader(columns));
+        await writeRows(children, { lineSql: csvLineSql(columns), pageType: "BLOB" }, append);
+      }
+
+      async function writeXlsx(append) {
+        if (worksheetProblem(childCount))
+          throw new AppError("too_many_rows", worksheetProblem(childCount));
+        const sheets = [
+          children,
+          summarySheet(blocks ?? (await totalsByBlock(sql, selection))),
+          ...further,
+        ].map((sheet) => ({
+          ...sheet,
+          writeRows: (layout, add) =>
+            writeRows(
+              sheet,
+              { lineSql: sheetRowSql(sheet.columns, layout), pageType: "TEXT" },
+              add,
+            ),
+        }));
+        await appendWorkbook(sheets, append);
+      }
+
+      const file = await outbox.write(fileName, format === "csv" ? writeCsv : writeXlsx);
+      return { ...file, childCount, householdCount: cursor.householdCount(), keys: childKeys };
     },
   };
 }

@@ -39,15 +39,21 @@ export function createAutosaveService() {
 
   const isRetrying = () => state.status === "failed" && !isFinal(state.error);
 
-  /** Gives the errors of the saves that were still wanted. One failure holds no other save back. */
+  /** Gives the errors of the saves that were still wanted. A failure holds no other household back. */
   async function savePending() {
     const errors = [];
+    const failed = new Set();
     for (const [id, entry] of pending) {
+      // A household that could not be stored is not a deleted one, so what belongs to it waits too.
+      if (failed.has(entry.householdId)) continue;
       try {
         await entry.save();
       } catch (error) {
         if (pending.has(id)) errors.push(error);
-        if (!isFinal(error)) continue;
+        if (!isFinal(error)) {
+          failed.add(id);
+          continue;
+        }
       }
       if (pending.get(id) === entry) pending.delete(id);
     }

@@ -1,3 +1,4 @@
+import { findShare } from "../../db/plan/plans.js";
 import { deleteChild, insertChild, listChildren, updateChild } from "../../db/survey/children.js";
 import { childSuggestions } from "../../db/survey/suggestions.js";
 import {
@@ -5,7 +6,9 @@ import {
   listUnfinished,
   putUnfinished,
 } from "../../db/survey/unfinishedChildren.js";
-import { ageOn } from "../../domain/age.js";
+import { recordedAge } from "../../domain/age.js";
+import { requireDateSet } from "../../domain/phoneDate.js";
+import { withPlannedSchools } from "../../domain/plan/share.js";
 import {
   BLANK_CHILD,
   childSchema,
@@ -48,11 +51,7 @@ export function createChildService({ device: { clock, crypto }, db, autosave, ho
       if (!differ(typed, untouched)) return deleteUnfinished(sql, child.id);
       await putUnfinished(sql, child.householdId, child.id, typed);
       // Or an export could lock the household with this child left out for good.
-      return householdStates.applyEdit(
-        sql,
-        child.householdId,
-        household.visitOutcome === "no_children" ? NO_VISIT_OUTCOME : {},
-      );
+      return householdStates.applyEdit(sql, child.householdId, NO_VISIT_OUTCOME);
     });
 
   return {
@@ -76,7 +75,12 @@ export function createChildService({ device: { clock, crypto }, db, autosave, ho
         return {
           headName: household.headName,
           isSaved: Boolean(saved),
-          suggestions: await childSuggestions(sql),
+          savedDob: saved?.dob,
+          suggestions: withPlannedSchools(
+            await childSuggestions(sql),
+            await findShare(sql),
+            household.village,
+          ),
           untouched,
           typed: unfinished ? { ...BLANK_CHILD, ...unfinished.typed } : untouched,
         };
@@ -85,14 +89,18 @@ export function createChildService({ device: { clock, crypto }, db, autosave, ho
 
     async save(child, typed) {
       const today = todayOf(clock);
-      const answers = storedChild(parseOrRefuse(childSchema(today), typed));
+      requireDateSet(today);
       await autosave.flush();
       await db.write(async (sql) => {
         const family = await findInFamily(sql, child);
+        const answers = storedChild(parseOrRefuse(childSchema(today, family.saved?.dob), typed));
+        const ageYears = recordedAge(answers.dob, today);
         await deleteUnfinished(sql, child.id);
-        if (!differ(typedChild(answers), family.untouched)) return;
+        // A completed household's ages go with its survey date, which a mere look does not move.
+        const hasAged = family.household.state === "draft" && ageYears !== family.saved?.ageYears;
+        if (!hasAged && !differ(typedChild(answers), family.untouched)) return;
         const now = timestampOf(clock);
-        const values = { ...answers, ageYears: ageOn(answers.dob, today), updatedAt: now };
+        const values = { ...answers, ageYears, updatedAt: now };
         if (family.saved) {
           await updateChild(sql, child.id, values);
         } else {

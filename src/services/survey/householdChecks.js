@@ -1,9 +1,21 @@
+import { listChildren } from "../../db/survey/children.js";
 import { findHousehold, findNumberOwner, firstFreeNumber } from "../../db/survey/households.js";
 import { listUnfinished } from "../../db/survey/unfinishedChildren.js";
-import { numberClashText, numbersBeside } from "../../domain/householdNumbers.js";
+import { isLatestSurveyOpen } from "../../db/surveys/surveys.js";
+import { numberClashText, numbersInstead } from "../../domain/householdNumbers.js";
 import { AppError } from "../../utils/errors.js";
 
+export async function requireRunningSurvey(sql) {
+  if (!(await isLatestSurveyOpen(sql))) {
+    throw new AppError(
+      "read_only",
+      "This survey is over. You can read and export it, but not change it.",
+    );
+  }
+}
+
 export async function findEditable(sql, id) {
+  await requireRunningSurvey(sql);
   const household = await findHousehold(sql, id);
   if (!household) throw new AppError("not_found", "This household has been deleted.");
   if (household.state === "exported") {
@@ -16,7 +28,11 @@ export async function findEditable(sql, id) {
 export async function findNumberClash(sql, household, number) {
   const owner = number !== "" && (await findNumberOwner(sql, household, number));
   if (!owner) return null;
-  const freeNumber = await firstFreeNumber(sql, household, numbersBeside(number));
+  const freeNumber = await firstFreeNumber(
+    sql,
+    household,
+    numbersInstead(number, household.village ?? "", owner.village),
+  );
   return { freeNumber, message: numberClashText(owner, freeNumber) };
 }
 
@@ -24,4 +40,15 @@ export async function requireNoneUnfinished(sql, id) {
   if ((await listUnfinished(sql, id)).length > 0) {
     throw new AppError("invalid", "Finish or discard the unfinished child first.");
   }
+}
+
+export async function findWithChildren(sql, id) {
+  const household = await findHousehold(sql, id);
+  return (
+    household && {
+      ...household,
+      children: await listChildren(sql, id),
+      unfinished: await listUnfinished(sql, id),
+    }
+  );
 }

@@ -1,5 +1,7 @@
-import { listChildren } from "../../db/survey/children.js";
+import { listChildren, updateChild } from "../../db/survey/children.js";
 import { updateHousehold } from "../../db/survey/households.js";
+import { recordedAge } from "../../domain/age.js";
+import { requireDateSet } from "../../domain/phoneDate.js";
 import { childSchema, typedChild } from "../../domain/schemas/child.js";
 import {
   householdSchema,
@@ -13,7 +15,31 @@ import { findEditable, findNumberClash, requireNoneUnfinished } from "./househol
 
 /** A household's changes of state. Each runs inside its caller's transaction. */
 export function createHouseholdStateService({ device: { clock } }) {
+  /** Throws the first rule that the household breaks, or else gives its children. */
+  async function check(sql, household) {
+    const today = todayOf(clock);
+    requireDateSet(today);
+    const children = await listChildren(sql, household.id);
+    parseOrRefuse(householdSchema(children.length), typedHousehold(household));
+    const clash = await findNumberClash(sql, household, household.householdNo);
+    if (clash) throw new AppError("number_taken", clash.message);
+    await requireNoneUnfinished(sql, household.id);
+    if (children.length === 0) throw new AppError("invalid", "Add at least one child first.");
+    for (const child of children)
+      parseOrRefuse(childSchema(today, child.dob), typedChild(child), `${child.name}: `);
+    return children;
+  }
+
   return {
+    /** Why the household could not be completed today. Null if it could. */
+    obstacleTo: (sql, household) =>
+      check(sql, household).then(
+        () => null,
+        (error) => {
+          if (error.code !== "invalid" && error.code !== "number_taken") throw error;
+          return error.message;
+        },
+      ),
     /** Any edit returns a household to draft. */
     applyEdit: (sql, id, changes) =>
       updateHousehold(sql, id, {
@@ -28,21 +54,18 @@ export function createHouseholdStateService({ device: { clock } }) {
       const household = await findEditable(sql, id);
       if (household.state === "completed") return;
 
-      const children = await listChildren(sql, id);
-      parseOrRefuse(householdSchema(children.length), typedHousehold(household));
-      const clash = await findNumberClash(sql, household, household.householdNo);
-      if (clash) throw new AppError("number_taken", clash.message);
-      await requireNoneUnfinished(sql, id);
-      if (children.length === 0) throw new AppError("invalid", "Add at least one child first.");
-      const schema = childSchema(todayOf(clock));
-      for (const child of children) parseOrRefuse(schema, typedChild(child), `${child.name}: `);
-
       const now = timestampOf(clock);
+      for (const child of await check(sql, household)) {
+        const ageYears = recordedAge(child.dob, now);
+        if (ageYears !== child.ageYears) await updateChild(sql, child.id, { ...child, ageYears });
+      }
+      const unsentSince = household.unsentSince ?? now;
       await updateHousehold(sql, id, {
         ...NO_VISIT_OUTCOME,
         state: "completed",
         completedAt: now,
         updatedAt: now,
+        unsentSince,
       });
     },
   };

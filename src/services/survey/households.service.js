@@ -1,15 +1,21 @@
 import { findProfile } from "../../db/account/profile.js";
+import { hasBeenSent } from "../../db/output/sent.js";
+import { findShare } from "../../db/plan/plans.js";
 import { deleteChildren, listChildren } from "../../db/survey/children.js";
 import {
   deleteHousehold,
   findHousehold,
+  findLastSaved,
   firstFreeNumber,
   insertHousehold,
+  lastNumberIn,
 } from "../../db/survey/households.js";
 import { householdSuggestions } from "../../db/survey/suggestions.js";
-import { deleteAllUnfinished, listUnfinished } from "../../db/survey/unfinishedChildren.js";
+import { deleteAllUnfinished } from "../../db/survey/unfinishedChildren.js";
+import { isLatestSurveyOpen } from "../../db/surveys/surveys.js";
 import { areaOf, inSameBlock } from "../../domain/areas.js";
 import { numbersAfter } from "../../domain/householdNumbers.js";
+import { addressAfter, withPlannedPlaces } from "../../domain/plan/share.js";
 import {
   BLANK_HOUSEHOLD,
   NO_VISIT_OUTCOME,
@@ -20,13 +26,20 @@ import {
 import { parseOrRefuse } from "../../domain/schemas/rules.js";
 import { timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
-import { findEditable, findNumberClash, requireNoneUnfinished } from "./householdChecks.js";
+import {
+  findEditable,
+  findNumberClash,
+  findWithChildren,
+  requireNoneUnfinished,
+  requireRunningSurvey,
+} from "./householdChecks.js";
 
 const holds = (household, values) =>
   Object.entries(values).every(([field, value]) => household[field] === value);
 
 /** What a new household takes from the profile. */
 async function newHousehold(sql, id) {
+  await requireRunningSurvey(sql);
   const profile = await findProfile(sql);
   if (!profile.activeBlockCode)
     throw new AppError("no_area", "Choose your district and block first.");
@@ -38,25 +51,23 @@ async function newHousehold(sql, id) {
   };
 }
 
-async function findWithChildren(sql, id) {
-  const household = await findHousehold(sql, id);
-  return (
-    household && {
-      ...household,
-      children: await listChildren(sql, id),
-      unfinished: await listUnfinished(sql, id),
-    }
+/** A new household's address: that of the one before it, or else where the plan has the surveyor. */
+async function startingAddress(sql, { after, village: chosen }, area) {
+  const share = await findShare(sql);
+  const last = after ? await findHousehold(sql, after) : share && (await findLastSaved(sql));
+  const planned = share && inSameBlock(share.area, area) ? share : null;
+  const { village, habitation } = addressAfter(
+    last && inSameBlock(last, area) ? last : null,
+    planned,
+    chosen,
   );
-}
-
-async function carriedFrom(sql, previousId, area) {
-  const previous = previousId && (await findHousehold(sql, previousId));
-  if (!previous || !inSameBlock(previous, area)) return {};
-  const householdNo = await firstFreeNumber(sql, area, numbersAfter(previous.householdNo));
+  if (village === undefined) return {};
+  const number =
+    (after && last?.householdNo) || (await lastNumberIn(sql, village)) || (planned?.prefix ?? "");
   return {
-    village: previous.village,
-    habitation: previous.habitation,
-    householdNo: householdNo ?? "",
+    village,
+    habitation,
+    householdNo: (await firstFreeNumber(sql, area, numbersAfter(number))) ?? "",
   };
 }
 
@@ -104,8 +115,8 @@ export function createHouseholdService({ device: { clock }, db, autosave, househ
     saveSoon: (id, typed) => autosave.schedule({ id }, () => saveDraft(id, typed)),
     get: (id) => db.read((sql) => findWithChildren(sql, id)),
 
-    /** What a form starts with. A new one carries on from the household `previousId`, if given. */
-    open: onceSaved((id, previousId) =>
+    /** What a form starts with. A new one may `start` `{ after }` a household, or in a `{ village }`. */
+    open: onceSaved((id, start) =>
       db.read(async (sql) => {
         const household = await findWithChildren(sql, id);
         const area = household ?? (await newHousehold(sql, id));
@@ -114,28 +125,43 @@ export function createHouseholdService({ device: { clock }, db, autosave, househ
           blockName: area.blockName,
           typed: household
             ? typedHousehold(household)
-            : { ...BLANK_HOUSEHOLD, ...(await carriedFrom(sql, previousId, area)) },
-          suggestions: await householdSuggestions(sql),
+            : { ...BLANK_HOUSEHOLD, ...(await startingAddress(sql, start ?? {}, area)) },
+          isReadOnly: household?.state === "exported" || !(await isLatestSurveyOpen(sql)),
+          suggestions: withPlannedPlaces(await householdSuggestions(sql), await findShare(sql)),
         };
       }),
     ),
 
-    numberClash: (id, householdNo) =>
+    /** Whether an export has held this household, or this child. */
+    hasBeenSent: (id) => db.read((sql) => hasBeenSent(sql, id)),
+
+    numberClash: (id, householdNo, village) =>
       db.read(async (sql) => {
         const household = (await findHousehold(sql, id)) ?? (await newHousehold(sql, id));
-        return findNumberClash(sql, household, storedHousehold({ householdNo }).householdNo);
+        return findNumberClash(
+          sql,
+          { ...household, village: village ?? household.village },
+          storedHousehold({ householdNo }).householdNo,
+        );
       }),
 
     complete: onceSaved((id) => db.write((sql) => householdStates.complete(sql, id))),
 
-    /** Notes why a draft could not be filled in. Null takes the note back. */
-    markVisit: onceSaved((id, answers) =>
-      db.write(async (sql) => {
-        const visit = answers ? parseOrRefuse(visitSchema, answers) : NO_VISIT_OUTCOME;
+    /**
+     * Notes why a draft could not be filled in, or with null takes that back. It is saved as typing
+     * is, so a failure is shown and tried again.
+     */
+    async markVisit(id, answers) {
+      const visit = answers ? parseOrRefuse(visitSchema, answers) : NO_VISIT_OUTCOME;
+      await db.read(async (sql) => {
+        if (!autosave.isWaiting(id)) await findEditable(sql, id);
         if (visit.visitOutcome === "no_children") await requireNoChildren(sql, id);
-        await editIfChanged(sql, id, visit);
-      }),
-    ),
+      });
+      autosave.schedule({ id: `${id} visit`, householdId: id }, () =>
+        db.write((sql) => editIfChanged(sql, id, visit)),
+      );
+      await autosave.flush();
+    },
 
     reset(id) {
       const wasTypedIn = autosave.isWaiting(id);

@@ -3,6 +3,7 @@ import initSqlJs from "sql.js/dist/sql-wasm-browser.js";
 import sqliteWasm from "sql.js/dist/sql-wasm-browser.wasm";
 import { createClock } from "../../../src/device/clock.js";
 import { asKeystore } from "../keyValue.js";
+import { createSharedFiles } from "../sharedFiles.js";
 import { crypto } from "./crypto.js";
 import { createDatabase } from "./database.js";
 import { datePicker } from "./datePicker.js";
@@ -29,7 +30,19 @@ const appState = {
     return () => document.removeEventListener("visibilitychange", onChange);
   },
   hideFromSwitcher: async () => {},
+  keepAwake: async () => {},
 };
+
+/** Dropping files on the page stands for sharing them to the app. */
+function createDroppedFiles(disk) {
+  const sharedFiles = createSharedFiles(disk.offer);
+  window.addEventListener("dragover", (event) => event.preventDefault());
+  window.addEventListener("drop", (event) => {
+    event.preventDefault();
+    sharedFiles.arrive([...event.dataTransfer.files]);
+  });
+  return sharedFiles;
+}
 
 /** The device for a browser. It keeps its data over a reload, and encrypts none of it. */
 export async function createBrowserDevice() {
@@ -44,6 +57,7 @@ export async function createBrowserDevice() {
     settings: keyValueOn(shelves.settings),
     files: disk.files,
     sharing: createSharing(disk),
+    sharedFiles: createDroppedFiles(disk),
     filePicker: createFilePicker(disk),
     datePicker,
     printer: createPrinter(disk.files),

@@ -3,14 +3,19 @@ import { nameOf } from "./files.js";
 
 const DOWNLOAD_START_MS = 60_000;
 
-/** Sharing is a download. The printer's "PDF" holds HTML, so it is named as such. */
-export const createSharing = (disk) => ({
-  async share(uri, { mimeType }) {
-    const type = mimeType === "application/pdf" ? "text/html" : mimeType;
-    const href = URL.createObjectURL(new Blob([await disk.read(uri)], { type }));
-    const link = addElement("a", { href, download: nameOf(uri).replace(/\.pdf$/, ".html") });
+/** Sharing and saving are both a download. The printer's "PDF" holds HTML, so it is named as such. */
+export function createSharing(disk) {
+  function download(name, content) {
+    const href = URL.createObjectURL(new Blob([content]));
+    const link = addElement("a", { href, download: name.replace(/\.pdf$/, ".html") });
     link.click();
     link.remove();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
-  },
-});
+  }
+  const share = async (uri) => download(nameOf(uri), await disk.read(uri));
+  return {
+    share,
+    shareText: async (text) => download("message.txt", text),
+    saveToFolder: (uri) => share(uri).then(() => true),
+  };
+}

@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomUUID } from "node:crypto";
-import { writeToCache } from "../wholeFiles.js";
 import { asKeystore, createKeyValue } from "../keyValue.js";
+import { createSharedFiles } from "../sharedFiles.js";
+import { writeToCache } from "../wholeFiles.js";
 import { createRunningClock, createStoppedClock } from "./clock.js";
 import { createDatabase } from "./database.js";
 import { createFiles } from "./files.js";
@@ -22,7 +23,16 @@ export function createNodeDevice({ folder, now }) {
     settings: createKeyValue(),
     // A copy, so that a fault put on the app's files spares the picker and the printer.
     files: { ...files },
-    sharing: { shared, share: async (uri, options) => void shared.push({ uri, ...options }) },
+    sharing: {
+      shared,
+      share: async (uri, options) => void shared.push({ uri, ...options }),
+      shareText: async (text) => void shared.push({ text }),
+      saveToFolder: async (uri) => Boolean(shared.push({ uri, isSaved: true })),
+    },
+    sharedFiles: createSharedFiles(async ({ name, content }) => ({
+      name,
+      ...(await cacheCopy("expo-sharing", content)),
+    })),
     filePicker: {
       /** What the user picks next: `[{ name, content }]`. */
       willPick: (chosen) => picks.push(chosen),
@@ -58,6 +68,7 @@ export function createNodeDevice({ folder, now }) {
       },
       changeTo: (state) => Promise.all([...listeners].map((listener) => listener(state))),
       hideFromSwitcher: async () => {},
+      keepAwake: async () => {},
     },
   };
 }

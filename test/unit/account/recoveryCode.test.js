@@ -1,5 +1,6 @@
 import { TEST_PIN } from "../../../dev/logins.js";
-import { newRecoveryCode, plainCode } from "../../../src/security/recoveryCode.js";
+import { plainCode } from "../../../src/domain/recoveryCode.js";
+import { newRecoveryCode } from "../../../src/security/recoveryCode.js";
 import { makeRecoveryCode, OTHER_PIN, outcomeOf, showsDraft, usedPhone } from "./phones.js";
 
 const resetWith = ({ services }, code) =>
