@@ -1,6 +1,6 @@
 import expoPreset from "jest-expo/jest-preset.js";
 
-const ES_MODULE_PACKAGES = "p-limit|yocto-queue|@exodus/bytes|pako";
+const ES_MODULE_PACKAGES = "p-limit|yocto-queue|@exodus/bytes|pako|saxen";
 const [expoPackages, ...neverTransformed] = expoPreset.transformIgnorePatterns;
 
 const inNode = {
@@ -41,7 +41,7 @@ export default {
         ],
       },
       transformIgnorePatterns: [
-        expoPackages.replace("(?!(", `(?!(@tamagui|@shopify/flash-list|${ES_MODULE_PACKAGES}|`),
+        expoPackages.replace("(?!(", `(?!(@tamagui|${ES_MODULE_PACKAGES}|`),
         ...neverTransformed,
       ],
     },

@@ -2,6 +2,7 @@ import { DAY_MS, timestampOf } from "../src/utils/dates.js";
 import { setUpLogin, TEST_LOGINS } from "./logins.js";
 import { sampleHouseholds } from "./sample/households.js";
 import { VILLAGES } from "./sample/names.js";
+import { PURULIA_FAMILIES } from "./sample/purulia.js";
 import { csvOf, rowsOf } from "./sample/rows.js";
 import { storeHouseholds } from "./sample/store.js";
 
@@ -16,7 +17,7 @@ const TEACHERS = [
 async function demoSurveyor(services, households = 48) {
   const { clock } = services.device;
   await setUpLogin(services, TEST_LOGINS.surveyor);
-  function vary(number) {
+  function vary(number, random) {
     const fromEnd = households - number;
     const savedAt = timestampOf(
       clock,
@@ -28,6 +29,8 @@ async function demoSurveyor(services, households = 48) {
       visitNote: "Parents back after 5 pm",
     };
     return {
+      ...random.pick(PURULIA_FAMILIES),
+      createdAt: savedAt,
       state,
       village: VILLAGES[number % 3],
       updatedAt: savedAt,
@@ -44,7 +47,8 @@ function blockFiles(householdsEach) {
     ...sampleHouseholds({
       seed: teacher + 1,
       households: householdsEach,
-      vary: (number) => ({
+      vary: (number, random) => ({
+        ...random.pick(PURULIA_FAMILIES),
         surveyorName,
         deviceTag,
         village: VILLAGES[2 * teacher + (number % 2)],
@@ -88,6 +92,20 @@ export async function importBlockFiles(services, householdsEach) {
 async function demoOfficer(services) {
   await setUpLogin(services, { ...TEST_LOGINS.officer, area: TEST_LOGINS.surveyor.area });
   await importBlockFiles(services, 60);
+  const surveyors = [...TEACHERS.map(([name]) => name), "Kajal Hansda"];
+  const places = VILLAGES.map((village, at) => ({
+    block: "Hura",
+    village,
+    habitation: "",
+    surveyor: surveyors[Math.floor(at / 2)],
+    expected: 28 + 3 * at,
+  }));
+  const schools = VILLAGES.map((village) => ({
+    name: `${village} Primary School`,
+    type: "government",
+    village,
+  }));
+  await services.plans.replace({ district: "Purulia", places, schools });
 }
 
 /** Each fills a fresh install with invented data. */

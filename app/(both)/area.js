@@ -4,10 +4,18 @@ import { Button } from "../../src/components/ui/Button.js";
 import { Card } from "../../src/components/ui/Card.js";
 import { Notice } from "../../src/components/ui/Notice.js";
 import { Footer, Screen, Scroll } from "../../src/components/ui/Screen.js";
+import { ROUTES } from "../../src/config/routes.js";
 import { areaOf, inSameBlock } from "../../src/domain/areas.js";
 import { useAsk, useHome, useProfile, useServices, useSession } from "../../src/hooks/useApp.js";
 import { useGo } from "../../src/hooks/useGo.js";
+import { useSharedFiles } from "../../src/hooks/useSharedFiles.js";
 import { countOf } from "../../src/utils/text.js";
+
+// Later the tabs do this.
+function SharedFilesWatcher() {
+  useSharedFiles();
+  return null;
+}
 
 export default function Area() {
   const { householdList } = useServices();
@@ -54,6 +62,15 @@ export default function Area() {
               : "Every new household takes this district and block. You can change them later in Settings."
           }
         />
+        {!isOfficer && (
+          <Button
+            kind="outline"
+            icon="clipboard"
+            label="Open a plan from your officer"
+            onPress={() => go.to(ROUTES.openPlan)}
+          />
+        )}
+        {isFirstChoice && <SharedFilesWatcher />}
       </Scroll>
       <Footer>
         <Button

@@ -39,7 +39,7 @@ export default function ForgotPin() {
             </AccessForm>
           ) : (
             <Scroll>
-              <Explanation hue="amber" {...WITHOUT_A_CODE} />
+              <Explanation {...WITHOUT_A_CODE} />
             </Scroll>
           )
         }

@@ -1,29 +1,20 @@
-import { useState } from "react";
 import { SideBySide } from "../../src/components/compile/SideBySide.js";
 import { Button } from "../../src/components/ui/Button.js";
 import { Card } from "../../src/components/ui/Card.js";
+import { Details } from "../../src/components/ui/Details.js";
 import { EmptyState } from "../../src/components/ui/EmptyState.js";
 import { Wrap } from "../../src/components/ui/Layout.js";
 import { Loaded } from "../../src/components/ui/Loaded.js";
-import { Notice } from "../../src/components/ui/Notice.js";
 import { Screen } from "../../src/components/ui/Screen.js";
-import { ViewPills } from "../../src/components/ui/ViewPills.js";
 import { VirtualList } from "../../src/components/ui/VirtualList.js";
 import { useRunJob, useServices } from "../../src/hooks/useApp.js";
 import { usePagedRead, useRead } from "../../src/hooks/useRead.js";
 import { formatDate } from "../../src/utils/dates.js";
 import { dotted } from "../../src/utils/text.js";
 
-const TABS = [
-  { code: false, label: "To decide" },
-  { code: true, label: "Decided" },
-];
 const ALWAYS_SHOWN = ["ChildName", "HeadName", "HouseholdNo", "SurveyorName"];
 
-function verdictText({ second, droppedId }) {
-  if (!droppedId) return "Different children: both are counted.";
-  return `One child: only the ${droppedId === second.ChildID ? "first" : "second"} is counted.`;
-}
+const parentsOf = (row) => [row.motherName, row.fatherName].filter(Boolean).join(", ");
 
 function PairCard({ pair }) {
   const { decisions } = useServices();
@@ -33,7 +24,6 @@ function PairCard({ pair }) {
     <Card
       title={first.ChildName}
       note={dotted(first.Village, first.Gender, `born ${formatDate(first.DOB)}`)}
-      hue="amber"
     >
       <SideBySide
         titles={["First", "Second"]}
@@ -41,50 +31,39 @@ function PairCard({ pair }) {
         always={ALWAYS_SHOWN}
         never={["HouseholdID", "DeviceTag"]}
       />
-      {pair.isDecided ? (
-        <>
-          <Notice hue="green" text={verdictText(pair)} />
-          <Button kind="outline" label="Take back" onPress={() => decisions.reopenPair(ids)} />
-        </>
-      ) : (
-        <>
-          <Wrap>
-            <Button
-              grow
-              kind="outline"
-              label="Count only the first"
-              onPress={() => decisions.decidePair(ids, second.ChildID)}
-            />
-            <Button
-              grow
-              kind="outline"
-              label="Count only the second"
-              onPress={() => decisions.decidePair(ids, first.ChildID)}
-            />
-          </Wrap>
-          <Button
-            kind="quiet"
-            label="They are different children"
-            onPress={() => decisions.decidePair(ids, null)}
-          />
-        </>
-      )}
+      <Details
+        rows={[
+          ["Parents of the first", parentsOf(first)],
+          ["Parents of the second", parentsOf(second)],
+        ]}
+      />
+      <Wrap>
+        <Button
+          grow
+          kind="outline"
+          label="Count only the first"
+          onPress={() => decisions.decidePair(ids, second.ChildID)}
+        />
+        <Button
+          grow
+          kind="outline"
+          label="Count only the second"
+          onPress={() => decisions.decidePair(ids, first.ChildID)}
+        />
+      </Wrap>
+      <Button
+        kind="quiet"
+        label="They are different children"
+        onPress={() => decisions.decidePair(ids, null)}
+      />
     </Card>
   );
 }
 
-function NoPairs({ isDecided }) {
+function NoPairs() {
   const { possibleDuplicates } = useServices();
   const run = useRunJob();
   const openCount = useRead(possibleDuplicates.openCount);
-  if (isDecided)
-    return (
-      <EmptyState
-        icon="copy"
-        title="Nothing decided yet"
-        text="Pairs that you decide stay here, so you can take a decision back."
-      />
-    );
   return (
     <Loaded query={openCount}>
       {(count) =>
@@ -112,17 +91,16 @@ function NoPairs({ isDecided }) {
   );
 }
 
-export default function Pairs() {
-  const [isDecided, setIsDecided] = useState(false);
-  const query = usePagedRead(useServices().possibleDuplicates.list, isDecided);
+export default function PossibleDuplicates() {
+  const query = usePagedRead(useServices().possibleDuplicates.list);
   return (
     <Screen title="Same child twice" subtitle="Both count until you decide" icon="copy" hue="amber">
-      <ViewPills label="Show" options={TABS} value={isDecided} onChange={setIsDecided} />
       <VirtualList
+        areCards
         query={query}
         keyOf={({ first, second }) => first.ChildID + second.ChildID}
         renderRow={(pair) => <PairCard pair={pair} />}
-        empty={<NoPairs isDecided={isDecided} />}
+        empty={<NoPairs />}
       />
     </Screen>
   );

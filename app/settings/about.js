@@ -31,7 +31,7 @@ export default function About() {
           </Text>
         </Card>
         <Notice hue="amber" text="For official use only." />
-        <Card title="Your data" hue="teal">
+        <Card title="Your data">
           <Text kind="note">
             Everything stays on this phone, encrypted. Dehleez has no server and never uses the
             internet.
@@ -40,7 +40,7 @@ export default function About() {
             Exported and printed files are not encrypted. Share them only with your officers.
           </Text>
         </Card>
-        <Card title="Credits" hue="slate">
+        <Card title="Credits">
           {CREDITS.map((credit) => (
             <Text key={credit} kind="note">
               {credit}

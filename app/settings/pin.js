@@ -19,7 +19,7 @@ export default function ChangePin() {
   return (
     <Screen title="Change PIN" icon="keypad" hue="teal">
       <AccessForm parts={["currentPin", "newPin", "pinAgain"]} button="Change PIN" onValid={change}>
-        <Card hue="teal">
+        <Card>
           <CurrentPinField label="Current PIN" />
           <NewPinFields onDone={change} />
         </Card>

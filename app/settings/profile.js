@@ -33,7 +33,7 @@ export default function EditProfile() {
 
   useLeaveGuard(async () => {
     const [typed, saved] = [form.getValues(), await profile.get()];
-    const isSaved = ["name", "designation"].every(
+    const isSaved = ["name", "designation", "role"].every(
       (field) => cleanText(typed[field]) === saved[field],
     );
     return (
@@ -68,7 +68,6 @@ export default function EditProfile() {
           <Card
             title="Changing your role"
             note="Nothing is deleted. Your present work shows again when you change back."
-            hue="amber"
           >
             <CurrentPinField onDone={save} />
           </Card>

@@ -1,10 +1,16 @@
 import { useState } from "react";
 import { AccessForm } from "../../src/components/account/AccessForm.js";
-import { CurrentPinField } from "../../src/components/account/PinFields.js";
+import { Lockout } from "../../src/components/account/Lockout.js";
+import {
+  CodeField,
+  CurrentPinField,
+  NewPinFields,
+  WipeWordField,
+} from "../../src/components/account/PinFields.js";
 import { Button } from "../../src/components/ui/Button.js";
-import { Card } from "../../src/components/ui/Card.js";
+import { Card, RowGroup } from "../../src/components/ui/Card.js";
 import { Details } from "../../src/components/ui/Details.js";
-import { ListCard } from "../../src/components/ui/ListCard.js";
+import { ListRow } from "../../src/components/ui/ListRow.js";
 import { Loaded } from "../../src/components/ui/Loaded.js";
 import { Notice } from "../../src/components/ui/Notice.js";
 import { Screen, Scroll } from "../../src/components/ui/Screen.js";
@@ -14,57 +20,107 @@ import { useFirstRead } from "../../src/hooks/useRead.js";
 import { formatTimestamp } from "../../src/utils/dates.js";
 import { formatBytes } from "../../src/utils/text.js";
 
+const TAKES_ITS_PLACE =
+  "If it opens, it takes the place of your present data, which is set aside in turn. Nothing is deleted.";
+
 function TryAgain({ id }) {
   const reopen = useSession((session) => session.reopen);
   const go = useGo();
-  async function submit({ currentPin }) {
-    await reopen(id, currentPin);
-    go.home();
-  }
+  const [usesCode, setUsesCode] = useState(false);
+  const submit = (answers) => reopen(id, answers).then(go.home);
   return (
-    <AccessForm parts={["currentPin"]} setAsideId={id} button="Open the old data" onValid={submit}>
-      <Notice text="If it opens, it takes the place of your present data, which is set aside in turn. Nothing is deleted." />
+    <AccessForm
+      key={usesCode}
+      isATry
+      parts={usesCode ? ["code", "newPin", "pinAgain"] : ["currentPin"]}
+      setAsideId={id}
+      button="Open the old data"
+      onValid={submit}
+    >
+      <Notice text={TAKES_ITS_PLACE} />
       <Card>
-        <CurrentPinField label="PIN of the old data" onDone={submit} />
+        {usesCode ? (
+          <>
+            <CodeField below={<Lockout />} />
+            <NewPinFields onDone={submit} />
+          </>
+        ) : (
+          <CurrentPinField label="PIN of the old data" onDone={submit} />
+        )}
+      </Card>
+      {!usesCode && (
+        <Button kind="quiet" label="Use its recovery code" onPress={() => setUsesCode(true)} />
+      )}
+    </AccessForm>
+  );
+}
+
+function Delete({ id, onDone }) {
+  const { session } = useServices();
+  return (
+    <AccessForm
+      danger
+      parts={["currentPin", "wipeWord"]}
+      button="Delete the old data"
+      onValid={(answers) => session.deleteSetAside(id, answers).then(onDone)}
+    >
+      <Notice
+        hue="red"
+        text="This deletes the data that was set aside. It cannot be undone. Your present data stays."
+      />
+      <Card>
+        <CurrentPinField />
+        <WipeWordField />
       </Card>
     </AccessForm>
   );
 }
 
-const Usage = ({ storage: { usedBytes, freeBytes, setAside }, onTry }) => (
-  <Scroll>
-    <Card hue="slate">
-      <Details
-        rows={[
-          ["Survey data, encrypted", formatBytes(usedBytes)],
-          ["Free on this phone", formatBytes(freeBytes)],
-        ]}
-      />
-    </Card>
-    {setAside.map(({ id, bytes, lastSavedAt }) => (
-      <ListCard
-        key={id}
-        icon="archive"
-        hue="amber"
-        title="Data set aside"
-        lines={[`Last saved ${formatTimestamp(lastSavedAt)}`, formatBytes(bytes)]}
-      >
-        <Button kind="outline" label="Try it again" onPress={() => onTry(id)} />
-      </ListCard>
-    ))}
-  </Scroll>
-);
+function Usage({ onChoose }) {
+  return (
+    <Loaded query={useFirstRead(useServices().session.storage)}>
+      {({ usedBytes, freeBytes, setAside }) => (
+        <Scroll>
+          <Card>
+            <Details
+              rows={[
+                ["Survey data, encrypted", formatBytes(usedBytes)],
+                ["Free on this phone", formatBytes(freeBytes)],
+              ]}
+            />
+          </Card>
+          {setAside.map(({ id, bytes, lastSavedAt }) => (
+            <RowGroup key={id}>
+              <ListRow
+                icon="archive"
+                hue="amber"
+                title="Data set aside"
+                lines={[`Last saved ${formatTimestamp(lastSavedAt)}`, formatBytes(bytes)]}
+              >
+                <Button
+                  kind="outline"
+                  label="Try it again"
+                  onPress={() => onChoose({ id, Step: TryAgain })}
+                />
+                <Button
+                  kind="quietDanger"
+                  label="Delete it"
+                  onPress={() => onChoose({ id, Step: Delete })}
+                />
+              </ListRow>
+            </RowGroup>
+          ))}
+        </Scroll>
+      )}
+    </Loaded>
+  );
+}
 
 export default function Storage() {
-  const query = useFirstRead(useServices().session.storage);
-  const [triedId, setTriedId] = useState(null);
+  const [{ id, Step }, setStep] = useState({});
   return (
     <Screen title="Storage used" icon="server" hue="slate">
-      {triedId ? (
-        <TryAgain id={triedId} />
-      ) : (
-        <Loaded query={query}>{(storage) => <Usage storage={storage} onTry={setTriedId} />}</Loaded>
-      )}
+      {Step ? <Step id={id} onDone={() => setStep({})} /> : <Usage onChoose={setStep} />}
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import { AccessForm } from "../../src/components/account/AccessForm.js";
-import { CurrentPinField } from "../../src/components/account/PinFields.js";
-import { TextField } from "../../src/components/form/TextField.js";
+import { CurrentPinField, WipeWordField } from "../../src/components/account/PinFields.js";
 import { Card } from "../../src/components/ui/Card.js";
 import { Notice } from "../../src/components/ui/Notice.js";
 import { Screen } from "../../src/components/ui/Screen.js";
-import { WIPE_WORD } from "../../src/domain/schemas/access.js";
 import { useSession } from "../../src/hooks/useApp.js";
 
 export default function Wipe() {
@@ -16,14 +14,9 @@ export default function Wipe() {
           hue="red"
           text="This deletes every household, child and imported file on this phone, with your profile and PIN. It cannot be undone. Export or back up first."
         />
-        <Card hue="red">
+        <Card>
           <CurrentPinField />
-          <TextField
-            name="word"
-            label={`Type ${WIPE_WORD} to confirm`}
-            required
-            keyboard="capitals"
-          />
+          <WipeWordField />
         </Card>
       </AccessForm>
     </Screen>

@@ -18,7 +18,7 @@ export default function Setup() {
   return (
     <Screen header={<BrandHeader title="Welcome to Dehleez" />}>
       <AccessForm parts={["profile", "newPin", "pinAgain"]} button="Continue" onValid={setUp}>
-        {loss && <Explanation title="Dehleez has started empty" hue="amber" {...LOSSES[loss]} />}
+        {loss && <Explanation title="Dehleez has started empty" {...LOSSES[loss]} />}
         <Card title="About you">
           <ProfileFields />
         </Card>

@@ -29,14 +29,14 @@ function sampleReason(random, status, lastClass) {
   return code === COMPLETED_SCHOOL && lastClass < 12 ? "other_course" : code;
 }
 
-function sampleEducation(random, age, village) {
+function sampleEducation(random, age, village, leavingRisk) {
   if (age < 5 || (age === 5 && random.chance(60))) {
     return { educationStatus: "never_enrolled", reason: age < 3 ? "too_young" : "preschool" };
   }
-  if (random.chance(5)) {
+  if (random.chance(5 * leavingRisk)) {
     return { educationStatus: "never_enrolled", reason: sampleReason(random, "never_enrolled") };
   }
-  if (age > 7 && random.chance(age)) {
+  if (age > 7 && random.chance(age * leavingRisk)) {
     const lastClass = random.between(1, age - 6);
     const leftYear = SURVEY_YEAR - age + 6 + lastClass;
     return {
@@ -61,7 +61,7 @@ const sampleSpecialNeeds = (random) =>
       }
     : { isCwsn: false };
 
-function sampleChildren(random, household, names, family) {
+function sampleChildren(random, household, { names, family, leavingRisk }) {
   const motherName = `${random.pick(names.female)} ${family}`;
   const firstNameAt = random.between(0, 99);
   return Array.from({ length: random.between(1, 4) }, (_, index) => {
@@ -82,7 +82,7 @@ function sampleChildren(random, household, names, family) {
       motherName,
       fatherName: household.headName,
       ...UNANSWERED,
-      ...sampleEducation(random, ageYears, household.village),
+      ...sampleEducation(random, ageYears, household.village, leavingRisk),
       ...sampleSpecialNeeds(random),
       createdAt: household.createdAt,
       updatedAt: household.createdAt,
@@ -90,8 +90,11 @@ function sampleChildren(random, household, names, family) {
   });
 }
 
-function sampleHousehold(random, number, overrides) {
-  const names = random.pick(NAME_SETS);
+function sampleHousehold(
+  random,
+  number,
+  { names = random.pick(NAME_SETS), leavingRisk = 1, ...overrides },
+) {
   const family = random.pick(names.family);
   const time = `${twoDigits(random.between(8, 17))}:${twoDigits(random.between(0, 59))}:00+05:30`;
   const visitedAt = `${calendarDate(SURVEY_YEAR, 12, random.between(1, 31))}T${time}`;
@@ -127,7 +130,10 @@ function sampleHousehold(random, number, overrides) {
     deviceTag: "CWVGNM",
     ...overrides,
   };
-  return { ...household, children: sampleChildren(random, household, names, family) };
+  return {
+    ...household,
+    children: sampleChildren(random, household, { names, family, leavingRisk }),
+  };
 }
 
 /**

@@ -1,25 +1,27 @@
 import { ROUTES } from "./routes.js";
 
-const CHILDREN = { label: "Children", icon: "people", hue: "blue", route: ROUTES.children };
-const REPORT = { label: "Report", icon: "bar-chart", hue: "teal", route: ROUTES.report };
-const SETTINGS = { label: "Settings", icon: "settings", hue: "slate", route: ROUTES.settings };
+const CHILDREN = { name: "children", label: "Children", icon: "people" };
+const REPORT = { name: "report", label: "Report", icon: "grid" };
 
-export const SHORTCUTS = {
+export const TABS = {
   surveyor: [
-    { label: "Households", icon: "home", hue: "blue", route: ROUTES.households },
+    { name: "index", label: "Home", icon: "home" },
+    { name: "households", label: "Households", icon: "list" },
     CHILDREN,
     REPORT,
-    { label: "Move households", icon: "swap-horizontal", hue: "blue", route: ROUTES.move },
-    SETTINGS,
   ],
   officer: [
-    { label: "Files received", icon: "documents", hue: "teal", route: ROUTES.files },
+    { name: "index", label: "Compile", icon: "layers" },
+    { name: "files", label: "Files", icon: "documents" },
     CHILDREN,
     REPORT,
-    { label: "Who has reported", icon: "walk", hue: "blue", route: ROUTES.reporters },
-    { label: "Same child twice", icon: "copy", hue: "amber", route: ROUTES.duplicates },
-    { label: "Blocks", icon: "map", hue: "blue", route: ROUTES.blocks },
-    { label: "Left out", icon: "remove-circle", hue: "amber", route: ROUTES.leftOut },
-    SETTINGS,
   ],
 };
+
+export const OFFICER_MENU = [
+  { title: "Who has reported", icon: "walk", hue: "blue", route: ROUTES.reporters },
+  { title: "Plan", icon: "clipboard", hue: "blue", route: ROUTES.officerPlan },
+  { title: "Blocks and villages", icon: "map", hue: "blue", route: ROUTES.places },
+  { title: "Same child twice", icon: "copy", hue: "amber", route: ROUTES.duplicates },
+  { title: "Decisions", icon: "checkmark-done", hue: "slate", route: ROUTES.decisions },
+];

@@ -32,3 +32,11 @@ export const NO_VALUE = /^(-+|n\/?a|nan|null|none|nil|#(n\/a|ref!|value!|name\?)
 export const LOST_SCRIPT = "???";
 
 export const hasLostScript = (name) => name.includes(LOST_SCRIPT);
+
+/** Those of `items` whose `textOf` holds every word of `search`. */
+export function searched(items, search, textOf) {
+  const words = searchWordsOf(search);
+  return words.length === 0
+    ? items
+    : items.filter((item) => words.every((word) => foldName(textOf(item)).includes(word)));
+}

@@ -1,3 +1,4 @@
+import { SCHOOL_AGE } from "../config/limits.js";
 import { formatDate, formatTimestamp } from "../utils/dates.js";
 import { countOf, dotted } from "../utils/text.js";
 
@@ -26,3 +27,11 @@ export const countsText = ({ householdCount, childCount }) =>
 
 /** Breaks a label before its last word, so that only large text makes its cell wider than its share. */
 export const onTwoLines = (label) => label.replace(/ (\S+)$/, "\n$1");
+
+/** A child under 6 who is not at school is no bad news. */
+export const statusShown = (status, age) =>
+  status.code === "never_enrolled" && age < SCHOOL_AGE
+    ? { label: "Under 6", hue: "slate" }
+    : status;
+
+export const numberText = (householdNo) => householdNo && `No. ${householdNo}`;

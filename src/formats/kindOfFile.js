@@ -41,5 +41,9 @@ export async function kindOfFile(file) {
   const namesChildren = sheets.some((rows) =>
     rows.some(({ cells }) => cells.some((cell) => NAMES_A_CHILD.test(cell))),
   );
-  return { kind: !namesChildren && sheets.some(findHeadings) ? "plan" : "survey", format };
+  return {
+    kind: !namesChildren && sheets.some(findHeadings) ? "plan" : "survey",
+    format,
+    namesChildren,
+  };
 }

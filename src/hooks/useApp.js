@@ -8,6 +8,8 @@ export const useSession = (select) => useStore(use(AppContext).session, select);
 export const useDialogs = (select) => useStore(use(AppContext).dialogs, select);
 export const useJobs = (select) => useStore(use(AppContext).jobs, select);
 
+export const useIncoming = (select) => useStore(use(AppContext).incoming, select);
+
 export const useProfile = () => useSession((session) => session.profile);
 export const useAsk = () => useDialogs((dialogs) => dialogs.ask);
 export const useTell = () => useDialogs((dialogs) => dialogs.tell);

@@ -1,8 +1,9 @@
 import { useEffect, useMemo } from "react";
 import { ROUTES } from "../config/routes.js";
 import { childSchema } from "../domain/schemas/child.js";
-import { useAsk, useServices } from "./useApp.js";
+import { useAsk, useServices, useTell } from "./useApp.js";
 import { useSaveOnLeaving } from "./useAutosave.js";
+import { useSentWarning } from "./useDeleteHousehold.js";
 import { useForm } from "./useForm.js";
 import { useGo } from "./useGo.js";
 import { useToday } from "./useToday.js";
@@ -12,11 +13,13 @@ export function useChild(householdId, id, opened) {
   const { children } = useServices();
   const go = useGo();
   const ask = useAsk();
+  const tell = useTell();
+  const sentWarning = useSentWarning();
   const today = useToday();
   const child = useMemo(() => ({ householdId, id }), [householdId, id]);
 
   const form = useForm(
-    useMemo(() => childSchema(today), [today]),
+    useMemo(() => childSchema(today, opened.savedDob), [today, opened.savedDob]),
     opened.typed,
   );
   useEffect(
@@ -40,12 +43,13 @@ export function useChild(householdId, id, opened) {
       } catch (error) {
         // This child is saved, and the household is where the member count is raised.
         go.back();
-        throw error;
+        if (error.code !== "no_room") throw error;
+        await tell(`${values.name} is saved`, error.message);
       }
     },
 
     async remove() {
-      const message = "The child and everything typed here will be deleted. This cannot be undone.";
+      const message = `The child and everything typed here will be deleted. This cannot be undone.${await sentWarning(id)}`;
       if (!(await ask({ title: "Delete this child?", message, yes: "Delete", danger: true })))
         return;
       await children.remove(child);

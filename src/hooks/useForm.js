@@ -20,10 +20,11 @@ export const useFormActions = () => use(FormContext);
 export const useValue = (name) =>
   useWatch({ control: useFormActions().methods.control, name, exact: true });
 
-/** What `compute(values)` gives. A key draws nothing unless it changes that. */
-export function useComputed(compute) {
+/** What `compute(values)` gives from the fields `names`. A key draws nothing unless it changes that. */
+export function useComputed(compute, names) {
   const { methods, getValues } = useFormActions();
-  useWatch({ control: methods.control, compute });
+  const [name] = useState(names);
+  useWatch({ control: methods.control, name, exact: true, compute: () => compute(getValues()) });
   // useWatch computes only when a value changes, and `compute` may depend on more.
   return compute(getValues());
 }

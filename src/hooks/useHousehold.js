@@ -4,6 +4,7 @@ import { BLANK_HOUSEHOLD, householdSchema } from "../domain/schemas/household.js
 import { cleanText } from "../utils/text.js";
 import { useAsk, useServices, useTell } from "./useApp.js";
 import { useSaveOnLeaving } from "./useAutosave.js";
+import { useSentWarning } from "./useDeleteHousehold.js";
 import { useForm } from "./useForm.js";
 import { useGo } from "./useGo.js";
 import { useReadWith } from "./useRead.js";
@@ -26,6 +27,7 @@ export function useHousehold(id, opened) {
   const go = useGo();
   const tell = useTell();
   const ask = useAsk();
+  const sentWarning = useSentWarning();
 
   const atOpening = savedPartsOf(opened.household);
   const query = useReadWith(
@@ -61,7 +63,7 @@ export function useHousehold(id, opened) {
         "Enter its number or a note, so that you can find it again.",
       );
     }
-    await saveNow();
+    households.saveSoon(id, form.getValues());
     return households.markVisit(id, visit);
   }
 
@@ -112,8 +114,7 @@ export function useHousehold(id, opened) {
     markVisit,
 
     async reset() {
-      const message =
-        "Every field and every child of this household will be cleared. It stays as an empty draft.";
+      const message = `Every field and every child of this household will be cleared. It stays as an empty draft.${await sentWarning(id)}`;
       if (!(await ask({ title: "Reset this form?", message, yes: "Reset", danger: true }))) return;
       await households.reset(id);
       form.reset(BLANK_HOUSEHOLD);

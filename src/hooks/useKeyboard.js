@@ -17,9 +17,10 @@ export const useIsKeyboardOpen = () => useSyncExternalStore(subscribe, () => Key
  * How much of the screen's bottom the keyboard or the home bar covers. KeyboardAvoidingView would
  * miss a keyboard that is already open as the next form comes up.
  */
-export function useBottomCover() {
+export function useBottomCover({ isOverTabs } = {}) {
   const homeBar = useSafeAreaInsets().bottom;
   const keyboard = useSyncExternalStore(subscribe, currentHeight);
+  if (isOverTabs && keyboard === 0) return 0;
   // Android measures its keyboard from the top of the navigation bar, iOS from the screen's edge.
   return Platform.OS === "android" ? keyboard + homeBar : Math.max(keyboard, homeBar);
 }

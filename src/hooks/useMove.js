@@ -1,22 +1,44 @@
+import { areaOf, inSameBlock } from "../domain/areas.js";
 import { countOf } from "../utils/text.js";
-import { useAsk, useServices, useTell } from "./useApp.js";
+import { useAsk, useProfile, useServices, useSession, useTell } from "./useApp.js";
 
-/** Moves households to an area, and then offers to complete them again together. */
+function warningsOf(moving) {
+  const stuck = moving.filter(({ obstacle }) => obstacle);
+  const again = moving.filter(({ wasCompleted }) => wasCompleted).length - stuck.length;
+  return [
+    again > 0 &&
+      `${countOf(again, "completed household")} will be completed again, so the survey date becomes today.`,
+    ...stuck.map(
+      ({ headName, obstacle }) => `The household of ${headName} will be a draft. ${obstacle}`,
+    ),
+    "Export them again, so that your officer counts them in the right block.",
+  ].filter(Boolean);
+}
+
+/** Moves households to an area, and then offers to make it the active one. */
 export function useMove() {
   const { moves } = useServices();
-  const ask = useAsk();
-  const tell = useTell();
+  const active = areaOf(useProfile());
+  const chooseArea = useSession((session) => session.chooseArea);
+  const [ask, tell] = [useAsk(), useTell()];
   return async (ids, area) => {
-    const { count, wereCompleted } = await moves.toBlock(ids, area);
-    const title = `${countOf(count, "household")} moved`;
-    if (wereCompleted.length === 0)
-      return tell(title, `Those that you chose are in ${area.blockName}.`);
-    const message = `A move is an edit, so ${countOf(wereCompleted.length, "completed household")} went back to draft.`;
-    if (!(await ask({ title, message, yes: "Complete again", no: "Leave as drafts" }))) return null;
-    const problems = await moves.completeAgain(wereCompleted);
-    return (
-      problems.length > 0 &&
-      tell(`${countOf(problems.length, "household")} still in draft`, problems.join("\n"))
-    );
+    const planned = await moves.preview(ids, area);
+    if (
+      !(await ask({
+        title: `Move to ${area.blockName}?`,
+        message: warningsOf(planned).join("\n\n"),
+        yes: "Move",
+      }))
+    )
+      return false;
+    const title = `${countOf((await moves.toBlock(ids, area)).length, "household")} moved`;
+    const message = `New households still go into ${active.blockName}. Should they go into ${area.blockName} too?`;
+    if (inSameBlock(area, active))
+      await tell(title, `Those that you chose are in ${area.blockName}.`);
+    else if (
+      await ask({ title, message, yes: `Use ${area.blockName}`, no: `Keep ${active.blockName}` })
+    )
+      await chooseArea(area);
+    return true;
   };
 }

@@ -5,15 +5,26 @@ import { useAsk, useServices } from "./useApp.js";
 import { useGo } from "./useGo.js";
 
 /** What is waiting for the officer's decision, as `[{ text, route }]`. */
-export const openQuestions = ({ changed, gone, pairs }) =>
+export const openQuestions = ({ changed, removed, missing, pairs }) =>
   [
     changed > 0 && {
-      text: `${countOf(changed, "changed record")} to decide.`,
-      route: ROUTES.changes,
+      text: `${countOf(changed, "changed record")} to decide`,
+      icon: "git-compare",
+      route: ROUTES.changed,
     },
-    gone > 0 && { text: `${countOfChildren(gone)} gone from a household.`, route: ROUTES.gone },
+    removed > 0 && {
+      text: `${countOfChildren(removed)} removed by the sender`,
+      icon: "person-remove",
+      route: ROUTES.removed,
+    },
+    missing > 0 && {
+      text: `${countOfChildren(missing)} missing from a later file`,
+      icon: "help",
+      route: ROUTES.missing,
+    },
     pairs > 0 && {
-      text: `${countOfChildren(pairs)} may be counted twice.`,
+      text: `${countOfChildren(pairs)} may be counted twice`,
+      icon: "copy",
       route: ROUTES.duplicates,
     },
   ].filter(Boolean);
@@ -25,7 +36,7 @@ export function useOpenQuestionsCheck() {
   const go = useGo();
   return async () => {
     const open = openQuestions({
-      ...(await decisions.openCounts()),
+      ...(await decisions.waiting()),
       pairs: await possibleDuplicates.openCount(),
     });
     if (open.length === 0) return true;

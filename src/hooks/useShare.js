@@ -7,6 +7,5 @@ export function useShare() {
   return async (title, write) => {
     const file = await run(title, write);
     if (file) await outbox.share(file);
-    return file;
   };
 }

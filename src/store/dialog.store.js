@@ -8,7 +8,7 @@ export const createDialogStore = ({ haptics }) =>
   createStore((set, get) => ({
     open: [],
 
-    /** Resolves true for `yes`, false for `no`, and null when the dialog is only closed. */
+    /** Resolves true for `yes`, false for `no`, the code of one of `choices`, and null when the dialog is only closed. */
     ask: ({ no = "Cancel", ...question }) =>
       new Promise((resolve) => {
         const dialog = {

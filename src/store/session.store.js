@@ -15,8 +15,9 @@ export const createSessionStore = (services, dialogs, reads) =>
     const thenReload =
       (work) =>
       async (...args) => {
-        await work(...args);
+        const result = await work(...args);
         set({ profile: await profile.get() });
+        return result;
       };
 
     /** Whether `work` went through or failed, only a new start knows what a closed database left. */
@@ -49,6 +50,8 @@ export const createSessionStore = (services, dialogs, reads) =>
       unlock: thenUnlock(services.access.checkPin),
       resetPin: thenUnlock(services.access.resetPin),
       chooseArea: thenReload(profile.chooseArea),
+      takePlanShare: thenReload(services.plans.takeShare),
+      loadHouseholds: thenReload(services.loading.load),
       editProfile: thenReload(profile.edit),
       reopen: startAfterClosing(thenReload(session.reopen)),
       setOpenForm: (openForm) => set({ openForm }),

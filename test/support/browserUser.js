@@ -48,6 +48,18 @@ export function createBrowserUser(page) {
       };
     },
 
+    /** Another app shares `[{ name, content }]`, which here is a drop on the page. */
+    shareToApp: (files) =>
+      page.evaluate(
+        (dropped) => {
+          const dataTransfer = new DataTransfer();
+          for (const { name, bytes } of dropped)
+            dataTransfer.items.add(new File([Uint8Array.from(bytes)], name));
+          window.dispatchEvent(new DragEvent("drop", { dataTransfer }));
+        },
+        files.map(({ name, content }) => ({ name, bytes: [...Buffer.from(content)] })),
+      ),
+
     /** Taps the control that opens the file picker, and picks `[{ name, content }]`. */
     async pickFiles(name, files) {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(name)]);

@@ -1,5 +1,6 @@
 import { TEST_PIN } from "../../dev/logins.js";
 import { aChild, enterPin, fill, startHousehold, unlock } from "./flows.js";
+import { OFFICE_SHEET } from "./officeSheet.js";
 
 // Together these walk to every screen, sheet and failed state, and call `stop(name)` at each.
 
@@ -24,7 +25,9 @@ async function firstRun(user, stop) {
   await stop("setup");
   await visit("setup-errors", ["Continue"]);
   await visit("restore", ["Restore a backup"]);
-  await user.pickFiles("Choose the file", [{ name: "backup.dehleez", content: "not a backup" }]);
+  await user.pickFiles("Choose the file", [
+    { name: "backup.dehleez", content: Uint8Array.from({ length: 4096 }, (_, at) => at) },
+  ]);
   await visit("restore-code", ["Restore"], "Back");
   await fill(user, {
     Name: "সুনীতা মাহাতো",
@@ -38,12 +41,12 @@ async function firstRun(user, stop) {
   await visit("area-typed", ["Not listed? Type it", "Use this name"], "Close");
   await fill(user, { District: "Ranchi", Block: "Kanke" });
   await visit("home-empty", ["Save area"]);
-  await visit("households-empty", ["Households"], "Back");
-  await visit("report-empty", ["Report"], "Back");
+  await visit("households-empty", ["Households"]);
+  await visit("report-empty", ["Report"], "Home");
   await visit("export-nothing", ["Export", "Export and share"], "OK", "Back");
 
   await visit("settings", ["Settings"]);
-  await visit("profile", [/^Edit profile/, "Compiling officer"], "Back");
+  await visit("profile", [/^Edit profile/, "Compiling officer"], "Back", "Leave");
   await visit("change-pin", ["Change PIN"], "Back");
   await visit("about", ["About"], "Back");
   await visit("wipe", ["Wipe all data", "Wipe everything"], "Back");
@@ -81,16 +84,18 @@ async function surveyor(user, stop) {
   await unlock(user);
   await stop("home");
   await visit("households", ["Households"]);
-  await visit("households-village", ["Village: All"], "Close");
-  await visit("household-view", [/^Exported \d/, /No\. 17 /], "Back", "Back");
-  await user.tap("Move households");
+  await visit("households-filters", ["Filters"], "Close");
+  await visit("household-view", [/^Exported \d/, /No\. 17 /], "Back", "Home");
+  await tapAll("Settings", "Move households");
   await fill(user, { Block: "Para" });
-  await visit("move", [/^Choose all/], "Back");
+  await visit("move", [/^Choose all/], "Back", "Back");
   await visit("children", [/^Out of school: /]);
   await visit("children-share", ["Share this list"], "Close");
-  await visit("child-record", [/ years, /], "Back", "Back");
+  await visit("follow-up", [/ years, /, "Add follow-up", "Admitted", /School$/], "Save");
+  await visit("child-record", [], "Back", "Back");
   await visit("report", ["Report"]);
-  await visit("report-villages", ["Village register"], "Close", "Back");
+  await visit("report-follow-up", ["Follow-up", "A period"], "Back");
+  await visit("report-villages", ["Share or print", "Village register"], "Close", "Home");
   await visit("export", ["Export"]);
   await user.receive(() => user.tap("Export and share"));
   await visit("export-range", ["Date range", /^Finalise/]);
@@ -122,27 +127,59 @@ async function surveyor(user, stop) {
   await visit("household", ["Mark complete"]);
 }
 
+async function nextYear(user, stop) {
+  const { visit, tapAll } = guide(user, stop);
+  await unlock(user);
+  await user.tap("Export");
+  const workbook = await user.receive(() => user.tap("Export and share"));
+  await user.tap("Back");
+  await user.shareToApp([
+    { name: "plan.csv", content: OFFICE_SHEET },
+    workbook,
+    { name: "photo.png", content: "\x00" },
+  ]);
+  await user.see("3 files");
+  await stop("received");
+  await user.tap("Open the plan");
+  await user.seeControl(/^Anima Roy/);
+  await stop("plan-names");
+  await visit("home-plan", [/^Anima Roy/]);
+  await visit("surveys", ["Settings", "Surveys"]);
+  await visit("new-survey", ["Start a new survey"]);
+  await fill(user, { "Survey name": "2028", PIN: TEST_PIN });
+  await visit("to-confirm", ["Start the survey", /households to confirm$/]);
+  await visit("door", [/, No\. \d+ · Dubra.*[23] children/], "Back", "Back");
+  await tapAll("Settings", "Load households");
+  await user.pickFiles("Choose the file", [workbook]);
+  await user.see("What will come in");
+  await stop("load");
+}
+
 async function officer(user, stop) {
   const { visit } = guide(user, stop);
   await unlock(user);
   await stop("compile");
-  await visit("files", ["Files received"]);
-  await visit("file-result", [/^Farida Khatun/], "Back", "Back");
+  await visit("files", ["Files"]);
+  await visit("file-result", [/^Farida Khatun/], "Back", "Compile");
   await visit("changes", [/changed record/], "Back");
-  await visit("gone", [/gone from a household/], /^Leave out: /, "Back");
-  await visit("left-out", ["Left out"], "Back");
-  await visit("pairs", ["Same child twice"]);
-  await visit("pairs-decided", ["Count only the first", "Decided"], "Back");
+  await visit("removed", [/removed by the sender/], /^Remove: /, "Back");
+  await visit("duplicates", ["Same child twice"], "Count only the first", "Back");
   await visit("reporters", ["Who has reported"], "Back");
-  await visit("blocks", ["Blocks"]);
-  await visit("blocks-merged", ["Same as another block: Hurra", "Hura, Purulia"], "Back");
+  await visit("places", ["Blocks and villages"], "Merge into Hura: Hurra", "Back");
+  await visit("decisions", ["Decisions"], "Back");
+  await visit("coverage", [/^Coverage/], "Back");
+  await visit("plan", ["Plan"]);
+  await visit("plan-village", ["Add village"], "Close", "More", "Read the office's sheet");
+  await user.pickFiles("Choose the file", [{ name: "plan.csv", content: OFFICE_SHEET }]);
+  await user.see("This sheet holds");
+  await visit("plan-preview", [], "Back", "Back");
   await visit("officer-children", [/^Hura, Dropout: /]);
   await visit("officer-record", [/ years, /, "Leave out this child"], "Cancel", "Back", "Back");
-  await visit("officer-report", ["Report"], "Back");
+  await visit("officer-report", ["Report"], "Compile");
   await visit("officer-export", ["Export"]);
   await visit("officer-export-open", ["Export and share"], "Close", "Back");
   await user.pickFiles(
-    "Import CSV files",
+    "Import files",
     ["notes.csv", "list.csv"].map((name) => ({ name, content: "Name,Age\r\n" })),
   );
   await user.see(/with problems/);
@@ -155,5 +192,6 @@ async function officer(user, stop) {
 export const TOURS = [
   { name: "first run", path: "/", walk: firstRun },
   { name: "surveyor", path: "/?start=surveyor", walk: surveyor },
+  { name: "next year", path: "/?start=surveyor&households=12", walk: nextYear },
   { name: "officer", path: "/?start=officer", walk: officer },
 ];

@@ -1,153 +1,188 @@
+import { YStack } from "@tamagui/stacks";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { CheckBeforeSending } from "../../../src/components/export/CheckBeforeSending.js";
 import { PastExport } from "../../../src/components/export/PastExport.js";
 import { OfficerScope, SurveyorScope } from "../../../src/components/export/Scopes.js";
 import { Announced } from "../../../src/components/ui/Announced.js";
-import { Button } from "../../../src/components/ui/Button.js";
-import { Card } from "../../../src/components/ui/Card.js";
+import { Button, IconButton } from "../../../src/components/ui/Button.js";
+import { Card, RowGroup } from "../../../src/components/ui/Card.js";
+import { HEADER_TEXT_GROWTH } from "../../../src/components/ui/Header.js";
+import { Fill } from "../../../src/components/ui/Layout.js";
 import { Loaded, ReadFailure } from "../../../src/components/ui/Loaded.js";
 import { Notice } from "../../../src/components/ui/Notice.js";
 import { PillGroup } from "../../../src/components/ui/Pill.js";
 import { Footer, Screen, Scroll } from "../../../src/components/ui/Screen.js";
 import { Switch } from "../../../src/components/ui/Switch.js";
-import { Heading, Text } from "../../../src/components/ui/Text.js";
+import { Text } from "../../../src/components/ui/Text.js";
 import { EXPORT_FORMATS } from "../../../src/config/exportChoices.js";
 import { ROUTES } from "../../../src/config/routes.js";
 import { countsText } from "../../../src/domain/wording.js";
 import { useProfile, useServices } from "../../../src/hooks/useApp.js";
-import { lowStorageText, useExport } from "../../../src/hooks/useExport.js";
+import { lowStorageText, useAskToFinalise, useExport } from "../../../src/hooks/useExport.js";
 import { useFilter } from "../../../src/hooks/useFilter.js";
 import { useGo } from "../../../src/hooks/useGo.js";
 import { useOpenQuestionsCheck } from "../../../src/hooks/useOpenQuestions.js";
 import { useRead } from "../../../src/hooks/useRead.js";
+import { useSurvey } from "../../../src/hooks/useSurvey.js";
 import { useToday } from "../../../src/hooks/useToday.js";
 import { formatCount } from "../../../src/utils/text.js";
 
 const LATEST_EXPORTS = { offset: 0, limit: 3 };
 
-const Counts = ({ preview }) => (
-  <Notice
-    hue={preview.childCount > 0 ? "teal" : "slate"}
-    icon="document-text"
-    text={
-      countsText(preview) +
-      (preview.fromDrafts > 0 ? `, of whom ${formatCount(preview.fromDrafts)} from drafts` : "")
-    }
-  />
+const Counts = ({ preview: { fromDrafts, sentBefore, ...counts } }) => (
+  <YStack>
+    <Text kind="name">
+      {countsText(counts) +
+        (fromDrafts > 0 ? `, of whom ${formatCount(fromDrafts)} from drafts` : "")}
+    </Text>
+    {sentBefore > 0 && (
+      <Text kind="meta">{`${formatCount(sentBefore)} sent before, ${formatCount(counts.householdCount - sentBefore)} new or changed`}</Text>
+    )}
+  </YStack>
 );
 
-const madeText = (file) =>
-  `✓ File made: ${countsText(file)}.${file.staysOpen ? " They stay Completed until you finalise." : ""}`;
+function leftBehindText({ hasRemoved, hasFollowUps } = {}) {
+  const lost = [hasRemoved && "what you deleted", hasFollowUps && "your follow-up"].filter(Boolean);
+  return (
+    lost.length > 0 && `CSV leaves behind ${lost.join(" and ")}. Choose Excel to send everything.`
+  );
+}
 
-function PastExports() {
+function madeText(log) {
+  const made = ["File made", log.lockedCount > 0 && "locked", log.handedOver === "saved" && "saved"]
+    .filter(Boolean)
+    .join(" and ");
+  return `✓ ${made}: ${countsText(log)}.${log.canBeLocked > 0 ? " They stay Completed until you finalise." : ""}`;
+}
+
+function PastExports({ logs }) {
   const go = useGo();
   return (
-    <Loaded query={useRead(useServices().exports.history, LATEST_EXPORTS)}>
-      {(logs) => (
-        <>
-          <Heading>Past exports</Heading>
-          {logs.length === 0 && (
-            <Text kind="note">No exports yet. Each one will be listed here.</Text>
-          )}
-          {logs.map((log) => (
-            <PastExport key={log.id} log={log} />
-          ))}
-          {logs.length === LATEST_EXPORTS.limit && (
-            <Button
-              kind="quiet"
-              label="All past exports"
-              onPress={() => go.to(ROUTES.pastExports)}
-            />
-          )}
-        </>
+    <RowGroup title="Past exports">
+      {logs.length === 0 && (
+        <Text kind="note" padding={14} paddingTop={0}>
+          No exports yet. Each one will be listed here.
+        </Text>
       )}
-    </Loaded>
+      {logs.map((log) => (
+        <PastExport key={log.id} log={log} />
+      ))}
+      {logs.length === LATEST_EXPORTS.limit && (
+        <Button kind="quiet" label="All past exports" onPress={() => go.to(ROUTES.pastExports)} />
+      )}
+    </RowGroup>
   );
 }
 
 export default function Export() {
   const { exports, rowFiles } = useServices();
   const isOfficer = useProfile().role === "officer";
-  const today = useToday();
-  const share = useExport();
-  const passesOpenQuestions = useOpenQuestionsCheck();
+  const [today, survey] = [useToday(), useSurvey()];
+  const [handOver, askToFinalise, passesOpenQuestions] = [
+    useExport(),
+    useAskToFinalise(),
+    useOpenQuestionsCheck(),
+  ];
+  const opensOnAll = useLocalSearchParams().scope === "all" || isOfficer;
   const [records, narrow] = useFilter({
-    scope: isOfficer ? "all" : "new",
+    scope: opensOnAll ? "all" : "new",
     fromDate: today,
     toDate: today,
-    blockKey: null,
   });
-  const [format, setFormat] = useState("csv");
+  const [format, setFormat] = useState("xlsx");
   const [finalise, setFinalise] = useState(false);
-  const preview = useRead(exports.preview, records);
-  const lowStorage = useRead(rowFiles.lowStorage);
-  const tooManyRows = format === "xlsx" && preview.data?.worksheetProblem;
-  const scope = { request: records, onChange: narrow };
   const [made, setMade] = useState(null);
+  const preview = useRead(exports.preview, records);
+  const history = useRead(exports.history, LATEST_EXPORTS);
+  const lowStorage = useRead(rowFiles.lowStorage);
+  const formatProblem =
+    format === "xlsx" ? preview.data?.worksheetProblem : leftBehindText(preview.data);
+  const [latest] = history.data ?? [];
+  const isStillTrue =
+    made?.records === records && made.id === latest?.id && latest.changedSince === 0;
+  const Scope = isOfficer ? OfficerScope : SurveyorScope;
 
-  async function exportFile() {
+  async function exportFile(way) {
     if (isOfficer && !(await passesOpenQuestions())) return;
-    setMade(null);
-    const file = await share((progress) =>
-      exports.create({ ...records, format, finalise }, progress),
-    );
-    setMade(file && { ...file, records, staysOpen: !isOfficer && !finalise });
+    const toLock = finalise ? (await exports.preview(records)).canBeLocked : 0;
+    if (toLock > 0 && !(await askToFinalise(toLock))) return;
+    const onMade = ({ id }) => setMade({ id, records });
+    await handOver((progress) => exports.create({ ...records, format, finalise }, progress), {
+      way,
+      isLocked: toLock > 0,
+      onMade,
+    });
   }
 
   return (
     <Screen
       title="Export"
-      subtitle={isOfficer ? "One combined file" : "Hand over your survey"}
+      subtitle={survey.name ?? (isOfficer ? "One combined file" : "Hand over your survey")}
       icon="share-social"
       hue="teal"
     >
       <Scroll>
+        <ReadFailure query={survey.query} what="The survey" />
         <ReadFailure query={lowStorage} what="The free space" />
         {lowStorage.data != null && <Notice hue="amber" text={lowStorageText(lowStorage.data)} />}
-        <Card title="Records" hue="teal">
-          {isOfficer ? <OfficerScope {...scope} /> : <SurveyorScope {...scope} />}
+        <Card title="Records">
+          <Scope request={records} onChange={narrow} />
           <Loaded query={preview}>{(data) => <Counts preview={data} />}</Loaded>
         </Card>
-        <Card title="Format" hue="teal">
+        <Card title="Format" note={EXPORT_FORMATS.withCode(format).hint}>
           <PillGroup
             label="Format"
             options={EXPORT_FORMATS.options}
             value={format}
             onChange={setFormat}
           />
-          <Text kind="note" marginTop={-10}>
-            {EXPORT_FORMATS.withCode(format).hint}
-          </Text>
-          {tooManyRows && <Notice hue="red" text={tooManyRows} onPress={() => setFormat("csv")} />}
+          {formatProblem && (
+            <Notice
+              hue="amber"
+              text={formatProblem}
+              onPress={() => setFormat(format === "csv" ? "xlsx" : "csv")}
+            />
+          )}
           {!isOfficer && (
             <Switch
               label="Finalise (lock exported records)"
+              note={finalise ? "This cannot be undone" : undefined}
               value={finalise}
               onChange={setFinalise}
             />
           )}
         </Card>
         {preview.data && <CheckBeforeSending preview={preview.data} />}
-        <Notice text="Export and back up often: this phone holds the only copy. Open the file and check it before you submit it." />
-        <PastExports />
+        <Text kind="note">
+          Export and back up often: this phone holds the only copy. Open the file and check it
+          before you submit it.
+        </Text>
+        <Loaded query={history}>{(logs) => <PastExports logs={logs} />}</Loaded>
       </Scroll>
       <Footer>
-        {made?.records === records && (
-          <Announced width="100%" hue="green" message={madeText(made)} />
-        )}
-        {finalise && (
+        {isStillTrue && (
           <Announced
             width="100%"
-            hue="amber"
-            message="This cannot be undone: locked households can never be edited or deleted."
+            hue="green"
+            numberOfLines={3}
+            maxFontSizeMultiplier={HEADER_TEXT_GROWTH}
+            message={madeText(latest)}
           />
         )}
-        <Button
-          grow
-          icon="share-social"
-          label={finalise ? "Export and lock" : "Export and share"}
-          onPress={exportFile}
+        <IconButton
+          kind="outline"
+          icon="folder-open"
+          label="Save to a folder"
+          onPress={() => exportFile("saved")}
         />
+        <Fill>
+          <Button
+            icon="share-social"
+            label={finalise ? "Export and lock" : "Export and share"}
+            onPress={() => exportFile("shared")}
+          />
+        </Fill>
       </Footer>
     </Screen>
   );

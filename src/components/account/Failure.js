@@ -8,8 +8,8 @@ import { BrandHeader } from "./Brand.js";
 
 const QUESTIONS = { happened: "What happened", safe: "What is safe", remedy: "What to do" };
 
-export const Explanation = ({ title, hue, ...answers }) => (
-  <Card title={title} hue={hue}>
+export const Explanation = ({ title, ...answers }) => (
+  <Card title={title}>
     {Object.entries(QUESTIONS).map(([key, question]) => (
       <YStack key={key}>
         <Text kind="label">{question}</Text>
@@ -22,7 +22,7 @@ export const Explanation = ({ title, hue, ...answers }) => (
 export const FailureScreen = ({ code, onRetry }) => (
   <Screen header={<BrandHeader />}>
     <Scroll>
-      <Explanation hue="red" {...(FAILURES[code] ?? FAILURES.unknown)} />
+      <Explanation {...(FAILURES[code] ?? FAILURES.unknown)} />
     </Scroll>
     <Footer>
       <Button grow label="Try again" onPress={onRetry} />

@@ -1,3 +1,4 @@
+import { WIPE_WORD } from "../../domain/schemas/access.js";
 import { TextField } from "../form/TextField.js";
 import { Lockout } from "./Lockout.js";
 
@@ -28,4 +29,8 @@ export const CodeField = (input) => (
     placeholder="20 letters and digits"
     {...input}
   />
+);
+
+export const WipeWordField = () => (
+  <TextField name="word" label={`Type ${WIPE_WORD} to confirm`} required keyboard="capitals" />
 );

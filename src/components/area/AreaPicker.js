@@ -2,7 +2,7 @@ import { YStack } from "@tamagui/stacks";
 import { useState } from "react";
 import { areaNameSchema } from "../../domain/schemas/area.js";
 import { WHOLE_DISTRICT } from "../../domain/wording.js";
-import { useServices } from "../../hooks/useApp.js";
+import { useAsk, useServices } from "../../hooks/useApp.js";
 import { useSheet } from "../../hooks/useSheet.js";
 import { AskSheet } from "../form/AskSheet.js";
 import { Label } from "../form/Field.js";
@@ -29,7 +29,22 @@ function PlacePicker({
   const { areas } = useServices();
   const [options, setOptions] = useState(null);
   const typing = useSheet();
+  const ask = useAsk();
   const close = () => setOptions(null);
+
+  async function takeTyped(answers) {
+    const typed = await areas.typed(answers, districtCode);
+    const alike = await areas.alikeTo(typed, districtCode);
+    const meansAlike =
+      alike !== null &&
+      (await ask({
+        title: `Did you mean ${alike.name}?`,
+        message: "It is in the list. Another spelling would count as another place.",
+        yes: `Use ${alike.name}`,
+        no: `Keep ${typed.name}`,
+      }));
+    if (meansAlike !== null) onChoose(meansAlike ? alike : typed);
+  }
 
   return (
     <YStack gap={4}>
@@ -70,7 +85,7 @@ function PlacePicker({
           schema={areaNameSchema}
           field={{ name: "name", label: `${label} name` }}
           button="Use this name"
-          onAnswer={async (answers) => onChoose(await areas.typed(answers, districtCode))}
+          onAnswer={takeTyped}
           onClose={typing.close}
         />
       )}

@@ -1,3 +1,4 @@
+import { SavedBirth } from "../../hooks/useBirth.js";
 import { useChild } from "../../hooks/useChild.js";
 import { Form, Submit } from "../form/Form.js";
 import { SavedMark, SaveFailure } from "../households/SaveState.js";
@@ -25,8 +26,10 @@ export function ChildForm({ householdId, id, opened }) {
       mark={<SavedMark word="Draft kept" />}
     >
       <Form form={form} buttons={buttons}>
-        <IdentityCard headName={headName} isNew={typed.name === ""} />
-        <EducationCard suggestions={suggestions} />
+        <SavedBirth value={opened.savedDob}>
+          <IdentityCard headName={headName} isNew={typed.name === ""} />
+          <EducationCard suggestions={suggestions} />
+        </SavedBirth>
         <SpecialNeedsCard suggestions={suggestions} />
         <Button kind="quietDanger" label="Delete child" onPress={remove} />
       </Form>

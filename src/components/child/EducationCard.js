@@ -30,15 +30,21 @@ function NumberField({ from, to, ...field }) {
 
 function Enrolled({ schools }) {
   const { age } = useBirth();
-  const typeOf = new Map(schools.map(({ name, type }) => [name, type]));
+  const names = schools.map(({ name }) => name);
+  const typeOf = (label) => schools.find(({ name, type }) => name === label && type)?.type;
   const offers = (values) =>
-    completions("schoolName", values, [...typeOf.keys()]).map(({ label, fills }) => ({
+    completions("schoolName", values, names).map(({ label, fills }) => ({
       label,
-      fills: { ...fills, schoolType: typeOf.get(label) },
+      fills: { ...fills, schoolType: typeOf(label) ?? values.schoolType },
     }));
   return (
     <>
-      <TextField name="schoolName" label="School name" required below={<Offers from={offers} />} />
+      <TextField
+        name="schoolName"
+        label="School name"
+        required
+        below={<Offers from={offers} on="schoolName" />}
+      />
       <PillField name="schoolType" label="School type" options={SCHOOL_TYPES.options} />
       <NumberField
         name="currentClass"
@@ -96,7 +102,7 @@ function Reason({ status, mostUsed }) {
 export function EducationCard({ suggestions }) {
   const status = useValue("educationStatus");
   return (
-    <Card title="Education" hue={EDUCATION_STATUSES.withCode(status)?.hue}>
+    <Card title="Education">
       <PillField
         name="educationStatus"
         label="Education status"

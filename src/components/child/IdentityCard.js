@@ -14,7 +14,7 @@ function NameField({ headName, mayBeHead, ...field }) {
   function offers(values) {
     const typed = values[name].trim();
     if (typed === "") {
-      return mayBeHead && !isHeadAParent(headName, values)
+      return mayBeHead && headName !== "" && !isHeadAParent(headName, values)
         ? [{ label: headName, spokenAs: `${label} is ${headName}`, fills: { [name]: headName } }]
         : [];
     }
@@ -28,7 +28,12 @@ function NameField({ headName, mayBeHead, ...field }) {
     ];
   }
 
-  return <TextField {...field} below={<Offers from={offers} />} />;
+  return (
+    <TextField
+      {...field}
+      below={<Offers from={offers} on={mayBeHead ? ["motherName", "fatherName"] : name} />}
+    />
+  );
 }
 
 export const IdentityCard = ({ headName, isNew }) => (

@@ -9,7 +9,7 @@ export function SpecialNeedsCard({ suggestions }) {
   const { change } = useFormActions();
   const isCwsn = useValue("isCwsn");
   return (
-    <Card hue={SPECIAL_NEEDS.hue}>
+    <Card>
       <Switch
         label={SPECIAL_NEEDS.label}
         note="A child with a disability (CWSN)"

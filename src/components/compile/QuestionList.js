@@ -1,48 +1,60 @@
-import { countOfChildren } from "../../domain/wording.js";
+import { addressOf, countOfChildren } from "../../domain/wording.js";
 import { useAsk, useRunJob, useServices } from "../../hooks/useApp.js";
-import { usePagedRead, useRead } from "../../hooks/useRead.js";
+import { usePagedRead } from "../../hooks/useRead.js";
+import { formatTimestamp } from "../../utils/dates.js";
+import { countOf, dotted } from "../../utils/text.js";
 import { Button } from "../ui/Button.js";
 import { Card } from "../ui/Card.js";
+import { Details } from "../ui/Details.js";
 import { EmptyState } from "../ui/EmptyState.js";
 import { Wrap } from "../ui/Layout.js";
 import { ReadFailure } from "../ui/Loaded.js";
+import { Notice } from "../ui/Notice.js";
 import { Footer, Screen } from "../ui/Screen.js";
 import { Text } from "../ui/Text.js";
 import { VirtualList } from "../ui/VirtualList.js";
 
 /**
- * Questions of one `kind`, answered one by one or all at once. Each of `verdicts` has its button
- * for `one` and for `all`, and `decide(verdict, seq)` stores it.
+ * The questions like `which`, answered one by one or all at once. `answers` has the button for `one`
+ * and for `all`, and its `effect`, under "decline" and "accept".
  */
-export function QuestionList({ kind, title, icon, intro, read, verdicts, decide, cardOf }) {
-  const ask = useAsk();
-  const query = usePagedRead(read);
-  const counts = useRead(useServices().decisions.openCounts);
-  const count = counts.data?.[kind];
-  const run = useRunJob();
+export function QuestionList({ which, counts, countIn, title, icon, intro, answers, bodyOf }) {
+  const { decisions } = useServices();
+  const [ask, run] = [useAsk(), useRunJob()];
+  const query = usePagedRead(decisions.questions, which);
+  const count = counts.data && countIn(counts.data);
 
-  async function decideAll({ verdict, all, effect }) {
+  async function answerAll(answer) {
+    const { all, effect, only } = answers[answer];
     if (
-      !(await ask({ title: `${all}?`, message: `${countOfChildren(count)}: ${effect}`, yes: all }))
+      await ask({
+        title: `${all}?`,
+        message: `${effect} You can take that back under Decisions.`,
+        yes: all,
+      })
     )
-      return;
-    await run("Deciding", (progress) => decide(verdict, null, progress));
+      await run("Deciding", (progress) => decisions[answer]({ ...which, ...only }, progress));
   }
 
   function renderRow(question) {
-    const { name, body, note } = cardOf(question);
+    const { current, keptInstead } = question;
     return (
-      <Card title={name} note={note} hue="amber">
-        {body}
+      <Card title={current.ChildName} note={addressOf(current)}>
+        {keptInstead && (
+          <Notice
+            text={`You dropped this record as a duplicate of ${keptInstead.ChildName} (${addressOf(keptInstead)}), who counts as ${keptInstead.Status}.`}
+          />
+        )}
+        {bodyOf(question)}
         <Wrap>
-          {verdicts.map(({ verdict, one }) => (
+          {Object.entries(answers).map(([answer, { one }]) => (
             <Button
-              key={verdict}
+              key={answer}
               grow
               kind="outline"
               label={one}
-              spokenAs={`${one}: ${name}`}
-              onPress={() => decide(verdict, question.seq)}
+              spokenAs={`${one}: ${current.ChildName}`}
+              onPress={() => decisions[answer]({ ...which, childId: current.ChildID })}
             />
           ))}
         </Wrap>
@@ -53,14 +65,15 @@ export function QuestionList({ kind, title, icon, intro, read, verdicts, decide,
   return (
     <Screen
       title={title}
-      subtitle={counts.data && `${countOfChildren(count)} to decide`}
+      subtitle={counts.data && !counts.error && `${countOfChildren(count)} to decide`}
       icon={icon}
       hue="amber"
     >
       <ReadFailure query={counts} what="The count" />
       <VirtualList
+        areCards
         query={query}
-        keyOf={({ seq }) => seq}
+        keyOf={({ row }) => row.ChildID}
         renderRow={renderRow}
         header={count > 0 ? <Text kind="note">{intro}</Text> : null}
         empty={
@@ -74,12 +87,13 @@ export function QuestionList({ kind, title, icon, intro, read, verdicts, decide,
       />
       {count > 1 && (
         <Footer>
-          {verdicts.map((choice) => (
+          {Object.entries(answers).map(([answer, { all }]) => (
             <Button
-              key={choice.verdict}
+              key={answer}
               grow
-              label={choice.all}
-              onPress={() => decideAll(choice)}
+              kind={answer === "accept" ? "primary" : "outline"}
+              label={all}
+              onPress={() => answerAll(answer)}
             />
           ))}
         </Footer>
@@ -87,3 +101,14 @@ export function QuestionList({ kind, title, icon, intro, read, verdicts, decide,
     </Screen>
   );
 }
+
+export const AbsentChild = ({ row, fileName }) => (
+  <Details
+    rows={[
+      ["Recorded as", dotted(row.Gender, countOf(Number(row.Age), "year"), row.Status)],
+      ["Surveyed", row.SurveyedAt ? formatTimestamp(row.SurveyedAt) : "From a draft"],
+      ["Surveyor", row.SurveyorName],
+      ["Not in", fileName],
+    ]}
+  />
+);

@@ -1,45 +1,69 @@
-import { EXPORT_FORMATS, EXPORT_SCOPES } from "../../config/exportChoices.js";
+import { EXPORT_FORMATS } from "../../config/exportChoices.js";
+import { scopeOfExport } from "../../domain/exports.js";
 import { countsText } from "../../domain/wording.js";
 import { useServices } from "../../hooks/useApp.js";
-import { useExport } from "../../hooks/useExport.js";
+import { useAskToFinalise, useExport } from "../../hooks/useExport.js";
 import { useSheet } from "../../hooks/useSheet.js";
-import { formatDate, formatTimestamp } from "../../utils/dates.js";
+import { formatTimestamp } from "../../utils/dates.js";
+import { dotted, formatCount } from "../../utils/text.js";
 import { Button } from "../ui/Button.js";
 import { ChoiceSheet } from "../ui/ChoiceSheet.js";
-import { ListCard } from "../ui/ListCard.js";
+import { ListRow } from "../ui/ListRow.js";
 
-function scopeText({ scope, fromDate, toDate, blockKey }) {
-  if (blockKey) return "One block";
-  if (scope === "new") return "New records";
-  return scope === "range"
-    ? `${formatDate(fromDate)} to ${formatDate(toDate)}`
-    : EXPORT_SCOPES.labelOf(scope);
-}
+const lockedText = ({ lockedCount, householdCount }) =>
+  lockedCount === householdCount
+    ? "Finalised"
+    : `${formatCount(lockedCount)} of ${formatCount(householdCount)} finalised`;
 
 export function PastExport({ log }) {
   const { exports } = useServices();
-  const share = useExport();
-  const sheet = useSheet();
+  const [handOver, askToFinalise, sheet] = [useExport(), useAskToFinalise(), useSheet()];
+  const again = (format, finalise) =>
+    handOver((progress) => exports.again(log.id, { format, finalise }, progress), {
+      isLocked: finalise,
+    });
+  const finalise = async () =>
+    (await askToFinalise(
+      log.canBeLocked,
+      "They are exported once more, and those that have not changed since are locked. ",
+    )) && again(log.format, true);
   return (
-    <ListCard
+    <ListRow
       icon="document-text"
       hue="teal"
       title={formatTimestamp(log.createdAt)}
-      lines={[countsText(log), scopeText(log)]}
+      lines={[
+        countsText(log),
+        dotted(
+          scopeOfExport(log),
+          !log.blockKey && log.blockName,
+          log.repeatOf && "Exported again, as they then stood",
+        ),
+        log.changedSince > 0 && `${formatCount(log.changedSince)} changed or deleted since`,
+      ]}
       badges={[
         { label: log.format.toUpperCase(), hue: "slate" },
-        log.finalised && { label: "Finalised", hue: "teal" },
+        log.handedOver === "saved" && { label: "Saved to a folder", hue: "slate" },
+        log.lockedCount > 0 && { label: lockedText(log), hue: "teal" },
       ]}
     >
-      <Button kind="outline" label="Export again" onPress={sheet.open} />
+      <Button kind="neutral" label="Export again" onPress={sheet.open} />
+      {log.canBeLocked > 0 && (
+        <Button
+          kind="neutral"
+          label="Finalise"
+          spokenAs="Finalise this export"
+          onPress={finalise}
+        />
+      )}
       {sheet.shown && (
         <ChoiceSheet
           title="Export again"
           options={EXPORT_FORMATS.options}
-          onChoose={({ code }) => share((progress) => exports.again(log.id, code, progress))}
+          onChoose={({ code }) => again(code)}
           onClose={sheet.close}
         />
       )}
-    </ListCard>
+    </ListRow>
   );
 }

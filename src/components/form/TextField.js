@@ -9,9 +9,9 @@ import { Field } from "./Field.js";
 const KEYBOARDS = {
   words: { autoCapitalize: "words" },
   sentence: { autoCapitalize: "sentences" },
-  capitals: { autoCapitalize: "characters" },
+  capitals: { autoCapitalize: "characters", autoCorrect: false },
   digits: { inputMode: "numeric" },
-  pin: { inputMode: "numeric", secureTextEntry: true, autoCapitalize: "none" },
+  pin: { inputMode: "numeric", secureTextEntry: true, autoCapitalize: "none", autoCorrect: false },
 };
 
 // Past every rule's limit, so that too long a text gets its error and is not cut in silence.

@@ -1,38 +1,64 @@
 import { STATUS_COUNTS } from "../../config/childLists.js";
-import { ROUTES } from "../../config/routes.js";
+import { FEWEST_FOR_A_RATE } from "../../config/limits.js";
 import { useGo } from "../../hooks/useGo.js";
-import { Heading } from "../ui/Text.js";
-import { CountTile, TileGrid } from "../ui/Tiles.js";
+import { TOUCH_SIZE } from "../../theme/index.js";
+import { dotted, formatCount, formatRate } from "../../utils/text.js";
+import { CardFrame } from "../ui/Card.js";
+import { CountCell, CountCells } from "../ui/CountCell.js";
+import { Wrap } from "../ui/Layout.js";
+import { Tappable } from "../ui/Tappable.js";
+import { Text } from "../ui/Text.js";
 
-const TILES = [
-  ...STATUS_COUNTS,
-  {
-    label: "Out of school",
-    total: "outOfSchool",
-    icon: "flag",
-    hue: "red",
-    filter: { list: "out_of_school" },
-  },
-  { label: "All children", total: "children", icon: "people", hue: "blue", filter: {} },
-];
-
-export function ChildCounts({ totals }) {
+/** The figure that the survey exists for, over the spec's counts. Each opens its children in `scope`. */
+export function ChildCounts({ totals, scope }) {
   const go = useGo();
+  const { outOfSchool, ofSchoolAge, children, underSchoolAge } = totals;
+  const open = (filter) => () => go.toChildren({ ...scope, ...filter });
+  const context = dotted(
+    ofSchoolAge >= FEWEST_FOR_A_RATE && formatRate(outOfSchool, ofSchoolAge),
+    `of ${formatCount(ofSchoolAge)} aged 6–18`,
+  );
   return (
-    <>
-      <Heading>Children</Heading>
-      <TileGrid>
-        {TILES.map(({ label, total, icon, hue, filter }) => (
-          <CountTile
+    <CardFrame padding={12} gap={8}>
+      <Wrap justifyContent="space-between" rowGap={0}>
+        <Tappable
+          label={`Out of school: ${formatCount(outOfSchool)}`}
+          style={LEAD}
+          onPress={open({ list: "out_of_school" })}
+        >
+          <Wrap alignItems="baseline" rowGap={0}>
+            <Text kind="lead">{formatCount(outOfSchool)}</Text>
+            <Text kind="name">out of school</Text>
+          </Wrap>
+          <Text kind="meta">{context}</Text>
+        </Tappable>
+        <Tappable label={`All children: ${formatCount(children)}`} style={ASIDE} onPress={open({})}>
+          <Text kind="heading">{formatCount(children)}</Text>
+          <Text kind="meta">in all</Text>
+        </Tappable>
+      </Wrap>
+      <CountCells>
+        {STATUS_COUNTS.map(({ label, total, hue, filter }) => (
+          <CountCell
             key={total}
             label={label}
             count={totals[total]}
-            icon={icon}
-            hue={hue}
-            onPress={() => go.to(ROUTES.children, filter)}
+            hue={total === "neverEnrolled" && totals[total] === underSchoolAge ? "slate" : hue}
+            onPress={open(filter)}
           />
         ))}
-      </TileGrid>
-    </>
+      </CountCells>
+      {underSchoolAge > 0 && (
+        <Text kind="meta">{`Never enrolled: of whom ${formatCount(underSchoolAge)} under 6`}</Text>
+      )}
+    </CardFrame>
   );
 }
+
+const LEAD = { maxWidth: "100%" };
+const ASIDE = {
+  minWidth: TOUCH_SIZE,
+  minHeight: TOUCH_SIZE,
+  alignItems: "flex-end",
+  justifyContent: "flex-end",
+};

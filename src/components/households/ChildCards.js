@@ -1,15 +1,17 @@
 import { EDUCATION_STATUSES, GENDERS, SPECIAL_NEEDS } from "../../config/answers.js";
+import { statusShown } from "../../domain/wording.js";
 import { useAsk, useServices } from "../../hooks/useApp.js";
 import { countOf } from "../../utils/text.js";
 import { Button, IconButton } from "../ui/Button.js";
+import { RowGroup } from "../ui/Card.js";
 import { Fill, Row } from "../ui/Layout.js";
-import { ListCard } from "../ui/ListCard.js";
-import { Heading, Text } from "../ui/Text.js";
+import { ListRow } from "../ui/ListRow.js";
+import { Text } from "../ui/Text.js";
 
 function SavedChild({ child, onPress }) {
-  const status = EDUCATION_STATUSES.withCode(child.educationStatus);
+  const status = statusShown(EDUCATION_STATUSES.withCode(child.educationStatus), child.ageYears);
   return (
-    <ListCard
+    <ListRow
       title={child.name}
       hue={status.hue}
       lines={[`${GENDERS.labelOf(child.gender)} · ${countOf(child.ageYears, "year")}`]}
@@ -35,7 +37,7 @@ function UnfinishedChild({ child, isChange, onPress }) {
   return (
     <Row gap={4}>
       <Fill>
-        <ListCard
+        <ListRow
           title={name}
           icon="create"
           hue="slate"
@@ -55,21 +57,24 @@ function UnfinishedChild({ child, isChange, onPress }) {
 
 export const ChildCards = ({ saved, unfinished, onOpen, onAdd }) => (
   <>
-    <Heading>Children ({saved.length})</Heading>
-    {saved.length + unfinished.length === 0 && (
-      <Text kind="note">Add everyone aged 0 to 18 who lives here.</Text>
-    )}
-    {saved.map((child) => (
-      <SavedChild key={child.id} child={child} onPress={() => onOpen(child.id)} />
-    ))}
-    {unfinished.map((child) => (
-      <UnfinishedChild
-        key={child.id}
-        child={child}
-        isChange={saved.some(({ id }) => id === child.id)}
-        onPress={() => onOpen(child.id)}
-      />
-    ))}
+    <RowGroup title={`Children (${saved.length})`}>
+      {saved.length + unfinished.length === 0 && (
+        <Text kind="note" paddingHorizontal={14} paddingBottom={12}>
+          Add everyone aged 0 to 18 who lives here.
+        </Text>
+      )}
+      {saved.map((child) => (
+        <SavedChild key={child.id} child={child} onPress={() => onOpen(child.id)} />
+      ))}
+      {unfinished.map((child) => (
+        <UnfinishedChild
+          key={child.id}
+          child={child}
+          isChange={saved.some(({ id }) => id === child.id)}
+          onPress={() => onOpen(child.id)}
+        />
+      ))}
+    </RowGroup>
     <Button kind="outline" icon="person-add" label="Add child" onPress={onAdd} />
   </>
 );

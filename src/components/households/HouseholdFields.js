@@ -3,9 +3,10 @@ import { COMMUNITIES, RELIGIONS } from "../../config/answers.js";
 import { OTHER } from "../../config/codeList.js";
 import { MOTHER_TONGUES } from "../../config/languages.js";
 import { foldName } from "../../domain/names.js";
+import { mendedHeadName, mendedNumber } from "../../domain/schemas/household.js";
 import { useValue } from "../../hooks/useForm.js";
 import { PillField, SheetField } from "../form/ChoiceFields.js";
-import { completions, Offers } from "../form/Offers.js";
+import { completions, MendedOffer, Offers } from "../form/Offers.js";
 import { TextField } from "../form/TextField.js";
 import { Card } from "../ui/Card.js";
 import { NumberClash } from "./NumberClash.js";
@@ -32,13 +33,16 @@ export const HouseholdFields = memo(function HouseholdFields({
           name="village"
           label="Village or ward"
           required
-          below={<Offers from={(values) => completions("village", values, villages)} />}
+          below={
+            <Offers on="village" from={(values) => completions("village", values, villages)} />
+          }
         />
         <TextField
           name="habitation"
           label="Habitation"
           below={
             <Offers
+              on={["village", "habitation"]}
               from={(values) =>
                 completions("habitation", values, habitationsOf(values.village, places))
               }
@@ -50,11 +54,21 @@ export const HouseholdFields = memo(function HouseholdFields({
           label="Household number"
           required
           keyboard="capitals"
-          below={<NumberClash id={id} />}
+          below={
+            <>
+              <MendedOffer name="householdNo" mend={mendedNumber} />
+              <NumberClash id={id} />
+            </>
+          }
         />
       </Card>
       <Card title="Family">
-        <TextField name="headName" label="Head of household" required />
+        <TextField
+          name="headName"
+          label="Head of household"
+          required
+          below={<MendedOffer name="headName" mend={mendedHeadName} />}
+        />
         <TextField name="memberCount" label="Number of members" required keyboard="digits" />
         <PillField name="religion" label="Religion" required options={RELIGIONS.options} />
         <OtherField of="religion" label="Other religion" />

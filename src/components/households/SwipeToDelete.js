@@ -4,7 +4,7 @@ import { Swipeable } from "react-native-gesture-handler";
 import { useAction } from "../../hooks/useAction.js";
 import { useDeleteHousehold } from "../../hooks/useDeleteHousehold.js";
 import { Text } from "../ui/Text.js";
-import { HouseholdCard } from "./HouseholdCard.js";
+import { HouseholdRow } from "./HouseholdRow.js";
 
 const Behind = styled(Text, { width: 96, alignSelf: "center", textAlign: "center" });
 const drawBehind = () => (
@@ -30,7 +30,7 @@ export function SwipeToDelete({ household, onPress }) {
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableWillOpen={() => void remove()}
     >
-      <HouseholdCard
+      <HouseholdRow
         household={household}
         onPress={() => isSwiping.current || onPress()}
         accessibilityActions={ACTIONS}

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { VISIT_OUTCOMES } from "../../config/answers.js";
 import { visitSchema } from "../../domain/schemas/household.js";
 import { useForm } from "../../hooks/useForm.js";
@@ -9,6 +10,19 @@ import { Sheet } from "../ui/Sheet.js";
 
 export function VisitSheet({ visit: { visitOutcome, visitNote }, onMark, onClose }) {
   const form = useForm(visitSchema, { visitOutcome, visitNote });
+  // A note such as "back after 5 pm" belongs to the outcome that it was written for.
+  useEffect(
+    () =>
+      form.onChange((values) => {
+        if (
+          visitNote !== "" &&
+          values.visitNote === visitNote &&
+          values.visitOutcome !== visitOutcome
+        )
+          form.change({ visitNote: "" });
+      }),
+    [form, visitNote, visitOutcome],
+  );
   function mark(visit) {
     onClose();
     return onMark(visit);

@@ -3,6 +3,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { AppContext } from "../../hooks/useApp.js";
 import { createServices } from "../../services/index.js";
 import { createDialogStore } from "../../store/dialog.store.js";
+import { createIncomingStore } from "../../store/incoming.store.js";
 import { createJobStore } from "../../store/job.store.js";
 import { createReads } from "../../store/reads.js";
 import { createSessionStore } from "../../store/session.store.js";
@@ -13,7 +14,14 @@ function createApp(device) {
   const dialogs = createDialogStore(device);
   const reads = createReads(services);
   const session = createSessionStore(services, dialogs, reads);
-  return { services, reads, dialogs, session, jobs: createJobStore(session) };
+  return {
+    services,
+    reads,
+    dialogs,
+    session,
+    jobs: createJobStore(session, device, dialogs),
+    incoming: createIncomingStore(services),
+  };
 }
 
 // Android can mount the app again in a living process, which must not open the database twice.

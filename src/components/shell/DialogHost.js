@@ -8,7 +8,7 @@ import { Text } from "../ui/Text.js";
 export function DialogHost() {
   const dialog = useDialogs((dialogs) => dialogs.open[0]);
   if (!dialog) return null;
-  const { title, message, yes, no, danger, answer } = dialog;
+  const { title, message, yes, no, danger, choices = [], answer } = dialog;
   return (
     <Sheet
       title={title}
@@ -16,17 +16,22 @@ export function DialogHost() {
       footer={
         <>
           {no && <Button grow kind="outline" label={no} onPress={() => answer(false)} />}
-          <Button
-            grow
-            kind={danger ? "danger" : "primary"}
-            label={yes}
-            onPress={() => answer(true)}
-          />
+          {yes && (
+            <Button
+              grow
+              kind={danger ? "danger" : "primary"}
+              label={yes}
+              onPress={() => answer(true)}
+            />
+          )}
         </>
       }
     >
       <Scroll>
         <Text>{message}</Text>
+        {choices.map(({ code, label }) => (
+          <Button key={code} kind="outline" label={label} onPress={() => answer(code)} />
+        ))}
       </Scroll>
     </Sheet>
   );

@@ -29,7 +29,7 @@ function Progress() {
       backgroundColor="$scrim"
     >
       <Column maxWidth={420}>
-        <Card title={title} hue="teal">
+        <Card title={title}>
           <YStack
             accessible
             role="progressbar"
@@ -39,7 +39,7 @@ function Progress() {
             aria-valuenow={percent}
             gap={6}
           >
-            <Bar parts={[{ hue: "teal", value: percent }]} whole={100} />
+            <Bar done={percent} whole={100} />
             <Text kind="meta">{detail ? `${percent}% · ${detail}` : `${percent}%`}</Text>
           </YStack>
           <Button kind="outline" label="Cancel" onPress={cancel} />

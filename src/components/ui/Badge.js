@@ -5,13 +5,12 @@ import { Text } from "./Text.js";
 const Tag = styled(Text, {
   paddingHorizontal: 8,
   borderRadius: "$row",
-  borderWidth: 1,
-  backgroundColor: "$surface",
-  variants: { edge: byHue((hue) => ({ borderColor: `$${hue}Edge` })) },
+  paddingVertical: 1,
+  variants: { tint: byHue((hue) => ({ backgroundColor: `$${hue}Tint` })) },
 });
 
 export const Badge = ({ label, hue }) => (
-  <Tag kind="tag" hue={hue} edge={hue}>
+  <Tag kind="tag" hue={hue} tint={hue}>
     {label}
   </Tag>
 );

@@ -1,26 +1,19 @@
 import { View } from "@tamagui/core";
-import { XStack } from "@tamagui/stacks";
 
-/** `parts` are `[{ hue, value }]`, drawn as shares of `whole`. One `isRelative` to the longest has no track. */
-export const Bar = ({ parts, whole, isRelative }) => (
-  <XStack
+/** How much of `whole` is `done`. */
+export const Bar = ({ done, whole, hue = "blue" }) => (
+  <View
     aria-hidden
-    height={10}
-    gap={1}
-    borderRadius={5}
+    width="100%"
+    height={8}
+    borderRadius={4}
     overflow="hidden"
-    backgroundColor={isRelative ? "transparent" : "$hairline"}
+    backgroundColor="$hairline"
   >
-    {parts
-      .filter(({ value }) => value > 0)
-      .map(({ hue, value }) => (
-        <View
-          key={hue}
-          width={`${(100 * value) / whole}%`}
-          minWidth={2}
-          flexShrink={1}
-          backgroundColor={`$${hue}Edge`}
-        />
-      ))}
-  </XStack>
+    <View
+      height={8}
+      width={`${Math.min(100, (100 * done) / whole || 0)}%`}
+      backgroundColor={`$${hue}Edge`}
+    />
+  </View>
 );

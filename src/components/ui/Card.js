@@ -1,6 +1,5 @@
 import { styled } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
-import { byHue } from "../../theme/index.js";
 import { Heading, Text } from "./Text.js";
 
 export const CardFrame = styled(YStack, {
@@ -8,20 +7,31 @@ export const CardFrame = styled(YStack, {
   gap: 14,
   borderRadius: "$tile",
   borderWidth: 1,
-  borderTopWidth: 3,
   borderColor: "$hairline",
   backgroundColor: "$surface",
-  variants: { hue: byHue((hue) => ({ borderTopColor: `$${hue}Edge` })) },
+  variants: { flush: { true: { padding: 0, gap: 0, overflow: "hidden" } } },
 });
 
-export const Card = ({ title, note, hue = "blue", children }) => (
-  <CardFrame hue={hue}>
-    {title && <Heading>{title}</Heading>}
-    {note && (
-      <Text kind="meta" marginTop={-12}>
-        {note}
-      </Text>
+export const Card = ({ title, note, children }) => (
+  <CardFrame>
+    {Boolean(title) && (
+      <YStack>
+        <Heading>{title}</Heading>
+        {Boolean(note) && <Text kind="meta">{note}</Text>}
+      </YStack>
     )}
     {children}
+  </CardFrame>
+);
+
+/** A card of `ListRow`s. */
+export const RowGroup = ({ title, children }) => (
+  <CardFrame flush>
+    {title && (
+      <Heading paddingHorizontal={14} paddingTop={10}>
+        {title}
+      </Heading>
+    )}
+    <YStack marginBottom={-1}>{children}</YStack>
   </CardFrame>
 );

@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { styled } from "@tamagui/core";
 import { useMemo, useState } from "react";
-import { ScrollView } from "react-native";
-import { foldName } from "../../domain/names.js";
+import { FlatList, ScrollView } from "react-native";
+import { foldName, searchWordsOf } from "../../domain/names.js";
 import { useTopOnChange } from "../../hooks/useTopOnChange.js";
 import { orderedFirst } from "../../utils/orderedFirst.js";
 import { EmptyState } from "./EmptyState.js";
@@ -43,8 +42,8 @@ const Option = ({ option: { label, hint }, chosen, onPress }) => (
 
 /** Names that start with the search come first: "Ho" before "Bhotia". */
 function matching(folded, search) {
-  const wanted = foldName(search);
-  const found = folded.filter(({ text }) => text.includes(wanted));
+  const [wanted, words] = [foldName(search), searchWordsOf(search)];
+  const found = folded.filter(({ text }) => words.every((word) => text.includes(word)));
   return orderedFirst(found, ({ text }) => text.startsWith(wanted)).map(({ option }) => option);
 }
 
@@ -59,9 +58,13 @@ export function ChoiceSheet({
   onClose,
 }) {
   const [search, setSearch] = useState("");
+  const isSearched = search !== "";
+  // Not before the first letter, so that a long list opens as quickly as a short one.
   const folded = useMemo(
-    () => options.map((option) => ({ option, text: foldName(option.label + (option.hint ?? "")) })),
-    [options],
+    () =>
+      isSearched &&
+      options.map((option) => ({ option, text: foldName(`${option.label} ${option.hint ?? ""}`) })),
+    [options, isSearched],
   );
   const list = useTopOnChange(search);
   const draw = (option, key) => (
@@ -80,11 +83,13 @@ export function ChoiceSheet({
       {searchable ? (
         <>
           <SearchBox label="Search" onChange={setSearch} />
-          <FlashList
+          <FlatList
             ref={list}
-            data={matching(folded, search)}
+            data={folded ? matching(folded, search) : options}
             renderItem={({ item }) => draw(item)}
-            maintainVisibleContentPosition={{ disabled: true }}
+            keyExtractor={(_option, at) => String(at)}
+            initialNumToRender={24}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             ListEmptyComponent={
               <EmptyState

@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { COLORS, HUES } from "../../theme/colors.js";
 import { FONT_FAMILIES } from "../../theme/fonts.js";
 import { TOUCH_SIZE } from "../../theme/index.js";
@@ -24,11 +24,14 @@ const styles = StyleSheet.create({
   search: { paddingLeft: 40, borderColor: COLORS.hairline, backgroundColor: HUES.slate.tint },
 });
 
+// On Android, autoCorrect={false} also stops the suggestions through which Latin letters become Hindi.
+const AUTO_CORRECT = Platform.OS === "android" ? undefined : false;
+
 export const Input = ({ label, look, ...rest }) => (
   <TextInput
     aria-label={label}
     aria-invalid={look === "invalid"}
-    autoCorrect={false}
+    autoCorrect={AUTO_CORRECT}
     spellCheck={false}
     autoComplete="off"
     importantForAutofill="no"

@@ -1,5 +1,6 @@
 import { styled } from "@tamagui/core";
 import { YStack } from "@tamagui/stacks";
+import { createContext, use } from "react";
 import { ScrollView } from "react-native";
 import { useBottomCover } from "../../hooks/useKeyboard.js";
 import { Header } from "./Header.js";
@@ -15,7 +16,7 @@ const FooterBar = styled(YStack, {
 export const Footer = ({ children }) => (
   <FooterBar>
     <Column>
-      <Wrap paddingHorizontal="$gutter" paddingVertical={10}>
+      <Wrap paddingHorizontal="$gutter" paddingVertical={8}>
         {children}
       </Wrap>
     </Column>
@@ -30,10 +31,15 @@ export const Scroll = ({ children, ...rest }) => (
   </ScrollView>
 );
 
+export const OverTabs = createContext(false);
+
 /** A header over `children`, which are a `Scroll` or a list, and perhaps a `Footer`. */
-export const Screen = ({ header, children, ...headerProps }) => (
-  <Fill backgroundColor="$page" paddingBottom={useBottomCover()}>
-    {header ?? <Header {...headerProps} />}
-    {children}
-  </Fill>
-);
+export function Screen({ header, children, ...headerProps }) {
+  const isOverTabs = use(OverTabs);
+  return (
+    <Fill backgroundColor="$page" paddingBottom={useBottomCover({ isOverTabs })}>
+      {header ?? <Header back={!isOverTabs} {...headerProps} />}
+      {children}
+    </Fill>
+  );
+}

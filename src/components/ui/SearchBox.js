@@ -3,8 +3,8 @@ import { MAX_TEXT_LENGTH } from "../../config/limits.js";
 import { Icon } from "./Icon.js";
 import { Input } from "./Input.js";
 
-export const SearchBox = ({ label, onChange, ...input }) => (
-  <View marginHorizontal="$gutter" marginVertical={4} justifyContent="center">
+export const SearchBox = ({ label, inset = "$gutter", onChange, ...input }) => (
+  <View marginHorizontal={inset} marginVertical={4} justifyContent="center">
     <Input
       look="search"
       label={label}

@@ -11,6 +11,7 @@ export const Text = styled(TamaguiText, {
   ...sized(15),
   variants: {
     kind: {
+      lead: { fontSize: 32, lineHeight: 40, fontFamily: "$bold" },
       figure: { ...sized(22), fontFamily: "$bold" },
       title: { ...sized(20), fontFamily: "$bold" },
       heading: { ...sized(16), fontFamily: "$bold" },

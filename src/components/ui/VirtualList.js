@@ -1,38 +1,43 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "@tamagui/core";
+import { FlatList } from "react-native";
 import { useTopOnChange } from "../../hooks/useTopOnChange.js";
 import { Column } from "./Layout.js";
 import { Loaded } from "./Loaded.js";
 
-const PADDING = { padding: 16 };
-// A list should show what was just put at its top, where FlashList would hold the old top in view.
-const START_AT_TOP = { disabled: true };
-const Gap = () => <View height={8} />;
+const FIRST_ROWS = 12;
+const SCREENS_KEPT = 5;
 
-/** Draws only the rows in view. A query from `usePagedQuery` is asked for more near the end. */
-export function VirtualList({ query, keyOf, renderRow, header, empty }) {
+/** Draws only the rows near the view. A paged query is asked for more near the end. Rows that `areCards` stand apart. */
+export function VirtualList({ query, keyOf, renderRow, header, empty, areCards }) {
   const list = useTopOnChange(query.criteria);
+  const draw = ({ item }) =>
+    areCards ? (
+      <View paddingHorizontal="$gutter" paddingBottom={12}>
+        {renderRow(item)}
+      </View>
+    ) : (
+      renderRow(item)
+    );
   return (
     <Loaded query={query}>
       {(rows) => (
         <Column flex={1} minHeight={0}>
-          <FlashList
+          <FlatList
             ref={list}
             data={rows}
-            keyExtractor={(row) => String(keyOf(row))}
-            renderItem={({ item }) => renderRow(item)}
-            ItemSeparatorComponent={Gap}
+            keyExtractor={(row, at) => String(keyOf ? keyOf(row) : at)}
+            renderItem={draw}
             ListHeaderComponent={
-              header && (
-                <View paddingBottom={12} gap={8}>
+              (header || areCards) && (
+                <View paddingHorizontal="$gutter" paddingVertical={8} gap={8}>
                   {header}
                 </View>
               )
             }
             ListEmptyComponent={empty}
             onEndReached={query.loadMore}
-            contentContainerStyle={PADDING}
-            maintainVisibleContentPosition={START_AT_TOP}
+            initialNumToRender={FIRST_ROWS}
+            windowSize={SCREENS_KEPT}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
           />
@@ -41,3 +46,10 @@ export function VirtualList({ query, keyOf, renderRow, header, empty }) {
     </Loaded>
   );
 }
+
+/** The same query, with `change` applied to its data. */
+export const withData = (query, change, criteria) => ({
+  ...query,
+  criteria,
+  data: query.data && change(query.data),
+});

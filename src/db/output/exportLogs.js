@@ -49,12 +49,15 @@ export const exportSelection = (request) =>
     ? officerScope(request)
     : { source: SURVEYED_ROWS, ...allOf([surveyorScope(request)]) };
 
-const IS_UNCHANGED = `EXISTS (SELECT 1 FROM households WHERE id = household_id AND ${IN_OPEN_SURVEY} AND save_order = sent.save_order)`;
-const CHANGED_SINCE = `(SELECT count(*) FROM export_households sent WHERE export_seq = log.seq AND NOT ${IS_UNCHANGED})`;
+const UNCHANGED = `SELECT 1 FROM households WHERE id = household_id AND ${IN_OPEN_SURVEY} AND +save_order = sent.save_order`;
+const countOfIts = (condition) =>
+  `(SELECT count(*) FROM export_households sent WHERE export_seq = log.seq AND ${condition})`;
 
 async function logsWhere(sql, condition, params, page) {
   const logs = await sql.all(
-    `SELECT *, ${CHANGED_SINCE} AS changedSince FROM (
+    `SELECT *, ${countOfIts(`NOT EXISTS (${UNCHANGED})`)} AS changedSince,
+      ${countOfIts(`EXISTS (${UNCHANGED} AND +state = 'completed')`)} AS canBeLocked
+    FROM (
       SELECT ${FIELDS} FROM export_logs WHERE ${condition} AND ${IN_OPEN_SURVEY} ORDER BY seq DESC ${pageSql(page)}) log`,
     params,
   );

@@ -35,6 +35,7 @@ export function exportWarningAggregates(role, today) {
     fields: [`${warning} AS warning`],
     aggregates: [
       "count(*) FILTER (WHERE surveyed_at = '') AS fromDrafts",
+      "count(DISTINCT household_id) FILTER (WHERE state = 'completed') AS canBeLocked",
       "json_group_array(json_array(row_key, warning)) FILTER (WHERE warning IS NOT NULL) AS flagged",
     ],
   };
@@ -43,7 +44,7 @@ export function exportWarningAggregates(role, today) {
 /** The children in `flagged`, each with its `warning` and the `total` of such children. */
 export const listExportWarnings = (sql, page, source, flagged) =>
   sql.all(
-    `SELECT d.value ->> 1 AS warning, json_array_length($flagged) AS total, ${ROW_FIELDS}
+    `SELECT d.value ->> 1 AS warning, json_array_length($flagged) AS total, state, ${ROW_FIELDS}
     FROM json_each($flagged) d CROSS JOIN (${source.rows}) ON row_key = d.value ->> 0
     ORDER BY warning DESC, dob, name_key, row_key ${pageSql(page)}`,
     { $flagged: flagged },

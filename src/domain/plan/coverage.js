@@ -121,6 +121,21 @@ export function coverageOf({ places, reported, senders, today }) {
 
 export const needsChasing = ({ status }) => status === "nothing" || status === "quiet";
 
+/** Whom an officer chases: blocks where there are several, else surveyors, else a plan's villages. */
+export function awaitedOf(coverage) {
+  const isPlanned = (by) => coverage[by].some((line) => line.isPlanned);
+  const blocks = coverage.blocks.filter((line) => line.isPlanned || !isPlanned("blocks"));
+  const by =
+    (blocks.length > 1 && "blocks") ||
+    (isPlanned("villages") && !isPlanned("surveyors") ? "villages" : "surveyors");
+  // Without a plan nobody can be known to have finished, so nobody is called late.
+  return {
+    by,
+    noun: by.slice(0, -1),
+    count: coverage[by].filter((line) => line.isPlanned && needsChasing(line)).length,
+  };
+}
+
 export const doorsText = ({ done, expected }) =>
   expected === null
     ? countOf(done, "door")

@@ -106,12 +106,12 @@ export function createInboxService({ device: { clock, crypto, filePicker, files 
       const found = [];
       for (const file of picked) {
         await checkpoint(found.length, picked.length);
-        const { kind, format, refusal } = await withCopies(
+        const { kind, format, namesChildren, refusal } = await withCopies(
           [file],
           { maxBytes: MAX_UNPACKED_BYTES },
           ([copy]) => (copy.refusal ? copy : orRefusal(copy, () => kindOfFile(copy))),
         );
-        found.push({ ...file, kind, format, refusal });
+        found.push({ ...file, kind, format, namesChildren, refusal });
       }
       return found;
     },

@@ -75,8 +75,6 @@ export function createOutboxService({ device, db }) {
     /** Gives whether the user chose a folder and the file is now there. */
     saveToFolder: ({ uri }) => sharing.saveToFolder(uri),
 
-    isStillThere: ({ uri }) => files.exists(uri),
-
     async sweepAtStart() {
       await strays.clear();
       await sweep();

@@ -47,7 +47,7 @@ function requireRoom({ household, children }) {
 export function createChildService({ device: { clock, crypto }, db, autosave, householdStates }) {
   const keepUnfinished = (child, typed) =>
     db.write(async (sql) => {
-      const { household, untouched } = await findInFamily(sql, child);
+      const { untouched } = await findInFamily(sql, child);
       if (!differ(typed, untouched)) return deleteUnfinished(sql, child.id);
       await putUnfinished(sql, child.householdId, child.id, typed);
       // Or an export could lock the household with this child left out for good.

@@ -1,0 +1,1 @@
+export { ChildList as default } from "../../../src/components/children/ChildList.js";

@@ -1,0 +1,1 @@
+export { HouseholdList as default } from "../../../src/components/households/HouseholdList.js";

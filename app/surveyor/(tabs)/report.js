@@ -1,0 +1,1 @@
+export { Report as default } from "../../../src/components/reports/Report.js";
