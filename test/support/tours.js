@@ -98,7 +98,7 @@ async function surveyor(user, stop) {
   await visit("report-villages", ["Share or print", "Village register"], "Close", "Home");
   await visit("export", ["Export"]);
   await user.receive(() => user.tap("Export and share"));
-  await visit("export-range", ["Date range", /^Finalise/]);
+  await visit("export-range", ["Date range", /^Finalise \(/]);
   await visit("export-again", ["Export again"], "Close", "Back");
 
   await visit("household-new", ["New household"]);

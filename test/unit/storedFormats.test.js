@@ -4,7 +4,7 @@ import XLSX from "xlsx";
 import { EVERY_ROW } from "../../src/config/limits.js";
 import { MIGRATIONS } from "../../src/db/migrations/index.js";
 import { freshPhone, phoneOf } from "../support/phone.js";
-import { contentsOf, FORMATS_FOLDER } from "../support/storedFormat.js";
+import { contentsOf, FORMATS_FOLDER, fromSchema4 } from "../support/storedFormat.js";
 
 const FORMATS = fs.readdirSync(FORMATS_FOLDER);
 
@@ -24,7 +24,8 @@ test("this release's format has its fixtures (npm run stored-format)", () => {
 describe.each(FORMATS)("what was stored with %s", (format) => {
   const path = (name) => `${FORMATS_FOLDER}/${format}/${name}`;
   const { pin, code, keystore } = readJson(path("keys.json"));
-  const contents = readJson(path("contents.json"));
+  const noted = readJson(path("contents.json"));
+  const contents = format === "schema-4" ? fromSchema4(noted) : noted;
   const { data: exportedRows } = Papa.parse(fs.readFileSync(path("survey.csv"), "utf8"), {
     header: true,
     skipEmptyLines: true,
@@ -48,15 +49,18 @@ describe.each(FORMATS)("what was stored with %s", (format) => {
   test("the backup restores whole", async () => {
     const { device, services } = freshPhone();
     await services.session.start();
-    const [backup] = await pick(device, "backup.dehleez");
+    const [backup] = await pick(
+      device,
+      fs.readdirSync(path("")).find((name) => name.startsWith("backup")),
+    );
     await services.backups.restore(backup, { code, pin });
 
     expect(await contentsOf(services, pin)).toMatchObject(contents);
   });
 
-  test("the CSV imports whole", async () => {
+  test.each(["survey.csv", "survey.xlsx"])("%s imports whole", async (name) => {
     const { device, services } = await phoneOf("officer");
-    await services.imports.addPicked(await pick(device, "survey.csv"));
+    await services.imports.addPicked(await pick(device, name));
 
     expect(exportedRows).toHaveLength(
       contents.surveyor.households.flatMap(({ children }) => children).length,

@@ -13,8 +13,8 @@ export const noteRowFacts = (sql, $import) =>
       SELECT json_object(
         'rowTags', json(tags), 'surveyors', json(surveyors), 'zone', zone,
         'firstSurveyed', earliest * 1000, 'lastSurveyed', latest * 1000,
-        'blocks', (SELECT json_group_array(DISTINCT json_object('district', district, 'block', block))
-          FROM places WHERE seq IN ${listed("place_seqs")}))
+        'blocks', json((SELECT json_group_array(json_object('district', district, 'block', block))
+          FROM (SELECT DISTINCT district, block FROM places WHERE seq IN ${listed("place_seqs")}))))
       FROM (
         SELECT json_group_array(DISTINCT device_tag) AS tags, json_group_array(DISTINCT surveyor_name) AS surveyors,
           json_group_array(DISTINCT place) AS place_seqs, substr(max(surveyed_at), 20) AS zone,
@@ -104,7 +104,7 @@ export async function listSurveysReceived(sql) {
     SELECT seq, name, started_at AS startedAt, is_open AS isOpen,
       (SELECT json_group_array((row_facts ->> 'firstSurveyed' + row_facts ->> 'lastSurveyed') / 2)
         FROM imports WHERE survey = surveys.seq AND row_facts ->> 'firstSurveyed' IS NOT NULL) AS middles,
-      (SELECT json_group_array(DISTINCT json_object('tag', about ->> 'tag', 'surveyId', about ->> 'surveyId'))
+      (SELECT json_group_array(json_object('tag', about ->> 'tag', 'surveyId', about ->> 'surveyId'))
         FROM imports WHERE survey = surveys.seq AND about IS NOT NULL) AS workbooks
     FROM surveys ORDER BY seq`);
   return surveys.map((survey) => ({

@@ -3,9 +3,9 @@ import { groupBy } from "../../utils/groupBy.js";
 import { IN_OPEN_SURVEY } from "../core/openSurvey.js";
 import { firstJson } from "../core/sql.js";
 
-const filesListing = (kind) => `(
+const filesListing = (kind) => `json((
   SELECT json_group_array(import_seq) FROM extras CROSS JOIN extra_copies ON extra_seq = extras.seq
-  WHERE extras.kind = '${kind}' AND id IN (own.child_id, own.household_id) AND extras.survey = own.survey)`;
+  WHERE extras.kind = '${kind}' AND id IN (own.child_id, own.household_id) AND extras.survey = own.survey))`;
 
 const VERSIONS = `
   SELECT json_group_array(json_object(
@@ -13,10 +13,10 @@ const VERSIONS = `
     'householdNo', household_no, 'surveyed', unixepoch(surveyed_at) * 1000,
     'answers', json_array(${ANSWER_COLUMNS.map(({ column }) => column)}) || '',
     'state', state, 'hasHistory', has_history,
-    'copies', (SELECT json_group_array(json_array(import_seq, line)) FROM copies WHERE version_seq = own.seq),
-    'householdIn', (
+    'copies', json((SELECT json_group_array(json_array(import_seq, line)) FROM copies WHERE version_seq = own.seq)),
+    'householdIn', json((
       SELECT json_group_array(DISTINCT import_seq) FROM versions other CROSS JOIN copies ON version_seq = other.seq
-      WHERE other.household_id = own.household_id AND other.survey = own.survey),
+      WHERE other.household_id = own.household_id AND other.survey = own.survey)),
     'removedIn', ${filesListing("removed")},
     'rejectedIn', ${filesListing("rejected")},
     'isHouseholdLeftOut', EXISTS (

@@ -88,7 +88,7 @@ export async function markBeforeUndo(sql, file, { filesBySeq, filesBySender }) {
   for (const column of ["child_id", "household_id"]) {
     await markForRecount(
       sql,
-      `SELECT versions.child_id FROM (SELECT ${column}, survey FROM ${versionsIn("$import")})
+      `SELECT versions.child_id FROM (SELECT DISTINCT ${column}, survey FROM ${versionsIn("$import")})
       CROSS JOIN versions USING (${column}, survey) WHERE ${IS_IN_ANOTHER}`,
       params,
     );

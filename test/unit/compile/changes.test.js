@@ -1,5 +1,4 @@
-import { EVERY_ROW } from "../../../src/config/limits.js";
-import { cancellingAt, day, DRAFT, DROPOUT, newOfficer, row } from "./officer.js";
+import { cancellingAt, day, DRAFT, DROPOUT, newOfficer, row, sentBy } from "./officer.js";
 
 let officer;
 beforeEach(async () => {
@@ -7,148 +6,145 @@ beforeEach(async () => {
 });
 
 const inClass = (Class, SurveyedAt) => [row("a", { Class, SurveyedAt })];
-const offered = async () =>
-  (await officer.decisions.changes(EVERY_ROW)).map((change) => change.offered.Class);
-const held = async () => (await officer.counted()).map(({ Class }) => Class);
+const send = (date, Class, SurveyedAt = day(date), tag = "CWVGNM") =>
+  officer.receive(inClass(Class, SurveyedAt), sentBy(tag, date));
+const offered = async () => (await officer.questions("changed")).map((change) => change.row.Class);
+const current = async () => (await officer.counted()).map(({ Class }) => Class);
+const CHANGE = { kind: "changed", childId: "a" };
 
-async function decideFirst(verdict) {
-  const [{ seq }] = await officer.decisions.changes(EVERY_ROW);
-  await officer.decisions.decideChange(verdict, seq);
-}
-
-test("other answers are kept aside beside the held ones, and change no total", async () => {
+test("other answers wait beside the current ones, and change no total", async () => {
   await officer.receive([row("a")]);
   const result = await officer.receive([row("a", { ...DROPOUT, SurveyedAt: day(12) })], "new.csv");
   expect(result).toMatchObject({ accepted: 0, duplicates: 1, changed: 1 });
   expect(await officer.totals()).toMatchObject({ enrolled: 1, dropout: 0 });
-  expect(await officer.decisions.changes(EVERY_ROW)).toMatchObject([
-    { fileName: "new.csv", held: { Status: "Enrolled" }, offered: { Status: "Dropout" } },
+  expect(await officer.questions("changed")).toMatchObject([
+    { fileName: "new.csv", current: { Status: "Enrolled" }, row: { Status: "Dropout" } },
   ]);
+
+  await officer.decisions.acceptAll();
+  expect((await officer.receivedFiles.get(result.seq)).changed).toBe(0);
 });
 
 test.each([
   ["other answers at the same time", {}, DROPOUT, 1],
-  [
-    "other answers whose seconds were dropped",
-    {},
-    { ...DROPOUT, SurveyedAt: day(10, "10:15:00") },
-    1,
-  ],
   ["other answers from a draft", {}, { ...DROPOUT, SurveyedAt: DRAFT }, 1],
-  ["the completion of a draft", { SurveyedAt: DRAFT }, {}, 1],
+  ["other answers with an earlier survey time", {}, { ...DROPOUT, SurveyedAt: day(9) }, 1],
   ["another household", {}, { HouseholdID: "h2" }, 1],
-  ["other answers from earlier", {}, { ...DROPOUT, SurveyedAt: day(9) }, 0],
-  [
-    "other answers from earlier, in another zone",
-    {},
-    { ...DROPOUT, SurveyedAt: "2026-12-10T11:00:01+08:00" },
-    0,
-  ],
+  ["only the completion of a draft", { SurveyedAt: DRAFT }, {}, 0],
   ["only a later time", {}, { SurveyedAt: day(12) }, 0],
   ["only another surveyor and device", {}, { SurveyorName: "Bela", DeviceTag: "QQQQQQ" }, 0],
   ["only lost leading zeros", { HouseholdNo: "007" }, {}, 0],
-  ["only the block's case", {}, { Block: "HURA" }, 0],
+  ["only the case of the places", {}, { Block: "HURA", Village: "dubra." }, 0],
   ["the same answers from a draft", {}, { SurveyedAt: DRAFT }, 0],
-])("%s", async (_, first, second, changed) => {
-  await officer.receive([row("a", first)]);
-  expect(await officer.receive([row("a", second)])).toMatchObject({ duplicates: 1, changed });
+])("a sender's later file with %s", async (_, first, second, changed) => {
+  await officer.receive([row("a", first)], sentBy("CWVGNM", 14));
+  expect(await officer.receive([row("a", second)], sentBy("CWVGNM", 15))).toMatchObject({
+    duplicates: 1,
+    changed,
+  });
   expect(await officer.compile.overview()).toMatchObject({
     changed,
-    gone: 0,
+    removed: 0,
     totals: { children: 1, enrolled: 1 },
   });
 });
 
-describe("with class 6 held and class 7 offered", () => {
+test("a draft that comes again completed is no longer a draft, and a number keeps its zeros", async () => {
+  await officer.receive(
+    [row("a", { SurveyedAt: DRAFT, HouseholdNo: "007" })],
+    sentBy("CWVGNM", 10),
+  );
+  await officer.receive([row("a", { HouseholdNo: "007" })], sentBy("CWVGNM", 11));
+  await officer.receive([row("a", { HouseholdNo: "7" })], sentBy("CWVGNM", 12));
+  expect(await officer.counted()).toMatchObject([{ SurveyedAt: day(10), HouseholdNo: "007" }]);
+});
+
+test.each([
+  ["a later survey", day(11), ["7"]],
+  ["an earlier survey", day(9), []],
+  ["an earlier survey in another zone", "2026-12-10T11:00:01+08:00", []],
+  ["a draft", DRAFT, []],
+  ["the same survey time, in a later file", day(10), ["7"]],
+])("another sender's version from %s", async (_, SurveyedAt, expected) => {
+  await send(10, "6");
+  await send(15, "7", SurveyedAt, "QQQQQQ");
+  expect(await offered()).toEqual(expected);
+});
+
+describe("with class 6 counted and class 7 offered", () => {
   beforeEach(async () => {
-    await officer.receive(inClass("6", day(10)));
-    await officer.receive(inClass("7", day(12)));
+    await send(10, "6");
+    await send(12, "7");
   });
 
   test.each([
-    ["keep", "6"],
-    ["replace", "7"],
-  ])("%s is remembered when either version comes again", async (verdict, stands) => {
-    await decideFirst(verdict);
-    const again = [
-      ["6", day(10)],
-      ["7", day(12)],
-      ["7", day(14)],
-      ["6", DRAFT],
-      ["7", DRAFT],
-    ];
-    for (const version of again)
-      expect((await officer.receive(inClass(...version))).changed).toBe(0);
-    expect([await held(), await offered()]).toEqual([[stands], []]);
-  });
+    ["decline", "6"],
+    ["accept", "7"],
+  ])(
+    "%s is remembered when either file comes again, and can be taken back",
+    async (answer, stands) => {
+      await officer.decisions[answer](CHANGE);
+      for (const again of [
+        [10, "6"],
+        [12, "7"],
+        [14, "7"],
+        [15, "7", DRAFT],
+      ])
+        expect((await send(...again)).changed).toBe(0);
+      expect([await current(), await offered()]).toEqual([[stands], []]);
 
-  test("of changes with one time the last new one is asked, not the last repeated", async () => {
-    await officer.receive(["5", "4", "5"].flatMap((Class) => inClass(Class, day(12))));
-    expect(await offered()).toEqual(["4"]);
-  });
+      await officer.takeBackLast();
+      expect([await current(), await offered()]).toEqual([["6"], ["7"]]);
+    },
+  );
 
   test("a second tap on a decided change does nothing", async () => {
-    const [{ seq }] = await officer.decisions.changes(EVERY_ROW);
-    await officer.decisions.decideChange("keep", seq);
-    await officer.decisions.decideChange("replace", seq);
-    expect(await held()).toEqual(["6"]);
+    await officer.decisions.decline(CHANGE);
+    expect(await officer.decisions.accept(CHANGE)).toBe(0);
+    expect(await current()).toEqual(["6"]);
   });
 
-  test("the newest change is asked first, and the next only if that is turned down", async () => {
-    await officer.receive(inClass("5", day(11)));
-    await officer.receive(inClass("4", day(13)));
+  test("keeping the old record declines that version only", async () => {
+    await officer.decisions.decline(CHANGE);
+    await send(13, "4");
     expect(await offered()).toEqual(["4"]);
-    await decideFirst("keep");
-    expect(await offered()).toEqual(["7"]);
-    await decideFirst("replace");
-    expect(await offered()).toEqual([]);
-  });
-
-  test.each([
-    ["keep", "6"],
-    ["replace", "7"],
-  ])("%s for all leaves no version open", async (verdict, stands) => {
-    await officer.receive(inClass("5", day(11)));
-    await officer.receive(inClass("4", DRAFT));
-    await officer.decisions.decideChange(verdict);
-    expect([await held(), await offered()]).toEqual([[stands], []]);
-  });
-
-  test("a later return to the first answers is never turned down unseen", async () => {
-    await officer.receive(inClass("6", day(14)));
-    await officer.decisions.decideChange("replace");
-    expect(await offered()).toEqual(["6"]);
-    await officer.decisions.decideChange("replace");
-    expect([await held(), await offered()]).toEqual([["6"], []]);
-  });
-
-  test("choosing a draft wakes no outdated version, and hides no later one", async () => {
-    await decideFirst("replace");
-    await officer.receive(inClass("5", day(9)));
-    await officer.receive(inClass("4", DRAFT));
-    await decideFirst("replace");
-    expect([await held(), await offered()]).toEqual([["4"], []]);
-    await officer.receive(inClass("7", day(15)));
+    await officer.decisions.acceptAll();
+    await send(14, "7");
     expect(await offered()).toEqual(["7"]);
   });
 
-  test("a cancelled verdict for all decides nothing", async () => {
-    await expect(
-      officer.decisions.decideChange("replace", null, cancellingAt(1)),
-    ).rejects.toMatchObject({ code: "cancelled" });
-    expect([await held(), await offered()]).toEqual([["6"], ["7"]]);
+  test("a late file from between them asks nothing new", async () => {
+    await send(11, "5");
+    expect(await offered()).toEqual(["7"]);
+  });
+
+  test("a return to the first answers ends the question", async () => {
+    await send(14, "6");
+    expect([await current(), await offered()]).toEqual([["6"], []]);
+  });
+
+  test("a cancelled Accept all decides nothing", async () => {
+    await expect(officer.decisions.acceptAll(cancellingAt(1))).rejects.toMatchObject({
+      code: "cancelled",
+    });
+    expect([await current(), await offered()]).toEqual([["6"], ["7"]]);
   });
 });
 
-test("one verdict leaves other children's changes open, and the rest are decided across pages", async () => {
+test("thousands are accepted in one tap, and taken back in one", async () => {
   const file = (cells) =>
     Array.from({ length: 2600 }, (_, at) => row(`c${at}`, { HouseholdID: `h${at}`, ...cells }));
   await officer.receive(file());
   const { seq } = await officer.receive(file({ ...DROPOUT, SurveyedAt: day(12) }));
-  await decideFirst("keep");
-  expect(await officer.decisions.openCounts()).toEqual({ changed: 2599, gone: 0 });
-  await officer.decisions.decideChange("replace");
+  await officer.decisions.decline({ kind: "changed", childId: "c0" });
+  expect(await officer.decisions.acceptAll()).toBe(2599);
   expect(await officer.totals()).toMatchObject({ enrolled: 1, dropout: 2599 });
+
+  const [{ batch, batchSize }] = await officer.decisions.list({ offset: 0, limit: 1 });
+  await officer.decisions.takeBack({ batch });
+  expect([batchSize, (await officer.decisions.waiting()).changed]).toEqual([2599, 2599]);
+
+  await officer.decisions.acceptAll();
   await officer.imports.undo(seq);
   expect(await officer.totals()).toMatchObject({ enrolled: 2600, dropout: 0 });
 });

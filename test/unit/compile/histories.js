@@ -1,5 +1,5 @@
 import { EVERY_ROW } from "../../../src/config/limits.js";
-import { day, DRAFT, DROPOUT, row } from "./officer.js";
+import { day, DRAFT, DROPOUT, row, sentBy } from "./officer.js";
 
 const HOUSEHOLDS = ["h1", "h2", "h3"];
 const NAMES = ["Puja Mahato", "Sunita Mahato", "Kalpana Mahato"];
@@ -23,28 +23,29 @@ function someVisit(random) {
 export function tangledFiles(random, count) {
   const visits = Array.from({ length: count + 1 }, () => someVisit(random));
   return Array.from({ length: count }, (_, at) => ({
-    name: `file-${at}.csv`,
+    name: `${at} ${random.chance(70) ? sentBy(random.pick(["CWVGNM", "QQQQQQ"]), random.between(14, 17)) : "renamed.csv"}`,
     rows: Array.from({ length: random.between(1, 3) }, () => random.pick(visits)).flat(),
   }));
 }
 
 /** Takes one of the decisions that the screens would now offer. */
-export async function decideSomething(random, { decisions, compile, possibleDuplicates, counted }) {
+export async function decideSomething(random, officer) {
+  const { decisions, compile, places, possibleDuplicates } = officer;
   await possibleDuplicates.search();
-  const oneOrAll = ({ seq }) => random.pick([seq, null]);
   const idsOf = ({ first, second }) => [first.ChildID, second.ChildID];
+  const answering = async (kind) => [
+    await officer.questions(kind),
+    (question) =>
+      decisions[random.pick(["accept", "decline"])]({
+        kind,
+        childId: random.pick([question.row.ChildID, null]),
+      }),
+  ];
   const blocks = await compile.blocks();
   const offers = [
+    ...(await Promise.all(["changed", "removed", "missing"].map(answering))),
     [
-      await decisions.changes(EVERY_ROW),
-      (change) => decisions.decideChange(random.pick(["keep", "replace"]), oneOrAll(change)),
-    ],
-    [
-      await decisions.gone(EVERY_ROW),
-      (child) => decisions.decideGone(random.pick(["keep", "leave_out"]), oneOrAll(child)),
-    ],
-    [
-      await counted(),
+      await officer.counted(),
       ({ ChildID, HouseholdID }) =>
         decisions.leaveOut(
           random.chance(70)
@@ -52,13 +53,12 @@ export async function decideSomething(random, { decisions, compile, possibleDupl
             : { kind: "household", id: HouseholdID },
         ),
     ],
-    [await decisions.leftOut(EVERY_ROW), decisions.takeBack],
+    [await decisions.list(EVERY_ROW), (decision) => decisions.takeBack(decision)],
     [
       await possibleDuplicates.list(EVERY_ROW),
       (pair) => decisions.decidePair(idsOf(pair), random.pick([...idsOf(pair), null])),
     ],
-    [await possibleDuplicates.list(EVERY_ROW, true), (pair) => decisions.reopenPair(idsOf(pair))],
-    [blocks.slice(1), ({ blockKey }) => compile.mergeBlock(blockKey, blocks[0].blockKey)],
+    [blocks.slice(1), (block) => places.merge(block, blocks[0])],
   ].filter(([subjects]) => subjects.length > 0);
   if (offers.length === 0) return;
   const [subjects, decide] = random.pick(offers);

@@ -20,17 +20,17 @@ describe.each([
   test("is listed once, and can be taken back", async () => {
     await officer.decisions.leaveOut(subject);
     expect(await officer.countedIds()).toEqual(others);
-    expect(await officer.decisions.leftOut(EVERY_ROW)).toMatchObject([
-      { ...subject, HeadName: "Gopal Mahato" },
+    expect(await officer.decisions.list(EVERY_ROW)).toMatchObject([
+      { kind: `leave_out_${subject.kind}`, row: { HeadName: "Gopal Mahato" } },
     ]);
-    await officer.decisions.takeBack(subject);
-    expect(await officer.compile.overview()).toMatchObject({ leftOut: 0, totals: { children: 3 } });
+    await officer.takeBackLast();
+    expect(await officer.countedIds()).toEqual(["a", "b", "c"]);
   });
 
   test("holds when the rows come again or are replaced", async () => {
     await officer.receive(ROWS);
     await officer.receive([row("a", { ...DROPOUT, SurveyedAt: day(12) })]);
-    await officer.decisions.decideChange("replace");
+    await officer.decisions.accept({ kind: "changed" });
     expect(await officer.countedIds()).toEqual(others);
   });
 
@@ -50,7 +50,7 @@ test("a new child of a household that is left out does not count", async () => {
 test("taking a household back leaves out a child who was left out alone", async () => {
   await officer.decisions.leaveOut(CHILD);
   await officer.decisions.leaveOut(HOUSEHOLD);
-  await officer.decisions.takeBack(HOUSEHOLD);
+  await officer.takeBackLast();
   expect(await officer.countedIds()).toEqual(["b", "c"]);
 });
 
@@ -62,5 +62,5 @@ test("households whose IDs differ only in a hyphen stay apart", async () => {
 
 test("an ID that no file holds is not listed as left out", async () => {
   await officer.decisions.leaveOut({ kind: "child", id: "nobody" });
-  expect((await officer.compile.overview()).leftOut).toBe(0);
+  expect(await officer.decisions.list(EVERY_ROW)).toEqual([]);
 });

@@ -4,11 +4,17 @@ import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
 import { EVERY_ROW } from "../../../src/config/limits.js";
 import { HEADER } from "../../../src/domain/columns.js";
+import { foldName } from "../../../src/domain/names.js";
+import { compareBy } from "../../../src/utils/compare.js";
 import { importFiles, phoneOf } from "../../support/phone.js";
 
 /** A survey time on this day of December 2026. */
 export const day = (date, time = "10:15:20") =>
   `2026-12-${String(date).padStart(2, "0")}T${time}+05:30`;
+
+/** The name of a file that the phone `tag` made on this day of December 2026. */
+export const sentBy = (tag, date) =>
+  `survey_HURA_${tag}_202612${String(date).padStart(2, "0")}_1800.csv`;
 
 export const DRAFT = "";
 export const DROPOUT = {
@@ -49,7 +55,7 @@ export const sampleRows = (options) => Array.from(sampleHouseholds(options), row
 /** An officer's services, with shorthands for what tests do most. */
 export async function newOfficer(options) {
   const { device, services } = await phoneOf("officer", options);
-  const { imports, decisions, lists, compile, possibleDuplicates } = services;
+  const { receivedFiles, decisions, lists, compile, possibleDuplicates } = services;
 
   const pick = (files, progress) => importFiles({ device, services }, files, progress);
 
@@ -60,20 +66,24 @@ export async function newOfficer(options) {
   }
 
   const counted = () => lists.page(EVERY_ROW, {});
+  const questions = (kind) => decisions.questions(EVERY_ROW, { kind });
+  const inIdOrder = (rows) => rows.sort(compareBy((each) => (each.row ?? each).ChildID));
   const unnumbered = (records) => records.map(({ seq: _seq, ...record }) => record);
 
   async function everythingShown() {
     await possibleDuplicates.search();
     return {
-      counted: await counted(),
+      counted: inIdOrder(await counted()),
       overview: await compile.overview(),
-      merges: await compile.merges(),
-      files: unnumbered(await receivedFiles.list()),
-      changes: unnumbered(await decisions.changes(EVERY_ROW)),
-      gone: unnumbered(await decisions.gone(EVERY_ROW)),
-      leftOut: await decisions.leftOut(EVERY_ROW),
+      files: unnumbered(await receivedFiles.list()).map((file) => ({
+        ...file,
+        blocks: file.blocks.map(foldName).sort(),
+      })),
+      changed: inIdOrder(await questions("changed")),
+      removed: inIdOrder(await questions("removed")),
+      missing: inIdOrder(await questions("missing")),
+      decisions: await decisions.list(EVERY_ROW),
       pairs: await possibleDuplicates.list(EVERY_ROW),
-      decidedPairs: await possibleDuplicates.list(EVERY_ROW, true),
     };
   }
 
@@ -83,6 +93,9 @@ export async function newOfficer(options) {
     combined,
     counted,
     everythingShown,
+    questions,
+    asked: async (kind) => (await questions(kind)).map((question) => question.row.ChildID).sort(),
+    takeBackLast: async () => decisions.takeBack((await decisions.list(EVERY_ROW))[0]),
     receive: async (rows, name = "survey.csv") => (await pick([{ name, content: csvOf(rows) }]))[0],
     countedIds: async () => (await counted()).map(({ ChildID }) => ChildID).sort(),
     totals: async () => (await compile.overview()).totals,

@@ -1,5 +1,5 @@
 import { EVERY_ROW } from "../../../src/config/limits.js";
-import { cancellingAt, day, newOfficer, row } from "./officer.js";
+import { cancellingAt, day, DROPOUT, newOfficer, row } from "./officer.js";
 
 const puja = (id, cells) => row(id, { HouseholdID: `h-${id}`, ChildName: "Puja Mahato", ...cells });
 
@@ -19,6 +19,10 @@ test.each([
   ["another block", { Block: "Para" }, 0],
   ["another village", { Village: "Rakhera" }, 0],
   ["another birth date", { DOB: "2015-03-05" }, 0],
+  ["a year wrong by one", { DOB: "2014-03-04" }, 1],
+  ["a year wrong by two", { DOB: "2013-03-04", Age: "13" }, 0],
+  ["an age given for the date", { DOB: "2015-01-01" }, 1],
+  ["an alike village", { Village: "Dubrah" }, 1],
   ["another gender", { Gender: "Male" }, 0],
 ])("%s", async (_, cells, pairs) => {
   await officer.receive([puja("a"), puja("b", cells)]);
@@ -29,13 +33,11 @@ test.each([
 test("the search follows merged blocks and replaced answers", async () => {
   await officer.receive([puja("a"), puja("b", { Block: "Hoora" })]);
   expect(await officer.possibleDuplicates.openCount()).toBe(0);
-  await officer.compile.mergeBlock(
-    ...(await officer.compile.blocks()).map(({ blockKey }) => blockKey),
-  );
+  await officer.places.merge(...(await officer.compile.blocks()));
   expect(await officer.possibleDuplicates.openCount()).toBe(1);
   await officer.receive([puja("a", { DOB: "2015-08-01", SurveyedAt: day(12) })]);
   expect(await officer.possibleDuplicates.openCount()).toBe(1);
-  await officer.decisions.decideChange("replace");
+  await officer.decisions.acceptAll();
   expect(await officer.possibleDuplicates.openCount()).toBe(0);
 });
 
@@ -65,32 +67,45 @@ describe("a pair", () => {
       0,
       counted,
     ]);
-    expect(await officer.possibleDuplicates.list(EVERY_ROW, true)).toMatchObject([
-      { first: { ChildID: "a" }, second: { ChildID: "b" }, droppedId },
+    expect(await officer.decisions.list(EVERY_ROW)).toMatchObject([
+      { kind: droppedId ? "same_child" : "different_children" },
     ]);
-    await officer.decisions.reopenPair(["a", "b"]);
+    await officer.takeBackLast();
     expect(await officer.everythingShown()).toMatchObject({
       counted: before.counted,
       pairs: before.pairs,
     });
   });
 
-  test("counts its other record for as long as the kept one is left out", async () => {
-    const kept = { kind: "household", id: "h-b" };
+  test("goes whole when its counted record is left out", async () => {
     await officer.decisions.decidePair(["a", "b"], "a");
-    await officer.decisions.leaveOut(kept);
-    expect(await officer.countedIds()).toEqual(["a"]);
-    await officer.decisions.takeBack(kept);
+    await officer.decisions.leaveOut({ kind: "child", id: "b" });
+    expect(await officer.countedIds()).toEqual([]);
+    await officer.takeBackLast();
     expect(await officer.countedIds()).toEqual(["b"]);
   });
 
   test("counts its other record when the kept one is undone", async () => {
     await officer.decisions.decidePair(["a", "b"], "a");
     await officer.imports.undo(second.seq);
-    expect([
-      await officer.countedIds(),
-      await officer.possibleDuplicates.list(EVERY_ROW, true),
-    ]).toEqual([["a"], []]);
+    expect([await officer.countedIds(), await officer.decisions.list(EVERY_ROW)]).toEqual([
+      ["a"],
+      [],
+    ]);
+  });
+
+  test("counts its other record when a sender removes the kept one", async () => {
+    await officer.decisions.decidePair(["a", "b"], "a");
+    await officer.receive([row("c", { HouseholdID: "h-b", SurveyedAt: day(12) })]);
+    await officer.decisions.acceptAll();
+    expect(await officer.countedIds()).toEqual(["a", "c"]);
+  });
+
+  test("shows a change of its dropped record with the child who is counted", async () => {
+    await officer.decisions.decidePair(["a", "b"], "a");
+    await officer.receive([puja("a", { ...DROPOUT, SurveyedAt: day(12) })]);
+    expect(await officer.questions("changed")).toMatchObject([{ keptInstead: { ChildID: "b" } }]);
+    expect(await officer.decisions.droppedFor("b")).toMatchObject([{ ChildID: "a", hasChange: 1 }]);
   });
 
   test("with a third record never loses the child", async () => {

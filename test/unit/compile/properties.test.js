@@ -1,6 +1,6 @@
 import { createRandom } from "../../../dev/sample/random.js";
-import { settle } from "../../../src/db/compile/settle.js";
-import { unsettleHouseholds } from "../../../src/db/compile/visits.js";
+import { markAllForRecount } from "../../../src/db/compile/marks.js";
+import { recount } from "../../../src/db/compile/recount.js";
 import { AT } from "../../../src/domain/columns.js";
 import { decideSomething, tangledFiles } from "./histories.js";
 import { newOfficer, row } from "./officer.js";
@@ -70,14 +70,14 @@ describe.each(SEEDS)("seed %i", (seed) => {
       );
       expect(sum(blocks.map(({ children }) => children))).toBe(shown.counted.length);
       expect(shown.overview).toMatchObject({
-        changed: shown.changes.length,
-        gone: shown.gone.length,
-        leftOut: shown.leftOut.length,
+        changed: shown.changed.length,
+        removed: shown.removed.length,
+        missing: shown.missing.length,
       });
 
       await officer.db.write(async (sql) => {
-        await unsettleHouseholds(sql, "SELECT household_id FROM imported_rows");
-        await settle(sql, () => {});
+        await markAllForRecount(sql);
+        await recount(sql);
       });
       expect(await officer.everythingShown()).toEqual(shown);
     }));
@@ -117,7 +117,7 @@ describe.each(SEEDS)("seed %i", (seed) => {
       totals,
       blocks,
       changed: 0,
-      gone: 0,
+      removed: 0,
     });
     expect((await district.combined()).content).toBe(content);
   });

@@ -27,11 +27,11 @@ test("a version that is handed on takes its turn behind the files in between", a
   expect(await officer.totals()).toMatchObject({ enrolled: 0, dropout: 1 });
 });
 
-test("a replacement stands while any file holds its answers", async () => {
+test("an accepted change stands while any file holds its version", async () => {
   await officer.receive([row("a")]);
   const second = await officer.receive([row("a", { ...DROPOUT, SurveyedAt: day(12) })]);
-  const third = await officer.receive([row("a", { ...DROPOUT, SurveyedAt: day(13) })]);
-  await officer.decisions.decideChange("replace");
+  const third = await officer.receive([row("a", { ...DROPOUT, SurveyedAt: day(12) })]);
+  await officer.decisions.acceptAll();
   await officer.imports.undo(third.seq);
   expect(await officer.compile.overview()).toMatchObject({ changed: 0, totals: { dropout: 1 } });
   await officer.imports.undo(second.seq);
@@ -73,7 +73,7 @@ test("a second undo of one file never reaches the next import", async () => {
 test("a version that its own file replaced far below stands again once handed on", async () => {
   const moved = row("a", { HouseholdID: "h2" });
   const { seq } = await officer.receive([row("a"), ...sampleRows({ children: 2200 }), moved]);
-  await officer.decisions.decideChange("replace");
+  await officer.decisions.acceptAll();
   await officer.receive([row("a")]);
   await officer.imports.undo(seq);
   expect(await officer.counted()).toMatchObject([{ ChildID: "a", HouseholdID: "h1" }]);
@@ -86,12 +86,14 @@ test("undoing a very large file leaves the same schema, with whole indexes", asy
   const { seq } = await officer.receive([row("a")]);
   const before = await schema();
   // Copies made in SQL, since reading this many rows would take seconds.
-  const cells = COLUMNS.map(({ column }) => column).join();
+  const cells = ["survey", "place", ...COLUMNS.map(({ column }) => column)].join();
   await officer.db.write((sql) =>
     sql.exec(`
-      WITH copies (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM copies LIMIT 50000)
-      INSERT INTO imported_rows (seq, ${cells})
-      SELECT seq + n, ${cells.replace("child_id", "n")} FROM imported_rows, copies WHERE child_id = 'a'`),
+      WITH numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers LIMIT 50000)
+      INSERT INTO versions (seq, ${cells})
+      SELECT seq + n, ${cells.replace("child_id", "n")} FROM versions, numbers WHERE child_id = 'a';
+      INSERT OR IGNORE INTO copies SELECT ${seq}, seq, seq FROM versions WHERE child_id <> 'kept';
+      UPDATE imports SET accepted = 50001, row_count = 50001 WHERE seq = ${seq}`),
   );
   await expect(officer.imports.undo(seq, cancellingAt(30))).rejects.toMatchObject({
     code: "cancelled",
