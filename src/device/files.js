@@ -28,8 +28,9 @@ function openWriter(uri) {
 }
 
 /** Android's picker gives the user's own file. iOS gives a copy, as sharing does on both. */
+const IOS_COPY = /\/(Application\/[\dA-F-]{36}\/(tmp|Documents\/Inbox)|AppGroup\/[\dA-F-]{36})\//;
 const isOwnCopy = (uri) =>
-  uri.startsWith("file:") && /\/(cache|Caches|tmp|Inbox|AppGroup)\//.test(uri);
+  uri.startsWith("file:") && (uri.startsWith(Paths.cache.uri) || IOS_COPY.test(uri));
 
 function openReader(uri, offset = 0) {
   // In the default mode Android would make a missing file.

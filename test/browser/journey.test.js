@@ -98,7 +98,7 @@ test("two surveyors' files reach a block officer, and that officer's file a dist
   }
   async function compile(area, files) {
     const user = await newUser({ role: "Compiling officer", area });
-    await user.pickFiles("Import CSV files", files);
+    await user.pickFiles("Import files", files);
     await user.tap("Back");
     await seeTotals(user, [2, 1, 1, 1, 2]);
     return exportFrom(user);

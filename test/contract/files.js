@@ -1,5 +1,5 @@
-import { expectEqual, expectFailure } from "./assertions.js";
 import { readFile, writeFile } from "../stand-ins/wholeFiles.js";
+import { expectEqual, expectFailure } from "./assertions.js";
 
 export const FILE_CHECKS = {
   async "the two folders exist, on a disk with room"({ files }) {
@@ -29,6 +29,26 @@ export const FILE_CHECKS = {
       pieces.map((piece) => [...piece]),
       [[1, 2], [3], []],
     );
+  },
+
+  async "a reader can start at any byte"({ files, folder }) {
+    await writeFile(files, `${folder}a`, new Uint8Array([1, 2, 3]));
+    const reader = await files.openReader(`${folder}a`, 2);
+    const piece = await reader.read(9);
+    await reader.close();
+    expectEqual([...piece], [3]);
+  },
+
+  async "copy leaves the original, and names a missing one; release deletes the app's own copy"({
+    files,
+    folder,
+  }) {
+    await expectFailure(files.copy(`${folder}a`, `${folder}b`), "missing_file");
+    await writeFile(files, `${folder}a`, "123");
+    await files.copy(`${folder}a`, `${folder}b`);
+    expectEqual([await files.sizeOf(`${folder}a`), await files.sizeOf(`${folder}b`)], [3, 3]);
+    for (const name of ["b", "b"]) await files.release(folder + name);
+    expectEqual(await files.exists(`${folder}b`), false);
   },
 
   async "a writer needs its folder and replaces no file"({ files, folder }) {

@@ -1,3 +1,4 @@
+import { tapAll } from "../support/flows.js";
 import { openApp } from "../support/screenUser.js";
 import {
   DROPOUT,
@@ -39,9 +40,15 @@ test("ready lists, filters and search narrow the children, and a row opens the r
   const user = await openApp(await surveyorWith(VILLAGES));
   for (const name of ["Children", "Five-year-olds due to start school"]) await user.tap(name);
   expect(listed(user)).toEqual(["1c"]);
-  for (const name of ["Out of school, 6–14", "Village: All", "Rakhera"]) await user.tap(name);
+  for (const name of ["Out of school, 6–14", "Filters", "Village", "Rakhera"]) await user.tap(name);
   expect(listed(user)).toEqual(["2a"]);
-  for (const name of ["Village: Rakhera", "All", "Out of school, 6–14", "Gender: All", "Female"])
+  for (const name of [
+    "Remove filter: Rakhera",
+    "Out of school, 6–14",
+    "Filters",
+    "Gender",
+    "Female",
+  ])
     await user.tap(name);
   await user.type("Search by child's name", "B");
   expect(listed(user)).toEqual(["1b", "2b"]);
@@ -69,20 +76,26 @@ test("a list is shared as CSV, xlsx or PDF, and that locks nothing", async () =>
   expect(await storedHouseholds(phone)).toEqual(before);
 });
 
-test("the report gives its figures beside its bars, and prints a village's register", async () => {
+test("a cell of the report opens its children, in any scope, and a village's register is printed", async () => {
   const phone = await surveyorWith(VILLAGES);
   const user = await openApp(phone);
-  await user.tap("Report");
-  for (const text of [
-    "2 children · 50.0%",
-    "2 enrolled · 1 dropout · 0 never enrolled",
-    "Class 3",
-    "Low vision",
-    "1 of 2 aged 6–18",
-  ])
-    await user.see(text);
+  await tapAll(user, "Report", "Age 6–10, Male, Total: 1");
+  expect(listed(user)).toEqual(["2a"]);
+  await tapAll(user, "Back", "Dubra, Rate: 1 of 2");
+  expect(listed(user)).toEqual(["1b"]);
+  await tapAll(
+    user,
+    "Back",
+    /^Scope/,
+    "One village",
+    "Dubra",
+    "Disabilities",
+    "Low vision, With support: 1",
+  );
+  expect(listed(user)).toEqual(["1a"]);
 
-  for (const name of ["Village register", /^Rakhera/, "Print"]) await user.tap(name);
+  for (const name of ["Back", "Back", "Share or print", "Village register", /^Rakhera/, "Print"])
+    await user.tap(name);
   expect(phone.device.printer.printed[0].match(/Child \d\w/g).sort()).toEqual([
     "Child 2a",
     "Child 2b",

@@ -126,3 +126,44 @@ test("a child and a household are deleted only after a question", async () => {
   await user.wait(20_000);
   expect(await storedHouseholds(phone)).toEqual([]);
 });
+
+const MARK_NOBODY_HOME = {
+  "Nobody home, refused, no children?": true,
+  "What happened": "Nobody home",
+  Note: "After 5",
+  "Mark this house": true,
+};
+
+test("on a full disk a mark is kept and tried again, and leaving briefly to free space locks nothing", async () => {
+  const phone = await phoneOf("surveyor");
+  const faults = injectFaults(phone.device);
+  const user = await openApp(phone);
+  await user.tap("New household");
+  for (const call of ["connection.run", "settings.set"]) faults.failAlways(call, "disk_full");
+  await fill(user, { ...MARK_NOBODY_HOME, OK: true });
+  await user.see(/^Not saved yet/);
+  await user.seeNo("✓ Saved");
+  await user.leaveApp(() => user.wait(2000).then(faults.clear));
+  await user.wait(5000);
+  await user.seeControl("Nobody home: After 5");
+  expect(await storedHouseholds(phone)).toMatchObject([
+    { visitOutcome: "nobody_home", visitNote: "After 5" },
+  ]);
+});
+
+test("a changed outcome drops the old note, and a return visit is offered on Home after a restart", async () => {
+  const phone = await phoneOf("surveyor");
+  let user = await openApp(phone);
+  await fill(user, { "New household": true, "Household number": "4", ...MARK_NOBODY_HOME });
+  await fill(user, {
+    "Nobody home: After 5": true,
+    "What happened": "Refused",
+    "Mark this house": true,
+  });
+  expect(await storedHouseholds(phone)).toMatchObject([{ visitOutcome: "refused", visitNote: "" }]);
+  await fill(user, { "Add child": true, "Child's name": "Rupa" });
+  await user.wait(1000);
+  user = await openApp(phone);
+  await user.tap(/^Continue/);
+  expect(await user.valueOf("Child's name")).toBe("Rupa");
+});

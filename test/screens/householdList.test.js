@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 import { Modal } from "react-native";
+import { TEST_PIN } from "../../dev/logins.js";
 import { fill } from "../support/flows.js";
 import { openApp } from "../support/screenUser.js";
 import {
@@ -36,10 +37,11 @@ test("the list searches, filters and sorts", async () => {
   expect(await after("Households")).toEqual(["Asha", "Bimal", "Chhaya"]);
   expect(headsListed(user)).toEqual(["Chhaya", "Bimal", "Asha"]);
   expect(await after("Draft 1")).toEqual(["Chhaya"]);
-  expect(await after("All 3", "Has dropout")).toEqual(["Asha"]);
-  expect(await after("Has dropout", "Has never enrolled")).toEqual(["Bimal"]);
-  expect(await after("Has never enrolled", "Has special needs")).toEqual(["Chhaya"]);
-  expect(await after("Has special needs", "Village: All", "Dubra")).toEqual(["Asha", "Bimal"]);
+  const having = (kind) => ["Filters", "Children", kind];
+  expect(await after("All 3", ...having("Has dropout"))).toEqual(["Asha"]);
+  expect(await after(/^Remove filter/, ...having("Has never enrolled"))).toEqual(["Bimal"]);
+  expect(await after(/^Remove filter/, ...having("Has special needs"))).toEqual(["Chhaya"]);
+  expect(await after(/^Remove filter/, "Filters", "Village", "Dubra")).toEqual(["Asha", "Bimal"]);
   for (const [search, found] of [
     ["bim", ["Bimal"]],
     ["10", ["Asha"]],
@@ -66,7 +68,7 @@ test("a screen reader can delete a draft or a completed household, and not an ex
 test("Android's back button closes a sheet before the screen under it", async () => {
   const user = await openApp(await surveyorWith(STREET));
   await user.tap("Households");
-  await user.tap("Village: All");
+  await user.tap("Filters");
   await user.fire(screen.UNSAFE_getByType(Modal), "requestClose");
 
   expect(user.labelsLike("Close")).toEqual([]);
@@ -91,9 +93,9 @@ test("a house with nobody home is listed to revisit, and one with no children is
     Done: true,
   });
 
-  await user.seeControl("Draft: 2");
+  await user.seeControl("Draft: 1");
   await user.seeNo("Continue");
-  await user.tap("1 house to visit again.");
+  await user.tap("1 house to visit again");
   expect(user.labelsLike(/, Saved /)).toEqual([
     expect.stringMatching(/No\. 1 .*After 5.*Draft, Nobody home$/),
   ]);
@@ -125,18 +127,39 @@ test("changing the area warns of drafts and moves nothing; Move to another block
   await fill(user, { "Block name": "Para", "Use this name": true, "Save area": true });
   await user.see(/1 draft household\. Drafts keep their original area/);
   await user.tap("Change area");
-  await user.see("Para block");
+  await user.see(/^Para block/);
   expect(await blocks()).toEqual([
     "Asha Hura exported",
     "Bimal Hura completed",
     "Chhaya Hura draft",
   ]);
 
-  for (const name of ["Move households", "Choose all 2", "Move 2 households", "Complete again"])
+  for (const name of ["Settings", "Move households", "Choose all 2", "Move 2 households", "Move"])
     await user.tap(name);
   expect(await blocks()).toEqual([
     "Asha Hura exported",
     "Bimal Para completed",
     "Chhaya Para draft",
   ]);
+});
+
+test("an Urdu village keeps its place on a card", async () => {
+  const user = await openApp(await surveyorWith([{ village: "رام پور", householdNo: "47" }]));
+  await user.tap("Households");
+  await user.seeControl(/No\. 47 · \u2068رام پور\u2069 · 1 child/);
+});
+
+test("a household started after six months' pause brings the question of a new survey", async () => {
+  const phone = await surveyorWith(STREET);
+  phone.device.clock.set("2027-12-01T10:00:00+05:30");
+  const user = await openApp(phone);
+  await fill(user, {
+    "New household": true,
+    "Start a new survey": true,
+    "Survey name": "2028",
+    PIN: TEST_PIN,
+    "Start the survey": true,
+  });
+  await user.seeControl("3 households to confirm");
+  await user.seeControl("All children: 0");
 });

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
+import { TEST_PIN } from "../../dev/logins.js";
 import { ROUTES } from "../../src/config/routes.js";
 import { enterPin, fill } from "../support/flows.js";
 import { openApp, startApp } from "../support/screenUser.js";
 import { fileOf, householdsLike, surveyorWith } from "../support/seeded.js";
-import { TEST_PIN } from "../../dev/logins.js";
 
 const SURVEYED = {
   state: "draft",
@@ -79,7 +79,7 @@ test("changing the role takes the PIN and deletes nothing, and no link shows the
   await followEveryLink(user, phone.households, (route) =>
     expect([route, mounted(/Surveyed [HC]/)]).toEqual([route, 0]),
   );
-  await user.pickFiles("Import CSV files", [fileOf(householdsLike([RECEIVED]))]);
+  await user.pickFiles("Import files", [fileOf(householdsLike([RECEIVED]))]);
   await user.tap("Back");
 
   await become("Surveyor");

@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 import { TEST_PIN } from "../../dev/logins.js";
-import { fill } from "../support/flows.js";
+import { fill, tapAll } from "../support/flows.js";
 import { freshPhone, phoneOf } from "../support/phone.js";
 import { openApp, startApp } from "../support/screenUser.js";
 import { fileOf, householdsLike } from "../support/seeded.js";
@@ -42,9 +42,9 @@ test("an officer's backup brings back the role and the totals", async () => {
   const { code, confirm } = await phone.services.access.offerRecoveryCode(TEST_PIN);
   await confirm(code);
   let user = await openApp(phone);
-  await user.pickFiles("Import CSV files", [fileOf(householdsLike([{}, {}]))]);
+  await user.pickFiles("Import files", [fileOf(householdsLike([{}, {}]))]);
   for (const name of ["Back", "Settings"]) await user.tap(name);
-  const backup = await user.receive(() => user.tap(/^Back up now/));
+  const backup = await user.receive(() => tapAll(user, /^Back up now/, "Save to a folder"));
 
   user = await startApp(freshPhone());
   await user.tap("Restore a backup");
@@ -55,6 +55,6 @@ test("an officer's backup brings back the role and the totals", async () => {
     "Confirm PIN": "9753",
     Restore: true,
   });
-  await user.seeControl("Import CSV files");
+  await user.seeControl("Import files");
   await user.seeControl("All children: 2");
 });

@@ -8,7 +8,7 @@ const SCREENS = [
   ["surveyor", "Children", "No children here"],
   ["surveyor", "Report", "Nothing to report yet"],
   ["surveyor", "Export", "0 households · 0 children"],
-  ["officer", "Files received", "No files yet"],
+  ["officer", "Files", "No files yet"],
 ];
 
 test.each(SCREENS)("the %s's %s is busy, failed and empty in turn", async (role, name, empty) => {

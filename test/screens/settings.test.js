@@ -1,6 +1,8 @@
+import fs from "node:fs";
 import { screen } from "expo-router/testing-library";
 import { TEST_PIN } from "../../dev/logins.js";
-import { fill, unlock } from "../support/flows.js";
+import { injectFaults } from "../stand-ins/faults.js";
+import { fill, tapAll, unlock } from "../support/flows.js";
 import { freshPhone } from "../support/phone.js";
 import { openApp, startApp } from "../support/screenUser.js";
 import { surveyorWith } from "../support/seeded.js";
@@ -20,7 +22,7 @@ async function makeRecoveryCode(user) {
   const code = screen.getByText(/^(\w{4} ){4}\w{4}$/).props.children;
   await fill(user, {
     "I have written it down": true,
-    "Recovery code": code.slice(1),
+    "Recovery code": "AAAA BBBB CCCC DDDD EEEE",
     "Confirm the code": true,
   });
   await user.see(/^That differs from the code/);
@@ -71,8 +73,12 @@ test("Forgot PIN explains itself without a recovery code, and sets a new PIN wit
 test("a backup made in Settings is restored at first run on another phone", async () => {
   let { user } = await atSettings();
   const code = await makeRecoveryCode(user);
-  const backup = await user.receive(() => user.tap("Back up now, No backup yet"));
-  await user.see("Last backup: 5 Jan 2027, 10:32 am");
+  const share = () =>
+    user.receive(() => tapAll(user, "Back up now, No backup yet", "Share the backup"));
+  await share().then(() => user.tap("No"));
+  const backup = await share();
+  await user.tap("Yes, it went");
+  await user.see("Shared: 5 Jan 2027, 10:32 am");
 
   user = await startApp(freshPhone());
   await user.tap("Restore a backup");
@@ -82,6 +88,33 @@ test("a backup made in Settings is restored at first run on another phone", asyn
   await fill(user, { "Recovery code": code, Restore: true });
   await user.seeControl("Completed: 1");
   await user.seeControl("Draft: 1");
+  await user.tap("Settings");
+  await user.see(/^Restored from a backup/);
+});
+
+test("a backup whose sharing fails is not claimed", async () => {
+  const phone = await surveyorWith([{}]);
+  injectFaults(phone.device).failAlways("sharing.share");
+  const user = await openApp(phone);
+  await makeRecoveryCode(user);
+  await tapAll(user, /^No backup for a week/, "Share the backup", "OK", "Settings");
+  await user.seeControl("Back up now, No backup yet");
+});
+
+test("leaving before a recovery code is typed back warns that it does not work", async () => {
+  const { user } = await atSettings();
+  await user.tap(/^Make a recovery code/);
+  await fill(user, { PIN: TEST_PIN, "Show the code": true, Back: true });
+  await user.see("This code does not work yet");
+});
+
+test("Restore, given a survey workbook, says so before any code and offers to load it", async () => {
+  const { uri } = await (await surveyorWith([{}, {}])).services.exports.create({ format: "xlsx" });
+  const user = await openApp(await surveyorWith([]));
+  await tapAll(user, "Settings", "Restore a backup");
+  await user.pickFiles("Choose the file", [{ name: "survey.xlsx", content: fs.readFileSync(uri) }]);
+  await tapAll(user, "Load its households", "Load 2 households", "OK");
+  await user.seeControl("Completed: 2");
 });
 
 test("Wipe takes the PIN and the word DELETE, and leads to first run", async () => {

@@ -11,7 +11,37 @@ export const newData = ({ name, role, pin }) => ({
   households: {},
   exports: [],
   imports: [],
+  entries: [],
+  toConfirm: [],
+  earlierSurveys: [],
 });
+
+export const householdLike = ({ headName, state, children }) => ({
+  headName,
+  state,
+  children: Object.fromEntries(children.map(({ id, name }) => [id, name])),
+  unfinished: {},
+});
+
+export function startSurvey(data) {
+  const toConfirm = Object.keys(data.households);
+  data.earlierSurveys.push({
+    surveyed: childrenOf(data, toConfirm).length,
+    compiled: importedChildren(data).length,
+  });
+  Object.assign(data, { toConfirm, households: {}, exports: [], imports: [], entries: [] });
+}
+
+/** The follow-up entries of the children whom the present role counts. */
+export function shownEntries(data) {
+  const counted =
+    data.role === "officer"
+      ? importedChildren(data)
+      : childrenOf(data, Object.keys(data.households));
+  return data.entries.filter(
+    ({ role, childId }) => role === data.role && counted.includes(childId),
+  );
+}
 
 export function putInUse(model, data) {
   if (model.data) model.aside.unshift(model.data);
@@ -49,6 +79,10 @@ export const expectedOf = ({ data, aside }) =>
     ...data,
     exports: data.exports.filter(({ role }) => role === data.role),
     imports: importResults(data),
+    entries: Object.fromEntries(shownEntries(data).map(({ id, isTakenBack }) => [id, isTakenBack])),
+    toConfirm: data.toConfirm
+      .filter((id) => (data.households[id]?.state ?? "draft") === "draft")
+      .sort(),
     surveyedCount: childrenOf(data, Object.keys(data.households)).length,
     compiledCount: importedChildren(data).length,
     setAsideCount: aside.length,

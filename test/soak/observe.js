@@ -39,6 +39,21 @@ async function householdsOf({ householdList, households }) {
   return found;
 }
 
+async function entriesOf({ lists, followUps }) {
+  const found = {};
+  for (const { ChildID } of await lists.page(EVERY_ROW, { list: "out_of_school" })) {
+    for (const { id, isTakenBack } of (await followUps.timeline(ChildID)).entries)
+      found[id] = Boolean(isTakenBack);
+  }
+  return found;
+}
+
+// Read from the tables, since opening an earlier survey would itself be a write.
+const EARLIER_SURVEYS = `
+  SELECT (SELECT count(*) FROM children WHERE survey = surveys.seq) AS surveyed,
+    (SELECT count(*) FROM versions WHERE survey = surveys.seq AND is_counted) AS compiled
+  FROM surveys WHERE NOT is_open ORDER BY seq`;
+
 /** What the services show, or null with no profile. `known` is the data that it could be. */
 export async function observe(phone, known) {
   const { services } = phone;
@@ -58,6 +73,9 @@ export async function observe(phone, known) {
       known.map(({ code }) => code),
     ),
     households: await householdsOf(services),
+    entries: await entriesOf(services),
+    toConfirm: (await services.toConfirm.list(EVERY_ROW)).map(({ id }) => id).sort(),
+    earlierSurveys: await services.db.read((sql) => sql.all(EARLIER_SURVEYS)),
     exports: (await services.exports.history(EVERY_ROW))
       .map(({ childCount, finalised }) => ({ role, childCount, finalised: Boolean(finalised) }))
       .reverse(),

@@ -1,7 +1,5 @@
-import fs from "node:fs";
-import os from "node:os";
-import path from "node:path";
 import { parseArgs } from "node:util";
+import { inRamFolder } from "../support/ramFolder.js";
 import { soak } from "./soak.js";
 
 const USAGE = "Usage: npm run soak -- [--seed N] [--interruptions N]";
@@ -12,7 +10,6 @@ const OPTIONS = {
 const TRAIL_SHOWN = 12;
 
 // A killed process loses nothing that it has written, so waiting for a real disk proves nothing.
-const LINUX_RAM_DISK = "/dev/shm";
 
 function readArguments() {
   try {
@@ -33,11 +30,7 @@ const inWords = (counts) =>
     .join(", ");
 
 const { seed, interruptions } = readArguments();
-const root = fs.existsSync(LINUX_RAM_DISK) ? LINUX_RAM_DISK : os.tmpdir();
-const folder = fs.mkdtempSync(path.join(root, "dehleez-soak-"));
-const report = await soak({ folder, seed, interruptions }).finally(() =>
-  fs.rmSync(folder, { recursive: true }),
-);
+const report = await inRamFolder((folder) => soak({ folder, seed, interruptions }));
 
 if (report.loss) {
   console.error(`The last steps:\n  ${report.trail.slice(-TRAIL_SHOWN).join("\n  ")}`);

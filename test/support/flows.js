@@ -105,3 +105,7 @@ export async function recordHousehold(user, answers, children) {
   await user.tap("Mark complete");
   await user.tap("Done");
 }
+
+export async function tapAll(user, ...names) {
+  for (const name of names) await user.tap(name);
+}

@@ -110,6 +110,11 @@ function createScreenUser(device) {
       await tap(name);
     },
 
+    async shareToApp(files) {
+      await act(() => device.sharedFiles.arrive(files));
+      await settle();
+    },
+
     /** Puts the app in the background while `meanwhile` happens. */
     async leaveApp(meanwhile) {
       await act(() => device.appState.changeTo("background"));

@@ -149,12 +149,9 @@ SELECT 1, 'merge',
     ORDER BY block = shown_block DESC)
 FROM block_merges;
 
--- Of two versions in one file the first counted, and now the later would.
 INSERT INTO decisions (survey, kind, subject, version_seq)
 SELECT 1, iif(verdict IS 'keep' AND NOT is_held, 'keep_old', 'accept_change') AS kind, child_id, seq
-FROM imported_rows own
-WHERE verdict IN ('keep', 'replace') OR is_held AND EXISTS (
-  SELECT 1 FROM imported_rows WHERE child_id = own.child_id AND seq > own.seq AND seq >> 32 = own.seq >> 32)
+FROM imported_rows WHERE verdict IN ('keep', 'replace')
 ORDER BY kind, is_held, verdict_order;
 
 INSERT INTO decisions (survey, kind, subject, after_import)

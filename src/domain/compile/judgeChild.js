@@ -61,7 +61,7 @@ export function judgeChild(child, received) {
     version.isHouseholdLeftOut || child.decisions.some(({ kind }) => kind === "leave_out_child");
 
   return {
-    current: movedOn(version, offered.version),
+    current: movedOn(version, offered.version, child.copies),
     state: (isLeftOut && "left_out") || (isRemoved && "removed") || "counted",
     questions: isLeftOut ? [] : questions,
     withdrawnIn: words

@@ -42,13 +42,21 @@ export function offeredCopy(copies) {
 /** Of the files that were picked together when the child first came, the offered one counts. */
 export function firstCounted(copies) {
   const pick = copies.reduce((first, { file }) => Math.min(first, file.pick), Infinity);
-  return offeredCopy(copies.filter(({ file }) => file.pick === pick)).version;
+  // Further down one file a ChildID is already known, so it is skipped.
+  const isFirstInFile = ({ file, line }) =>
+    copies.every((other) => other.file !== file || other.line >= line);
+  return offeredCopy(copies.filter((copy) => copy.file.pick === pick && isFirstInFile(copy)))
+    .version;
 }
 
 /** What is no change needs no question, and takes over unless a spreadsheet only took its zeros. */
-export function movedOn(current, offered) {
-  const hasLostZeros = offered.householdNo.length < current.householdNo.length;
-  return isChange(current, offered) || (hasLostZeros && current.surveyed !== null)
-    ? current
-    : offered;
+export function movedOn(current, offered, copies) {
+  if (isChange(current, offered)) return current;
+  if (offered.householdNo.length >= current.householdNo.length) return offered;
+  const withZeros = offeredCopy(
+    copies.filter(
+      ({ version }) => version.householdNo === current.householdNo && !isChange(current, version),
+    ),
+  ).version;
+  return withZeros.surveyed === null ? offered : withZeros;
 }

@@ -12,6 +12,8 @@ const CONSONANTS = new Map([
   ...from(0x5f, "y"),
   ...from(0x9f0, "r v"),
 ]);
+// A nukta makes these two a flap, which English spells with r: Ladhurka, Keshargarh.
+const FLAPS = new Map(from(0x21, "r rh"));
 const VOWEL_SIGNS = new Map([...from(0x3e, "a i i u u ri ri e e e ai o o o au"), [0x4d, ""]]);
 const OTHER_LETTERS = new Map([
   ...from(0x01, "n n h a a a i i u u ri li e e e ai o o o au"),
@@ -30,7 +32,8 @@ function romaniseRun(run) {
   for (let index = 0; index < run.length; index++) {
     const code = run.charCodeAt(index);
     if (code % PLACES === NUKTA) continue;
-    const consonant = lookUp(CONSONANTS, code);
+    const flap = run.charCodeAt(index + 1) % PLACES === NUKTA ? lookUp(FLAPS, code) : undefined;
+    const consonant = flap ?? lookUp(CONSONANTS, code);
     const letter = consonant ?? lookUp(OTHER_LETTERS, code);
     roman += letter ? carried + letter : (lookUp(VOWEL_SIGNS, code) ?? carried);
     carried = consonant ? "a" : "";
@@ -38,5 +41,5 @@ function romaniseRun(run) {
   return roman;
 }
 
-/** Rough Latin letters for comparing names, never for showing: vowel length and nukta are lost. */
+/** Rough Latin letters for comparing names, never for showing: vowel length is lost. */
 export const romanise = (text) => text.normalize("NFC").replace(BRAHMIC_RUN, romaniseRun);

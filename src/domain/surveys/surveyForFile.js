@@ -21,9 +21,10 @@ export function createMiddleDay() {
 }
 
 /** A survey is dated by its files, and an empty one by its start. The first has none until it is used. */
-function daysAway({ middles, startedAt }, day) {
-  const time = middleOf(middles) ?? Date.parse(startedAt);
-  return Math.abs(Date.parse(day) - time) / DAY_MS || 0;
+function daysAway({ middles, startedAt, isOpen }, day) {
+  const days = Math.abs(Date.parse(day) - (middleOf(middles) ?? Date.parse(startedAt))) / DAY_MS;
+  if (!Number.isNaN(days)) return days;
+  return isOpen ? 0 : Infinity;
 }
 
 /**

@@ -40,6 +40,10 @@ const explainUnreadable = (explain) => (error) => {
 };
 
 // The user has typed no code and picked no file, so neither refusal above would make sense.
+function explainRefusal(error) {
+  throw error.code === "file_refused" ? notWhole(error) : error;
+}
+
 function explainBadCopy(error) {
   if (error.code !== "wrong_code" && error.code !== "bad_backup") throw error;
   throw new AppError(
@@ -78,11 +82,14 @@ export function createBackupService({ device, db, access, session, inbox, outbox
   const withUnzipped = (picked, pause, work) =>
     inbox.withCopy(picked, { maxBytes: MAX_UNPACKED_BYTES }, (file) =>
       inbox.inScratch(async (newUri) => {
-        const { format, entries } = await formatOf(file);
-        if (!entries) return work(file.uri);
+        const { format, entries } = await formatOf(file).catch(explainRefusal);
         if (format !== "backup") throw notWhole();
+        if (!entries) return work(file.uri);
         const entry = entries.find(({ path }) => path === BACKUP_ENTRY);
-        return work((await inbox.extract(file, entry, await newUri(), pause)).uri);
+        const unzipped = await inbox
+          .extract(file, entry, await newUri(), pause)
+          .catch(explainRefusal);
+        return work(unzipped.uri);
       }),
     );
 

@@ -40,8 +40,7 @@ export function createFollowUpService({ device: { clock }, db, autosave }) {
     await autosave.flush();
   }
 
-  // What was typed into an entry's form, by child, for when the lock has closed it.
-  const unsaved = new Map();
+  const { unsavedForms: unsaved } = autosave;
 
   return {
     timeline: (childId) => db.read((sql) => findTimeline(sql, childId)),

@@ -15,6 +15,7 @@ export function createAutosaveService() {
   const inTurn = pLimit(1);
   const pending = new Map();
   const retired = new Set();
+  const unsavedForms = new Map();
   const listeners = new Set();
   let state = { status: "idle" };
   let soon = null;
@@ -96,6 +97,8 @@ export function createAutosaveService() {
     flushAndRetry,
     schedule,
     drop,
+    /** What is typed in forms that store nothing until Save, so that it outlasts the lock. */
+    unsavedForms,
 
     async flush() {
       await flushAndRetry();
@@ -118,6 +121,7 @@ export function createAutosaveService() {
 
     dropAll() {
       retired.clear();
+      unsavedForms.clear();
       dropWhere(() => true);
     },
 

@@ -13,3 +13,11 @@ export const anyProfile = (random) => ({
   role: random.pick(["surveyor", "surveyor", "officer"]),
   pin: anyPin(random),
 });
+
+const RECEIVED = [...sampleHouseholds({ households: 12 })];
+
+/** A few of the same twelve households, so that files overlap. */
+export function someReceived(random) {
+  const first = random.between(0, RECEIVED.length - 1);
+  return RECEIVED.slice(first, first + random.between(1, 5));
+}

@@ -2,7 +2,7 @@ import assert from "node:assert";
 import fs from "node:fs";
 import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../support/earlierRelease.js";
 import { everythingOn } from "../../support/fallible.js";
-import { emptyPhone, newData, putInUse } from "../model.js";
+import { emptyPhone, householdLike, newData, putInUse } from "../model.js";
 import { profileOf } from "../observe.js";
 import { anyHousehold, anyPin, anyProfile } from "./answers.js";
 
@@ -41,10 +41,8 @@ export const DATABASE_STEPS = {
       ...anyHousehold(random),
       state,
     }));
-    for (const { id, headName, state, children } of households) {
-      const names = Object.fromEntries(children.map((child) => [child.id, child.name]));
-      model.data.households[id] = { headName, state, children: names, unfinished: {} };
-    }
+    for (const household of households)
+      model.data.households[household.id] = householdLike(household);
     return {
       ...coldStart(phone),
       beforeEachTry: () => leaveEarlierDatabase(phone, random.pick(EARLIER_VERSIONS), households),
@@ -67,7 +65,7 @@ export const DATABASE_STEPS = {
     const pin = anyPin(random);
     let picked;
     return {
-      beforeEachTry: async () => (picked = await phone.pick("backup.dehleez", backup.bytes)),
+      beforeEachTry: async () => (picked = await phone.pick("backup.zip", backup.bytes)),
       run: ({ backups }) => backups.restore(picked, { code: backup.data.code, pin }),
       apply: (model) => putInUse(model, { ...structuredClone(backup.data), pin }),
     };
@@ -78,7 +76,7 @@ export const DATABASE_STEPS = {
     const place = random.between(0, aside.length - 1);
     const { id } = (await phone.services.session.storage()).setAside[place];
     return {
-      run: ({ session }) => session.reopen(id, aside[place].pin),
+      run: ({ session }) => session.reopen(id, { currentPin: aside[place].pin }),
       apply: (model) => putInUse(model, model.aside.splice(place, 1)[0]),
     };
   },

@@ -1,16 +1,15 @@
 import assert from "node:assert";
 import fs from "node:fs";
 import { strFromU8, unzipSync } from "fflate";
-import { sampleHouseholds } from "../../../dev/sample/households.js";
 import { csvOf, rowsOf } from "../../../dev/sample/rows.js";
 import { EVERY_ROW } from "../../../src/config/limits.js";
 import { filesUnder } from "../../support/fallible.js";
 import { childrenOf, householdsWhere, importedChildren } from "../model.js";
+import { someReceived } from "./answers.js";
 
 const MOST_IMPORTS = 5;
 
 // Every received file is drawn from these few, so that files overlap.
-const RECEIVED = [...sampleHouseholds({ households: 12 })];
 
 function textOf(path) {
   const bytes = fs.readFileSync(path);
@@ -52,15 +51,15 @@ export const FILE_STEPS = {
 
   import({ model: { data }, phone, random }) {
     if (data?.role !== "officer" || data.imports.length >= MOST_IMPORTS) return null;
-    const first = random.between(0, RECEIVED.length - 1);
-    const households = RECEIVED.slice(first, first + random.between(1, 5));
+    const households = someReceived(random);
     const childIds = households.flatMap(({ children }) => children.map(({ id }) => id));
     const fileName = `${random.uuid()}.csv`;
     let picked;
     return {
       beforeEachTry: async () =>
         (picked = await phone.pick(fileName, csvOf(households.flatMap(rowsOf)))),
-      run: ({ imports }) => imports.addPicked([picked]),
+      run: ({ imports }) =>
+        imports.addPicked([picked], undefined, ({ surveys }) => surveys.at(-1).seq),
       apply: (model) => model.data.imports.push({ fileName, childIds }),
     };
   },

@@ -38,7 +38,7 @@ export function installNativeModules(folder) {
   const build = { hasCipher: true };
   const expoModules = {
     ExpoSQLite: createExpoSQLite(build),
-    FileSystem: createFileSystem(folder),
+    FileSystem: { ...createFileSystem(folder), pickDirectoryAsync: jest.fn() },
     ExponentFileSystem: { getFreeDiskStorageAsync: jest.fn(async () => 2 ** 30) },
     ExpoSecureStore: createSecureStore(),
     ExpoCrypto: {
@@ -47,7 +47,12 @@ export function installNativeModules(folder) {
         createHash(algorithm).update(text).digest(encoding),
       randomUUID: () => randomUUID(),
     },
-    ExpoSharing: { shareAsync: jest.fn() },
+    ExpoSharing: {
+      shareAsync: jest.fn(),
+      getSharedPayloads: jest.fn(() => []),
+      getResolvedSharedPayloadsAsync: jest.fn(),
+      clearSharedPayloads: jest.fn(),
+    },
     ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
     ExpoPrint: {
       Orientation: { portrait: "portrait", landscape: "landscape" },

@@ -11,7 +11,7 @@ export const bound = (params) => boundParams(params, (name) => name.slice(1));
 export const openCipherFile = (path) =>
   new Database(path).exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; ${AS_ON_THE_PHONE}`);
 
-function openKeyed(path, key) {
+export function openKeyed(path, key) {
   const file = openCipherFile(path);
   try {
     return file.exec(`PRAGMA key = "${rawKey(key)}"; SELECT count(*) FROM sqlite_schema`);

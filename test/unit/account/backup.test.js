@@ -1,11 +1,13 @@
 import { Buffer } from "node:buffer";
 import fs from "node:fs";
+import { unzipSync } from "fflate";
 import { TEST_PIN } from "../../../dev/logins.js";
 import { createRandom } from "../../../dev/sample/random.js";
 import { firstColumn } from "../../../src/db/core/sql.js";
 import { MIGRATIONS } from "../../../src/db/migrations/index.js";
+import { DAY_MS } from "../../../src/utils/dates.js";
 import { EARLIER_VERSIONS, leaveEarlierDatabase } from "../../support/earlierRelease.js";
-import { scratchFolder } from "../../support/phone.js";
+import { NOW, scratchFolder } from "../../support/phone.js";
 import {
   emptyPhone,
   fullPhone,
@@ -22,10 +24,11 @@ import {
 
 const PAGE = 4096;
 
-let original, backup, backupKey;
+let original, zipped, backup, backupKey;
 beforeAll(async () => {
   original = await fullPhone();
-  backup = fs.readFileSync((await original.services.backups.create()).uri);
+  zipped = fs.readFileSync((await original.services.backups.create()).uri);
+  backup = Buffer.from(unzipSync(zipped)["backup.dehleez"]);
   backupKey = hashOf(original.code.replaceAll("-", ""));
 });
 
@@ -51,22 +54,27 @@ async function restore(phone, content, { code = original.code, progress } = {}) 
 
 test("a restored phone holds every record, under a new PIN and a new device tag", async () => {
   const phone = await emptyPhone();
-  expect(await restore(phone, backup)).toBe("ok");
+  expect(await restore(phone, zipped)).toBe("ok");
   await phone.restart();
 
   const records = await recordsOf(phone);
   expect(records).toEqual(await recordsOf(original));
-  for (const table of ["children", "unfinished_children", "export_logs", "imported_rows"])
+  for (const table of ["children", "unfinished_children", "export_logs", "versions"])
     expect(records[table]).not.toEqual([]);
   expect(
     await outcomeOf(phone.services.db.write((sql) => sql.run("DELETE FROM households"))),
   ).not.toBe("ok");
 
-  const { deviceTag, lastBackupAt, ...kept } = await original.services.profile.get();
+  const { deviceTag, ...kept } = await original.services.profile.get();
   const restored = await phone.services.profile.get();
-  expect(restored).toMatchObject({ ...kept, deviceTag: expect.stringMatching(/^[A-Z]{6}$/) });
+  expect(restored).toEqual({
+    ...kept,
+    deviceTag: expect.stringMatching(/^[A-Z]{6}$/),
+    earlierTags: deviceTag,
+    lastBackupAt: NOW,
+    lastBackupWay: "restored",
+  });
   expect(restored.deviceTag).not.toBe(deviceTag);
-  expect(lastBackupAt).toBe("2027-01-05T10:32:00+05:30");
 
   const { access } = phone.services;
   expect(await outcomeOf(access.checkPin(TEST_PIN))).toBe("wrong_pin");
@@ -101,7 +109,13 @@ describe("a restore that changes nothing", () => {
   test.each([
     ["an empty file", () => "", "bad_backup"],
     ["a CSV file", () => RECEIVED_CSV, "bad_backup"],
-    ["a file cut in a page", () => backup.subarray(0, -100), "bad_backup"],
+    ["a cut zip", () => zipped.subarray(0, -100), "bad_backup"],
+    [
+      "a zip with one wrong byte",
+      () => Buffer.from(zipped).fill(~zipped[9000], 9000, 9001),
+      "bad_backup",
+    ],
+    ["a file cut in a page", () => backup.subarray(0, -100), "wrong_code"],
     ["a file cut between pages", () => backup.subarray(0, -PAGE), "wrong_code"],
   ])("%s", async (_, content, code) => {
     expect(await restore(await emptyPhone(), content())).toBe(code);
@@ -130,7 +144,7 @@ describe("a restore that changes nothing", () => {
     const controller = new AbortController();
     const onProgress = ({ done }) => done === stage && controller.abort();
     const progress = { signal: controller.signal, onProgress };
-    expect(await restore(await emptyPhone(), backup, { progress })).toBe("cancelled");
+    expect(await restore(await emptyPhone(), zipped, { progress })).toBe("cancelled");
   });
 
   test("each of 150 seeded mutations", async () => {
@@ -158,6 +172,33 @@ describe("a restore that changes nothing", () => {
 describe("making a backup", () => {
   test("needs a recovery code", async () => {
     expect(await outcomeOf((await usedPhone()).services.backups.create())).toBe("no_recovery_code");
+  });
+
+  test("counts only once it has been kept, is due after a week's work, and is void with a new code", async () => {
+    const phone = await fullPhone();
+    const { backups, households } = phone.services;
+    await backups.create();
+    expect(await backups.status()).toMatchObject({ lastBackupAt: null, isDue: true });
+    await backups.noteKept("saved");
+    phone.device.clock.advance(8 * DAY_MS);
+    expect(await backups.status()).toMatchObject({
+      lastBackupAt: NOW,
+      lastBackupWay: "saved",
+      isDue: false,
+    });
+    await households.saveDraft("new", { headName: "Tapan" });
+    expect(await backups.status()).toMatchObject({ isDue: true });
+    await makeRecoveryCode(phone);
+    expect(await backups.status()).toMatchObject({ lastBackupAt: null });
+  });
+
+  test("a picked backup that has since gone is to be chosen again", async () => {
+    const phone = await emptyPhone();
+    const picked = await phone.pick("backup.zip", zipped);
+    fs.rmSync(picked.uri);
+    await expect(
+      phone.services.backups.restore(picked, { code: original.code, pin: OTHER_PIN }),
+    ).rejects.toThrow(/choose it again/);
   });
 
   test("a copy that fails its check is neither kept nor dated", async () => {

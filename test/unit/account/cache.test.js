@@ -74,7 +74,7 @@ describe("copies that the picker and the printer left", () => {
 
 test("a picked copy that will not go fails no import, and keeps no other copy", async () => {
   const picked = [await phone.pick("a.csv", RECEIVED_CSV), await phone.pick("b.csv", RECEIVED_CSV)];
-  phone.faults.failNext("files.remove");
+  phone.faults.failNext("files.release");
   expect(await phone.services.imports.addPicked(picked)).toHaveLength(2);
   expect([await cachedAfter(0), await cachedAfter(HOUR)]).toEqual([1, 0]);
 });

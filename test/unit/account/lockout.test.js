@@ -89,9 +89,24 @@ test.each(Object.keys(PLACES))("wrong attempts at %s shut every place", async (p
 
 test("wrong recovery codes count with wrong PINs", async () => {
   await guess(3);
-  const wrongCode = () => phone.services.access.resetPin({ code: "ABCD", pin: OTHER_PIN });
+  const wrongCode = () =>
+    phone.services.access.resetPin({ code: "ABCD".repeat(5), pin: OTHER_PIN });
   expect(await repeat(2, wrongCode)).toEqual(["wrong_code", "locked_out"]);
   expect(await unlock()).toBe("locked_out");
+});
+
+test("a code of 19 symbols is a length error, and spends no try", async () => {
+  const shortCode = () => phone.services.access.resetPin({ code: "A".repeat(19), pin: OTHER_PIN });
+  await expect(shortCode()).rejects.toThrow("This has 19");
+  expect(await guess(5)).toEqual(FIVE_WRONG);
+});
+
+test("a wait that was served is not served again after a restart", async () => {
+  await guess(5);
+  phone.device.clock.advance(60_000);
+  await waitMs();
+  await phone.restart();
+  expect([await waitMs(), await unlock()]).toEqual([0, "ok"]);
 });
 
 test("attempts made at once are counted one by one", async () => {
@@ -111,11 +126,11 @@ test("the PIN of new data neither clears nor inherits the count of data set asid
   const { access, session } = phone.services;
   async function unlockThenGuess() {
     await access.checkPin(OTHER_PIN);
-    await session.reopen(id, WRONG_PIN);
+    await session.reopen(id, { currentPin: WRONG_PIN });
   }
   expect(await repeat(2, unlockThenGuess)).toEqual(["wrong_pin", "locked_out"]);
   expect([await access.waitMs(), await access.waitMs(id)]).toEqual([0, 60_000]);
-  expect(await outcomeOf(session.reopen(id, TEST_PIN))).toBe("locked_out");
+  expect(await outcomeOf(session.reopen(id, { currentPin: TEST_PIN }))).toBe("locked_out");
 });
 
 test("there is no wait before first run", async () => {

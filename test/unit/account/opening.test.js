@@ -39,7 +39,9 @@ test.each(Object.keys(DAMAGE))("a database %s is set aside, never written over",
   const before = stateOf(phone);
   expect(await phone.restart()).toEqual({ isSetUp: false, loss: "damaged" });
   const id = await startEmpty(phone);
-  expect(await outcomeOf(phone.services.session.reopen(id, TEST_PIN))).toBe("unreadable");
+  expect(await outcomeOf(phone.services.session.reopen(id, { currentPin: TEST_PIN }))).toBe(
+    "unreadable",
+  );
   expect(await phone.services.profile.get()).toMatchObject({ role: "officer" });
   expect(stateOf(phone)).toMatchObject(before);
 });
@@ -155,6 +157,6 @@ test("screens are told to read again when other data comes into use", async () =
   const id = await startEmpty(phone);
   const onWrite = jest.fn();
   phone.services.db.onWrite(onWrite);
-  await phone.services.session.reopen(id, TEST_PIN);
+  await phone.services.session.reopen(id, { currentPin: TEST_PIN });
   expect(onWrite).toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import { TEST_LOGINS, TEST_PIN } from "../../../dev/logins.js";
+import { findPinCopy } from "../../../src/db/account/profile.js";
 import { accessSchema } from "../../../src/domain/schemas/access.js";
 import { everythingOn } from "../../support/fallible.js";
 import {
@@ -42,7 +43,7 @@ test("the PIN must be typed the same twice", () => {
   expect(accepted).toEqual(["2468"]);
 });
 
-test("the PIN is a salted SHA-256 hash, in the secure store alone", async () => {
+test("the PIN is a salted SHA-256 hash, in the secure store and the encrypted profile alone", async () => {
   const phones = [await usedPhone(), await usedPhone()];
   const [stored, other] = phones.map((phone) =>
     JSON.parse(phone.device.secrets.entries.get(secretNames(phone, "pin-")[0])),
@@ -51,8 +52,8 @@ test("the PIN is a salted SHA-256 hash, in the secure store alone", async () => 
   expect(other.pinHash).not.toBe(stored.pinHash);
 
   const [{ device, services }] = phones;
-  const row = await services.db.read((sql) => sql.all("SELECT * FROM profile"));
-  expect(JSON.stringify([row, [...device.settings.entries]])).not.toMatch(
+  expect(JSON.parse(await services.db.read(findPinCopy))).toEqual(stored);
+  expect(JSON.stringify([await services.profile.get(), [...device.settings.entries]])).not.toMatch(
     new RegExp(`${stored.pinSalt}|${stored.pinHash}`),
   );
 });

@@ -55,5 +55,5 @@ test("a new code ends the old one, and backups under the old one no longer count
 test("with no code made, nothing resets the PIN", async () => {
   const phone = await usedPhone();
   expect(await resetWith(phone, "")).toBe("invalid");
-  expect(await resetWith(phone, "-")).toBe("wrong_code");
+  expect(await resetWith(phone, "0".repeat(20))).toBe("wrong_code");
 });

@@ -29,7 +29,7 @@ test("Wipe needs the PIN and the word DELETE", async () => {
 
 test("nothing is left: side files, data set aside, keys, counts, settings or cache", async () => {
   const id = await startEmpty(phone);
-  await outcomeOf(phone.services.session.reopen(id, WRONG_PIN));
+  await outcomeOf(phone.services.session.reopen(id, { currentPin: WRONG_PIN }));
   for (const ending of ["-journal", "-wal", "-shm"])
     fs.writeFileSync((await databaseUri(phone)) + ending, "");
   await phone.device.settings.set("last-background-at", "1");

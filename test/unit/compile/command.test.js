@@ -3,6 +3,7 @@ import fs from "node:fs";
 import path from "node:path";
 import XLSX from "xlsx";
 import { csvOf } from "../../../dev/sample/rows.js";
+import { sumBy } from "../../../src/utils/sum.js";
 import EXPECTED from "../../fixtures/csv/expected.json";
 import { scratchFolder } from "../../support/phone.js";
 import { plantGroups } from "../domain/matching/planted.js";
@@ -32,6 +33,7 @@ test.each(READABLE)(
     expect(result).toEqual({
       status: 0,
       files: [{ name, ...counts, changed: 0, rejected, refused: null }],
+      waiting: { changed: 0, removed: 0, missing: 0 },
       possibleDuplicates: [],
     });
     expect(blocks.map((one) => ({ ...one, block: one.block.toLowerCase() }))).toEqual(
@@ -61,6 +63,34 @@ test("a refused file exits 1, and the others still go into --out", () => {
   expect(status).toBe(1);
   expect(files[0].refused).toContain(EXPECTED["renamed-column.csv"].refusalNames);
   expect(runForJson(out)).toMatchObject({ status: 0, files: [{ accepted: 12 }], totals });
+});
+
+test("--data keeps the officer's files between runs, and the two flags answer what waits", () => {
+  const data = ["--data", path.join(scratchFolder(), "officer")];
+  const filesOf = (round) =>
+    fs
+      .readdirSync(`test/fixtures/rounds/${round}`)
+      .map((name) => `test/fixtures/rounds/${round}/${name}`);
+  const childrenIn = ({ totals }) =>
+    sumBy(totals, (block) => block.enrolled + block.dropout + block.neverEnrolled);
+  const [first, second] = filesOf("deleted-household").map((file) => runForJson(file, ...data));
+  expect([first.waiting.missing, second.waiting.missing > 0]).toEqual([0, true]);
+  expect(runForJson(...data, "--accept-all").waiting.missing).toBe(second.waiting.missing);
+  const dropped = runForJson(...data, "--drop-missing");
+  expect([dropped.waiting.missing, childrenIn(dropped)]).toEqual([
+    0,
+    childrenIn(second) - second.waiting.missing,
+  ]);
+});
+
+test("takes a workbook, and each file of a zip", () => {
+  expect(runForJson("test/fixtures/xlsx/libreoffice.xlsx").totals).toEqual(
+    runForJson(CLEAN).totals,
+  );
+  expect(runForJson("test/fixtures/xlsx/two-files.zip")).toMatchObject({
+    status: 0,
+    files: [{ refused: null }, { refused: null }],
+  });
 });
 
 test("writes a workbook, reports in words and leaves no temporary file", () => {

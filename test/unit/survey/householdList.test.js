@@ -29,7 +29,7 @@ describe("the list", () => {
   test.each([
     [{}, "007 2A H2 H10 2 10"],
     [{ order: "number" }, "2 2A 007 10 H2 H10"],
-    [{ group: "draft", order: "number" }, "2A 007 H2 H10"],
+    [{ group: "draft", order: "number" }, "2A H2 H10"],
     [{ group: "completed" }, "2"],
     [{ group: "exported" }, "10"],
     [{ group: "toFinish" }, "H10"],
@@ -42,8 +42,10 @@ describe("the list", () => {
     [{ village: "Dubra", group: "editable", has: ["dropout"] }, ""],
     [{ search: " RAHIM " }, "2"],
     [{ search: "देवी" }, "10"],
-    [{ search: "१०" }, "H10 10"],
-    [{ search: "%" }, "H10"],
+    [{ search: "१०" }, "10 H10"],
+    [{ search: "No. 2" }, "2 2A H2"],
+    [{ search: "rahim md" }, "2"],
+    [{ search: "%" }, ""],
     [{ search: "_" }, ""],
     [{ search: "' OR 1 --" }, ""],
   ])("with %j shows %j", async (filter, numbers) => {

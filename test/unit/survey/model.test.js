@@ -21,6 +21,11 @@ const isTaken = ({ number, block }, others) =>
   );
 
 // `run` does it in the app. `model` gives the household afterwards, or the code of the refusal.
+let numberings = 0;
+const renumbered = (house, changes) => ({ ...house, ...changes, numberedAt: ++numberings });
+const hadItFirst = (house) => (other) =>
+  other.state !== "draft" || other.numberedAt < house.numberedAt;
+
 const ACTIONS = {
   type: {
     run: (app, { id, number, members }) =>
@@ -29,10 +34,13 @@ const ACTIONS = {
         householdNo: number,
         memberCount: `${members}`,
       }),
-    model: (house, { number, members }) =>
-      house.number === number && house.members === members
-        ? house
-        : edited(house, { number, members }),
+    model(house, { number, members }) {
+      if (house.number === number && house.members === members) return house;
+      return edited(
+        house.number.toLowerCase() === number.toLowerCase() ? house : renumbered(house),
+        { number, members },
+      );
+    },
   },
   saveChild: {
     run: (app, { child, isDropout }) =>
@@ -62,7 +70,8 @@ const ACTIONS = {
     run: (app, { id }) => app.households.complete(id),
     model(house, { others }) {
       if (house.number === "" || sizeOf(house.children) > house.members) return "invalid";
-      if (house.state === "draft" && isTaken(house, others)) return "number_taken";
+      if (house.state === "draft" && isTaken(house, others.filter(hadItFirst(house))))
+        return "number_taken";
       if (sizeOf(house.children) === 0 || sizeOf(house.halfTyped) > 0) return "invalid";
       return { ...house, state: "completed" };
     },
@@ -71,7 +80,7 @@ const ACTIONS = {
     run: (app, { id, block }) => app.moves.toBlock([id], block),
     model(house, { block, others }) {
       if (house.block === block) return house;
-      return isTaken({ ...house, block }, others) ? "number_taken" : edited(house, { block });
+      return isTaken({ ...house, block }, others) ? "number_taken" : renumbered(house, { block });
     },
   },
   reset: {
@@ -124,7 +133,7 @@ async function expectAction(app, houses, step) {
 }
 
 async function expectSame(app, houses) {
-  for (const [id, house] of houses) {
+  for (const [id, { numberedAt: _order, ...house }] of houses) {
     const stored = await app.households.get(id);
     expect(stored.completedAt === null).toBe(house.state === "draft");
     expect({

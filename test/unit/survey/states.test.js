@@ -78,7 +78,6 @@ const EDITS = Object.entries({
   "a deleted child": (_, child) => app.children.remove(child),
   "a visit's outcome": (id) => app.households.markVisit(id, { visitOutcome: "refused" }),
   "a reset": (id) => app.households.reset(id),
-  "a move": (id) => app.moves.toBlock([id], PARA),
 });
 
 describe("a completed household", () => {
@@ -117,6 +116,7 @@ describe("a completed household", () => {
     test("takes no edit and cannot be deleted", async () => {
       const before = await app.households.get(id);
       for (const [, edit] of EDITS) await expectRefusal(edit(id, child), "read_only");
+      await expectRefusal(app.moves.toBlock([id], PARA), "read_only");
       await expectRefusal(app.households.remove(id), "read_only");
       expect(await app.households.get(id)).toEqual({
         ...before,
@@ -133,7 +133,7 @@ describe("a completed household", () => {
       "UPDATE children SET household_id = $id WHERE household_id <> $id",
       "DELETE FROM children WHERE household_id = $id",
       "INSERT OR REPLACE INTO children SELECT * FROM children WHERE household_id = $id",
-      "INSERT INTO unfinished_children (id, household_id, typed) VALUES ('new', $id, '{}')",
+      "INSERT INTO unfinished_children (survey, id, household_id, typed) VALUES (1, 'new', $id, '{}')",
     ])("is guarded by the database itself against %s", async (statement) => {
       await app.draft({ householdNo: "13" }, [{}]);
       await expect(app.db.write((sql) => sql.run(statement, { $id: id }))).rejects.toMatchObject({

@@ -1,6 +1,9 @@
-import { freshPhone } from "../../support/phone.js";
+import { phoneOf } from "../../support/phone.js";
+import { HURA } from "./surveyor.js";
 
-const areas = () => freshPhone().services.areas;
+let phone;
+beforeEach(async () => (phone = await phoneOf("surveyor")));
+const areas = () => phone.services.areas;
 const codeOf = async (name, district) => (await areas().typed({ name }, district)).code;
 
 test("a district lists its own blocks only", async () => {
@@ -26,4 +29,16 @@ test("typing a listed name chooses the listed place", async () => {
 
 test.each(["", "12", "...", "N/A", "none", "a".repeat(121)])("%j is no name", async (name) => {
   await expect(codeOf(name)).rejects.toMatchObject({ code: "invalid" });
+});
+
+test("a typed block that is like a listed one gets it offered, and one that is kept stays in the picker", async () => {
+  const typed = await areas().typed({ name: "Para Block" }, HURA.districtCode);
+  expect(await areas().alikeTo(typed, HURA.districtCode)).toMatchObject({ name: "Para" });
+  await phone.services.profile.chooseArea({
+    ...HURA,
+    blockCode: typed.code,
+    blockName: typed.name,
+  });
+  await phone.services.profile.chooseArea(HURA);
+  expect((await areas().list(HURA.districtCode))[0]).toMatchObject(typed);
 });

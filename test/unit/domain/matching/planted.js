@@ -30,6 +30,7 @@ function visit(random, house, title) {
   return house.children.map((given, index) => ({
     ...household,
     childId: random.uuid(),
+    dob: "2015-03-04",
     childName: write(random, given, house.family, title),
     person: `${house.id}/${index}`,
   }));
@@ -52,11 +53,19 @@ export function plantGroups(region, seed, count) {
   });
 }
 
+export function pairsAmong(children) {
+  const steps = findPossibleDuplicates(children);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}
+
 /** True and false pairs found, for every 100 repeats planted. */
 export function score(groups) {
   const children = groups.flat();
   const planted = children.length - new Set(children.map((child) => child.person)).size;
-  const pairs = groups.flatMap(findPossibleDuplicates);
+  const pairs = groups.flatMap(pairsAmong);
   const found = pairs.filter(([a, b]) => a.person === b.person).length;
   return { found: (100 * found) / planted, wrong: (100 * (pairs.length - found)) / planted };
 }

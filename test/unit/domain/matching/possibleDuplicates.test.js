@@ -1,12 +1,12 @@
 import * as alikeNames from "../../../../src/domain/matching/alikeNames.js";
-import { findPossibleDuplicates } from "../../../../src/domain/matching/possibleDuplicates.js";
-import { plantGroups, score } from "./planted.js";
+import { pairsAmong, plantGroups, score } from "./planted.js";
 import { REGIONS } from "./regions.js";
 
 /** The id's letter is the household: a1 and a2 live together. */
 const child = (childId, childName, household) => ({
   childId,
   childName,
+  dob: "2015-03-04",
   householdId: childId[0],
   householdNo: childId[0],
   headName: "Ratan Mahato",
@@ -14,7 +14,7 @@ const child = (childId, childName, household) => ({
   ...household,
 });
 const pairsOf = (...children) =>
-  findPossibleDuplicates(children)
+  pairsAmong(children)
     .map(([a, b]) => `${a.childId}=${b.childId}`)
     .sort();
 
@@ -28,6 +28,30 @@ test("a child is found again under another house number, with both names respelt
 test("three records of a child give all three pairs", () => {
   const records = [child("a1", "Pooja"), child("b1", "Puja"), child("c1", "Pooja")];
   expect(pairsOf(...records)).toEqual(["a1=b1", "a1=c1", "b1=c1"]);
+});
+
+test.each([
+  ["2015-01-01", ["a1=b1"]],
+  ["2016-01-01", ["a1=b1"]],
+  ["2016-03-04", ["a1=b1"]],
+  ["2017-03-04", []],
+  ["2015-03-05", []],
+])("a second record born %s", (dob, pairs) => {
+  expect(pairsOf(child("a1", "Pooja"), child("b1", "Pooja", { dob }))).toEqual(pairs);
+});
+
+test("both parents' names say more than the head's", () => {
+  const parents = { motherName: "Rekha Mahato", fatherName: "Sujit Mahato" };
+  const first = child("a1", "Pooja", parents);
+  expect(pairsOf(first, child("b1", "Puja", { ...parents, headName: "Sita Devi" }))).toEqual([
+    "a1=b1",
+  ]);
+  expect(
+    pairsOf(
+      first,
+      child("b1", "Puja", { motherName: "Kalyani Mahato", fatherName: "Dilip Mahato" }),
+    ),
+  ).toEqual([]);
 });
 
 describe("twins", () => {
@@ -85,13 +109,13 @@ describe("a large group", () => {
 
   test("gives the same pairs in any order", () => {
     const children = crowd(100);
-    expect(findPossibleDuplicates(children.toReversed())).toEqual(findPossibleDuplicates(children));
+    expect(pairsAmong(children.toReversed())).toEqual(pairsAmong(children));
   });
 
   test.each([250, 1000])("of %i houses takes a fixed number of comparisons a child", (groups) => {
     const children = crowd(groups);
     const compare = jest.spyOn(alikeNames, "areAlikeNames");
-    findPossibleDuplicates(children);
+    pairsAmong(children);
     expect(compare.mock.calls.length / children.length).toBeGreaterThan(1);
     expect(compare.mock.calls.length / children.length).toBeLessThan(50);
   });
@@ -100,7 +124,7 @@ describe("a large group", () => {
     const records = Array.from({ length: 500 }, (_, id) =>
       child(`a${id}`, "Pooja", { householdId: `h${id}` }),
     );
-    const pairs = findPossibleDuplicates(records);
+    const pairs = pairsAmong(records);
     expect(pairs.length).toBeLessThanOrEqual(1500);
     expect(new Set(pairs.flat()).size).toBe(500);
   });

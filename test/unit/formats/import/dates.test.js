@@ -134,7 +134,10 @@ describe("the order of day and month", () => {
 
   test("is settled even by a row that is rejected for something else", async () => {
     const { rows } = await read(
-      csvOf([rowWith({ DOB: "03/04/2015" }), rowWith({ DOB: "14/03/2015", ChildID: "" })]),
+      csvOf([
+        rowWith({ DOB: "03/04/2015", Age: "11" }),
+        rowWith({ DOB: "14/03/2015", ChildID: "" }),
+      ]),
     );
     expect(rows.map((row) => row[AT.DOB])).toEqual(["2015-04-03"]);
   });

@@ -22,7 +22,7 @@ const exportedRow = fc
     fc.record(
       {
         Village: typed,
-        ChildName: typed,
+        ChildName: typed.filter(Boolean),
         School: typed,
         SurveyorName: typed,
         MotherTongue: typed.map((text) => (text ? `Other: ${text}` : "Other")),

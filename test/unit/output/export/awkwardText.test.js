@@ -69,9 +69,18 @@ async function surveyorWith({ drafts, surveyorName, blockName }) {
   return { ...phone, rows };
 }
 
-const forAnySurvey = (seed, check) =>
+// The officer spells villages that read the same in one way, so here each has a number of its own.
+const ofDistinctVillages = survey.map((given) => ({
+  ...given,
+  drafts: given.drafts.map(({ village = "", ...typed }, at) => ({
+    ...typed,
+    village: `${village}v${at}v${village}`,
+  })),
+}));
+
+const forAnySurvey = (seed, check, surveys = survey) =>
   fc.assert(
-    fc.asyncProperty(survey, async (given) => check(await surveyorWith(given), given)),
+    fc.asyncProperty(surveys, async (given) => check(await surveyorWith(given), given)),
     { seed, numRuns: 5, endOnFailure: true },
   );
 
@@ -86,7 +95,7 @@ test("SheetJS reads every cell as typed, from sheets that hold nothing that XML 
     const file = await exportOf(phone, { format: "xlsx" });
 
     expect(cellsOf(file)).toEqual(phone.rows);
-    expect(workbookOf(file).Sheets.Summary.B10.v).toBe(blockName);
+    expect(workbookOf(file).Sheets.Summary.B11.v).toBe(blockName);
     for (const part of Object.values(unzipSync(fs.readFileSync(file.uri))))
       expect(strFromU8(part)).not.toMatch(
         /[\0-\x08\v\f\x0E-\x1F]|]]>|&(?!amp;|lt;|gt;|quot;|apos;)|<v>[^<]*<(?!\/v>)/,
@@ -94,15 +103,23 @@ test("SheetJS reads every cell as typed, from sheets that hold nothing that XML 
   }));
 
 test("an exported file imports whole, and the officer's export of it is the same file", () =>
-  forAnySurvey(3, async (phone, { drafts }) => {
-    const sent = await exportOf(phone);
-    const officer = await phoneOf("officer");
+  forAnySurvey(
+    3,
+    async (phone, { drafts }) => {
+      const sent = await exportOf(phone);
+      const officer = await phoneOf("officer");
 
-    expect(await receive(officer, textOf(sent))).toMatchObject({
-      refusal: null,
-      accepted: drafts.length,
-      reasons: [],
-    });
-    expect(textOf(await exportOf(officer))).toBe(textOf(sent));
-    expect(cellsOf(await exportOf(officer, { format: "xlsx" }))).toEqual(phone.rows);
-  }));
+      expect(await receive(officer, textOf(sent))).toMatchObject({
+        refusal: null,
+        accepted: drafts.length,
+        reasons: [],
+      });
+      expect(textOf(await exportOf(officer))).toBe(textOf(sent));
+      expect(cellsOf(await exportOf(officer, { format: "xlsx" }))).toEqual(phone.rows);
+
+      const fromWorkbook = await phoneOf("officer");
+      await receive(fromWorkbook, fs.readFileSync((await exportOf(phone, { format: "xlsx" })).uri));
+      expect(textOf(await exportOf(fromWorkbook))).toBe(textOf(sent));
+    },
+    ofDistinctVillages,
+  ));

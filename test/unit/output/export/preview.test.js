@@ -43,6 +43,10 @@ test("it says how many drafts a scope leaves out", async () => {
     householdCount: 0,
     fromDrafts: 0,
     draftsLeftOut: 1,
+    sentBefore: 0,
+    canBeLocked: 0,
+    hasRemoved: false,
+    hasFollowUps: false,
     worksheetProblem: false,
     firstRows: [],
     warnings: [],
@@ -95,7 +99,7 @@ describe("the same child in two households", () => {
   });
 });
 
-test("a long list of flagged is cut at 20 and gives its total", async () => {
+test("a long list of warnings is cut at 20 and gives its total", async () => {
   const phone = await phoneOf("surveyor");
   const children = Array.from({ length: 23 }, (_, index) => dropout(`Child ${index}`, 12, 2026));
   await record(phone, { memberCount: "30", children });

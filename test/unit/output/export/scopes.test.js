@@ -26,7 +26,7 @@ describe("Finalise", () => {
     const file = await exportOf(phone, { format: "xlsx", scope: "new", finalise: true });
 
     expect(cellsOf(file)).toHaveLength(6);
-    expect(workbookOf(file).SheetNames).toEqual(["Children", "Summary"]);
+    expect(workbookOf(file).SheetNames).toEqual(["Children", "Summary", "Details", "About"]);
     expect(await phone.services.exports.history(FIRST_PAGE)).toMatchObject([
       {
         format: "xlsx",
@@ -160,7 +160,7 @@ test("a 19th birthday after the survey blocks nothing and changes no age", async
 describe("Export again", () => {
   async function repeatLatest(format) {
     const [latest] = await phone.services.exports.history(FIRST_PAGE);
-    return phone.services.exports.again(latest.id, format);
+    return phone.services.exports.again(latest.id, { format });
   }
 
   test("gives a finalised export's rows in either format", async () => {
@@ -191,7 +191,7 @@ describe("Export again", () => {
   });
 
   test("says so when the export is unknown", async () => {
-    await expect(phone.services.exports.again("gone", "csv")).rejects.toMatchObject({
+    await expect(phone.services.exports.again("gone", { format: "csv" })).rejects.toMatchObject({
       code: "not_found",
     });
   });

@@ -76,11 +76,16 @@ describe.each(FORMATS)("%s", (format) => {
   });
 });
 
-test("progress counts rows, and cancelling at any step leaves nothing done", async () => {
+test("progress counts cells, and cancelling at any step leaves nothing done", async () => {
   const full = await phoneWithSample("surveyor", 1001);
   const before = await full.services.householdList.overview();
   const request = { format: "xlsx", finalise: true };
-  const steps = [0, 500, 1000, 1001];
+  const pages = [500, 1000, 1001];
+  const steps = [
+    0,
+    ...pages.map((rows) => 28 * rows),
+    ...pages.map((rows) => 28 * 1001 + 5 * rows),
+  ];
 
   for (const cancelAt of steps) {
     const controller = new AbortController();

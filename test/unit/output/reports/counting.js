@@ -22,6 +22,7 @@ export function totalsOf(rows) {
     dropout: count((row) => row.Status === "Dropout"),
     neverEnrolled: count((row) => row.Status === "Never enrolled"),
     specialNeeds: count(hasSpecialNeeds),
+    underSchoolAge: count((row) => row.Status === "Never enrolled" && isAged(row, 0, 5)),
     ofSchoolAge: count((row) => isAged(row, 6, 18)),
     outOfSchool: count(isOutOfSchool),
   };

@@ -10,9 +10,9 @@ export const ROLES = ["surveyor", "officer"];
 export const inBlock = (blockName) => ({ blockName, blockCode: blockName });
 
 /** Three blocks that share village names, with drafts and a village spelt two ways. */
-export const survey = (households = 500) => [
+export const survey = (households = 500, seed = 6) => [
   ...sampleHouseholds({
-    seed: 6,
+    seed,
     households,
     vary: (_, random) => ({
       ...inBlock(random.pick(["Hura", "Para", "Arsha"])),
@@ -36,7 +36,8 @@ export async function phoneWith(role, households, options) {
     ...services,
     rows: cells.map((row) => Object.fromEntries(HEADER.map((name, at) => [name, row[at]]))),
     keyOf: async (block) =>
-      (await services.reports.by("block")).find(({ name }) => name === block).within,
+      (await services.lists.names("block", {})).find(({ labels }) => labels[0] === block).filter
+        .block,
     async printed(request) {
       await services.print.onPaper(request);
       return device.printer.printed.at(-1);

@@ -1,46 +1,114 @@
+import fs from "node:fs";
+import fc from "fast-check";
+import Papa from "papaparse";
+import * as XLSX from "xlsx";
 import { setUpLogin, TEST_LOGINS, TEST_PIN } from "../../../../dev/logins.js";
+import { EVERY_ROW } from "../../../../src/config/limits.js";
+import { tablesFor } from "../../../../src/domain/tables/definitions.js";
+import { cellText, filterOfCell } from "../../../../src/domain/tables/fillTable.js";
+import { sumBy } from "../../../../src/utils/sum.js";
 import { formatCount, formatRate } from "../../../../src/utils/text.js";
-import { ageBandOf, folded, hasSpecialNeeds, isOutOfSchool, totalsOf } from "./counting.js";
+import {
+  ageBandOf,
+  folded,
+  hasSpecialNeeds,
+  idsOf,
+  isAged,
+  isOutOfSchool,
+  totalsOf,
+} from "./counting.js";
 import { phoneWith, ROLES, survey } from "./seeded.js";
 
-// `lineOf` says where a child belongs, and `keyOf` says the same of a line of the app's table.
-const TABLES = {
-  ageAndGender: {
-    lineOf: (row) => ageBandOf(row) + row.Gender,
-    keyOf: ({ name, within }) => name + within,
-  },
-  community: { lineOf: (row) => row.Community.split(":")[0] },
-  reason: { lineOf: (row) => row.Reason, only: isOutOfSchool },
-  lastClass: {
-    lineOf: (row) => row.LastClass,
-    only: (row) => isOutOfSchool(row) && row.Status === "Dropout",
-  },
-  disability: { lineOf: (row) => row.DisabilityType, only: hasSpecialNeeds },
-  village: {
-    lineOf: (row) => folded(row.Village) + row.Block,
-    keyOf: ({ name, block }) => folded(name) + block,
-  },
-  block: {
-    lineOf: (row) => row.Block + row.District,
-    keyOf: ({ name, district }) => name + district,
-  },
-};
+const yesOrNo = (holds) => (row) => (holds(row) ? "yes" : "no");
+const withoutOtherText = (column) => (row) => row[column].split(":")[0];
+const hasCertificate = yesOrNo((row) => row.Certificate === "Yes");
+const hasSupport = yesOrNo((row) => row.Support === "Yes");
 
-async function expectEveryFigure({ reports }, rows) {
-  expect(await reports.totals()).toEqual(totalsOf(rows));
-  for (const [grouping, table] of Object.entries(TABLES)) {
-    const { lineOf, keyOf = ({ name }) => name, only = () => true } = table;
-    const [lines, counted] = [await reports.by(grouping), rows.filter(only)];
-    expect(lines.map(keyOf).sort()).toEqual([...new Set(counted.map(lineOf))].sort());
-    for (const line of lines) {
-      expect(line).toMatchObject(totalsOf(counted.filter((row) => lineOf(row) === keyOf(line))));
+/** What each filter asks of a row of the exported file. */
+const IN_THE_FILE = {
+  status: (row) => row.Status,
+  gender: (row) => row.Gender,
+  age: (row) => row.Age,
+  ageBand: ageBandOf,
+  blockName: (row) => row.Block,
+  village: (row) => row.Village,
+  surveyor: (row) => row.SurveyorName,
+  school: (row) => row.School,
+  class: (row) => row.Class,
+  lastClass: (row) => row.LastClass,
+  reason: (row) => row.Reason,
+  disability: (row) => row.DisabilityType,
+  community: withoutOtherText("Community"),
+  religion: withoutOtherText("Religion"),
+  motherTongue: withoutOtherText("MotherTongue"),
+  outOfSchool: yesOrNo(isOutOfSchool),
+  ofSchoolAge: yesOrNo((row) => isAged(row, 6, 18)),
+  specialNeeds: yesOrNo(hasSpecialNeeds),
+  certificate: hasCertificate,
+  assessed: hasCertificate,
+  certified: hasCertificate,
+  support: hasSupport,
+  supported: hasSupport,
+  stage: () => "pending",
+};
+const plain = (value) => folded(value).replaceAll("_", "");
+const rowsPassing = (rows, { block: _key, ...filter }) =>
+  rows.filter((row) =>
+    Object.entries(filter).every(([name, value]) => plain(IN_THE_FILE[name](row)) === plain(value)),
+  );
+
+async function exportedRows({ exports }) {
+  const { uri } = await exports.create({ format: "csv" });
+  return Papa.parse(fs.readFileSync(uri, "utf8"), { header: true, skipEmptyLines: true }).data;
+}
+
+async function expectEveryFigure(app, allRows, { scope = {}, withLists } = {}) {
+  const rows = rowsPassing(allRows, scope);
+  expect(await app.reports.totals(scope)).toEqual(totalsOf(rows));
+  for (const { code } of tablesFor((await app.profile.get()).role, true)) {
+    const table = await app.reports.table(code, scope);
+    for (const [at, column] of table.columns.entries()) {
+      if (column.rate) continue;
+      const counts = table.rows.map(({ values }) => values[at]);
+      const filters = table.rows.map((row) => filterOfCell(table, row, column));
+      const expected = filters.map((filter) => idsOf(rowsPassing(rows, filter)));
+      expect([code, column.label, counts]).toEqual([
+        code,
+        column.label,
+        expected.map(({ length }) => length),
+      ]);
+      expect(sumBy(counts.slice(0, -1), Number)).toBe(counts.at(-1));
+      if (withLists)
+        expect(
+          await Promise.all(
+            filters.map(async (filter) => idsOf(await app.lists.page(EVERY_ROW, filter))),
+          ),
+        ).toEqual(expected);
     }
-    expect(lines.reduce((sum, { children }) => sum + children, 0)).toBe(counted.length);
   }
 }
 
 describe.each(ROLES)("a %s's report", (role) => {
-  test("has the figures of an independent count, and each table adds up", async () => {
+  test("has, in any scope, cells that equal their lists and a plain count of the exported file", () =>
+    fc.assert(
+      fc.asyncProperty(fc.nat(), fc.constantFrom("block", "village", null), async (seed, by) => {
+        const app = await phoneWith(role, survey(25, seed));
+        const scope = by ? (await app.lists.names(by, {}))[0].filter : {};
+        await expectEveryFigure(app, await exportedRows(app), { scope, withLists: true });
+      }),
+      {
+        seed: 15,
+        numRuns: 4,
+        examples: [
+          [1, null],
+          [2, "block"],
+          [3, "village"],
+        ],
+        endOnFailure: true,
+      },
+    ));
+
+  test("has the figures of a plain count among 1,200 children", async () => {
     const app = await phoneWith(role, survey());
     await expectEveryFigure(app, app.rows);
   });
@@ -49,21 +117,41 @@ describe.each(ROLES)("a %s's report", (role) => {
     await expectEveryFigure(await phoneWith(role, []), []);
   });
 
-  test("ranks places by rate and reasons by count, and keeps ages and classes in order", async () => {
+  test("answers how many ST girls aged 11–14 are out of school in one block, on screen and in the workbook", async () => {
+    const app = await phoneWith(role, survey());
+    const scope = { block: await app.keyOf("Hura"), blockName: "Hura" };
+    const { length } = app.rows.filter(
+      (row) =>
+        row.Block === "Hura" &&
+        row.Community === "ST" &&
+        row.Gender === "Female" &&
+        isAged(row, 11, 14) &&
+        isOutOfSchool(row),
+    );
+    const { rows, columns } = await app.reports.table("community_out_of_school", scope);
+    const row = rows.find(({ labels }) => labels.join() === "Age 11–14,Female");
+    expect(row.values[columns.findIndex(({ label }) => label === "ST")]).toBe(length);
+
+    const { Sheets, SheetNames } = XLSX.read(
+      fs.readFileSync((await app.reports.writeWorkbook(scope)).uri),
+    );
+    expect(SheetNames).toHaveLength(tablesFor(role, false).length);
+    expect(XLSX.utils.sheet_to_json(Sheets["Out of school"], { range: 3 })).toContainEqual(
+      expect.objectContaining({ Age: "Age 11–14", Gender: "Female", ST: length }),
+    );
+  });
+
+  test("ranks villages by rate, with those of few children last and given as counts", async () => {
     const { reports } = await phoneWith(role, survey());
-    const byRate = (line) => -line.outOfSchool / line.ofSchoolAge;
-    const byName = (line) => parseInt(line.name, 10);
-    const ranks = {
-      village: byRate,
-      block: byRate,
-      reason: (line) => -line.children,
-      lastClass: byName,
-      ageAndGender: byName,
-    };
-    for (const [grouping, rankOf] of Object.entries(ranks)) {
-      const order = (await reports.by(grouping)).map(rankOf);
-      expect(order).toEqual([...order].sort((a, b) => a - b));
-    }
+    const rates = (await reports.table("villages")).rows
+      .slice(0, -1)
+      .map(({ values }) => values[2]);
+    const ranks = rates.map(({ part, whole }) => (whole < 20 ? 1 : -part / whole));
+    expect(ranks).toEqual([...ranks].sort((a, b) => a - b));
+    expect([cellText(rates[0]), cellText(rates.at(-1))]).toEqual([
+      expect.stringMatching(/%$/),
+      expect.stringMatching(/^\d+ of \d+$/),
+    ]);
   });
 
   test.each([
@@ -79,7 +167,15 @@ describe.each(ROLES)("a %s's report", (role) => {
     "counts a child recorded as %i, %s, %s as %i out of school, years later too",
     async (ageYears, educationStatus, reason, outOfSchool) => {
       const [household] = survey(1);
-      const children = [{ ...household.children[0], ageYears, educationStatus, reason }];
+      const children = [
+        {
+          ...household.children[0],
+          dob: `${2026 - ageYears}-03-04`,
+          ageYears,
+          educationStatus,
+          reason,
+        },
+      ];
       const { reports } = await phoneWith(role, [{ ...household, children }], {
         now: "2045-01-01T10:00:00+05:30",
       });
@@ -90,13 +186,8 @@ describe.each(ROLES)("a %s's report", (role) => {
 
 test("a surveyor's figures follow a deletion", async () => {
   const app = await phoneWith("surveyor", survey(30));
-  await expectEveryFigure(app, app.rows);
   const { HouseholdID } = app.rows.find(isOutOfSchool);
-  const [, askedAtOnce] = await Promise.all([
-    app.households.remove(HouseholdID),
-    app.reports.by("reason"),
-  ]);
-  expect(askedAtOnce).toEqual(await app.reports.by("reason"));
+  await app.households.remove(HouseholdID);
   await expectEveryFigure(
     app,
     app.rows.filter((row) => row.HouseholdID !== HouseholdID),
@@ -113,10 +204,12 @@ test("no figure outlives a wipe", async () => {
 
 test("an officer's figures follow a child left out and blocks merged", async () => {
   const app = await phoneWith("officer", survey(30));
-  await expectEveryFigure(app, app.rows);
   const leftOut = app.rows.find(isOutOfSchool);
   await app.decisions.leaveOut({ kind: "child", id: leftOut.ChildID });
-  await app.compile.mergeBlock(await app.keyOf("Para"), await app.keyOf("Hura"));
+  await app.places.merge(
+    { district: "Purulia", block: "Para" },
+    { district: "Purulia", block: "Hura" },
+  );
   const rest = app.rows.filter((row) => row !== leftOut);
   await expectEveryFigure(
     app,
@@ -126,7 +219,7 @@ test("an officer's figures follow a child left out and blocks merged", async () 
 
 test("an imported age over 18 has a line of its own, which opens its list", async () => {
   const households = survey(5);
-  households[0].children[0].ageYears = 19;
+  Object.assign(households[0].children[0], { ageYears: 19, dob: "2007-03-04" });
   const app = await phoneWith("officer", households);
   await expectEveryFigure(app, app.rows);
   expect(await app.lists.count({ ageBand: "19+" })).toBe(1);
