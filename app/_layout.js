@@ -31,12 +31,14 @@ export default function RootLayout() {
   const start = useSession((session) => session.start);
   if (!isReady) return null;
   return (
-    <JobCover>
+    <>
       <StatusBar style="dark" />
-      {failure ? <FailureScreen code={failure.code} onRetry={start} /> : <Routes />}
+      <JobCover>
+        {failure ? <FailureScreen code={failure.code} onRetry={start} /> : <Routes />}
+      </JobCover>
       <DialogHost />
       <DatePickerHost />
-    </JobCover>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS, timestampOf } from "../src/utils/dates.js";
-import { setUpLogin, TEST_LOGINS } from "./logins.js";
+import { setUpLogin, TEST_LOGINS, TEST_PIN } from "./logins.js";
 import { sampleHouseholds } from "./sample/households.js";
 import { VILLAGES } from "./sample/names.js";
 import { PURULIA_FAMILIES } from "./sample/purulia.js";
@@ -14,7 +14,7 @@ const TEACHERS = [
   ["Papiya Sen", "YDFJOS"],
 ];
 
-async function demoSurveyor(services, households = 48) {
+async function demoSurveyor(services, households = 48, surveyNames = []) {
   const { clock } = services.device;
   await setUpLogin(services, TEST_LOGINS.surveyor);
   function vary(number, random) {
@@ -39,6 +39,10 @@ async function demoSurveyor(services, households = 48) {
     };
   }
   await storeHouseholds(services.db, sampleHouseholds({ households, vary }));
+  for (const surveyName of surveyNames) {
+    await services.surveys.start({ surveyName, currentPin: TEST_PIN });
+    await storeHouseholds(services.db, sampleHouseholds({ households, vary }));
+  }
 }
 
 /** A block's files as they really come: with a correction, a house visited twice and a few mishaps. */
@@ -109,4 +113,8 @@ async function demoOfficer(services) {
 }
 
 /** Each fills a fresh install with invented data. */
-export const DEMOS = { surveyor: demoSurveyor, officer: demoOfficer };
+export const DEMOS = {
+  surveyor: demoSurveyor,
+  officer: demoOfficer,
+  thirdSurvey: (services, households) => demoSurveyor(services, households, ["2028", "2029"]),
+};

@@ -9,6 +9,8 @@ import { bundleFaults, configFaults } from "./bundles/faults.js";
 
 const ROOT = path.dirname(import.meta.dirname);
 const PLATFORMS = ["android", "ios"];
+// React Native ships none for Linux on Arm.
+const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 const { resolve } = createRequire(import.meta.url);
 
 async function run(program, ...args) {
@@ -38,6 +40,7 @@ function readBundle(folder, platform) {
     assetMap.find(({ fileHashes }) => fileHashes.includes(path.basename(asset.path))).name;
   return {
     platform,
+    form: bundle.endsWith(".hbc") ? "Hermes bytecode" : "JavaScript",
     sources: readJson(folder, `${bundle}.map`).sources,
     fonts: assets.filter(({ ext }) => ["ttf", "otf"].includes(ext)).map(nameOf),
   };
@@ -51,15 +54,15 @@ try {
       "export",
       "--output-dir",
       folder,
-      "--no-bytecode",
+      ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
       "--no-minify",
       "--source-maps",
       "--dump-assetmap",
     ),
   ]);
   const bundles = PLATFORMS.map((platform) => readBundle(folder, platform));
-  for (const { platform, sources, fonts } of bundles) {
-    console.log(`${platform}: ${sources.length} modules, fonts ${fonts.join(", ")}`);
+  for (const { platform, form, sources, fonts } of bundles) {
+    console.log(`${platform}: ${sources.length} modules as ${form}, fonts ${fonts.join(", ")}`);
   }
   const faults = [
     ...configFaults(JSON.parse(config), permissionsOfLibraries()),

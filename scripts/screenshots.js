@@ -10,12 +10,13 @@ const IN_THE_DOCS = [
   "household",
   "child",
   "export",
-  "children",
   "report",
   "compile",
   "file-result",
   "changes",
-  "pairs",
+  "coverage",
+  "child-record",
+  "door",
 ];
 
 buildSite();

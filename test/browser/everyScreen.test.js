@@ -1,11 +1,9 @@
 import axe from "axe-core";
-import { startBrowser } from "../support/browser.js";
+import { browserForTests } from "../support/browserSuite.js";
 import { atSize, layoutFaults, SIZES, untilStill } from "../support/layout.js";
 import { TOURS } from "../support/tours.js";
 
-let browser;
-beforeAll(async () => (browser = await startBrowser()));
-afterAll(() => browser.close());
+const browser = browserForTests();
 
 async function seriousViolations(page) {
   if (!(await page.evaluate("Boolean(window.axe)"))) await page.evaluate(axe.source);
@@ -34,3 +32,55 @@ test.each(TOURS)(
   },
   600_000,
 );
+
+test.each([
+  [
+    "surveyor",
+    [
+      /not exported for 3 days/,
+      /^Out of school: /,
+      /^Enrolled: /,
+      /^Dropout: /,
+      /^Never enrolled: /,
+      /^Special needs: /,
+      /^Draft: /,
+      /^Completed: /,
+      /^Exported: /,
+      "New household",
+      "Report",
+    ],
+  ],
+  [
+    "officer",
+    [
+      /^Out of school: /,
+      /^All children: /,
+      /^Special needs: /,
+      /changed record/,
+      /removed by the sender/,
+      /counted twice/,
+      "Import files",
+      "Report",
+    ],
+  ],
+])("at 360 × 740 the %s sees what matters without scrolling", async (role, names) => {
+  const user = await browser.openDemo(role);
+  for (const name of names) await user.seeControl(name);
+  const isUncovered = (node) => {
+    const { left, width, bottom } = node.getBoundingClientRect();
+    return node.contains(document.elementFromPoint(left + width / 2, bottom - 2));
+  };
+  for (const name of names)
+    expect([name, await user.control(name).evaluate(isUncovered)]).toEqual([name, true]);
+});
+
+test("a grid scrolls sideways under its first column", async () => {
+  const user = await browser.openDemo("officer");
+  const grid = user.page.getByRole("group", { name: "Blocks" });
+  const leftOf = async (text) =>
+    Math.round((await grid.getByText(text, { exact: true }).boundingBox()).x);
+  const before = [await leftOf("Hura"), await leftOf("Rate")];
+  await grid.evaluate((node) => (node.scrollLeft = 120));
+  await user.page.evaluate(untilStill);
+  expect([await leftOf("Hura"), await leftOf("Rate")]).toEqual([before[0], before[1] - 120]);
+});

@@ -1,5 +1,5 @@
-import { expectEqual, expectFailure } from "./assertions.js";
 import { readFile, writeFile } from "../stand-ins/wholeFiles.js";
+import { expectEqual, expectFailure } from "./assertions.js";
 
 const KEY = "0123456789abcdef".repeat(4);
 const OTHER_KEY = "fedcba9876543210".repeat(4);
@@ -48,6 +48,13 @@ export const DATABASE_CHECKS = {
     await writer.close();
     const written = await readFile(files, `${folder}a.csv`);
     expectEqual([...written], [0xe0, 0xa4, 0xa6, 0xe0, 0xa4, 0xa6]);
+  },
+
+  async "it has JSONB, and ORDER BY inside an aggregate"({ open }) {
+    const sql = await open("a.db", KEY);
+    const query =
+      "SELECT json_group_array(jsonb(value) ->> 0 ORDER BY key DESC) AS firsts FROM json_each(?)";
+    expectEqual(await sql.all(query, ["[[1], [2]]"]), [{ firsts: "[2,1]" }]);
   },
 
   async "run reports what it changed"({ open }) {

@@ -143,7 +143,8 @@ test("on a full disk a mark is kept and tried again, and leaving briefly to free
   await fill(user, { ...MARK_NOBODY_HOME, OK: true });
   await user.see(/^Not saved yet/);
   await user.seeNo("✓ Saved");
-  await user.leaveApp(() => user.wait(2000).then(faults.clear));
+  await user.leaveApp(() => user.wait(2000));
+  faults.clear();
   await user.wait(5000);
   await user.seeControl("Nobody home: After 5");
   expect(await storedHouseholds(phone)).toMatchObject([

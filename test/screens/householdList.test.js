@@ -37,7 +37,7 @@ test("the list searches, filters and sorts", async () => {
   expect(await after("Households")).toEqual(["Asha", "Bimal", "Chhaya"]);
   expect(headsListed(user)).toEqual(["Chhaya", "Bimal", "Asha"]);
   expect(await after("Draft 1")).toEqual(["Chhaya"]);
-  const having = (kind) => ["Filters", "Children", kind];
+  const having = (kind) => ["Filters", "Kind of child", kind];
   expect(await after("All 3", ...having("Has dropout"))).toEqual(["Asha"]);
   expect(await after(/^Remove filter/, ...having("Has never enrolled"))).toEqual(["Bimal"]);
   expect(await after(/^Remove filter/, ...having("Has special needs"))).toEqual(["Chhaya"]);

@@ -38,7 +38,7 @@ async function playRound(world) {
 }
 
 /** With every clock right, each sender sends All records, and each officer accepts what is asked. */
-export async function sendEverything(world) {
+async function sendEverything(world) {
   for (const person of world.people) person.clockAhead = 0;
   for (const officer of [...world.blocks, world.district]) {
     await deliverLate(world, officer, 100);

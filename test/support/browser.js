@@ -12,7 +12,7 @@ const SURVEY_MORNING = "2027-01-08T11:40:00+05:30";
 /** Runs in the page, so that no test's child grows up. Playwright's own clock would also slow timers. */
 function startClockAt(shift) {
   const { now } = Date;
-  Date.now = () => now() + shift;
+  Date.now = () => now() + shift + (window.timePassed ?? 0);
 }
 
 /** Serves the built site and starts Chromium. Each phone that it opens has storage of its own. */
@@ -20,6 +20,7 @@ export async function startBrowser() {
   const server = http.createServer(sirv(SITE_FOLDER, { single: true })).listen(0, "localhost");
   await once(server, "listening");
   const browser = await launchChromium();
+  const phones = [];
 
   return {
     /** `problems` gathers console errors and requests that would leave this machine. */
@@ -50,7 +51,15 @@ export async function startBrowser() {
         },
       );
       await page.goto(path, { timeout: 180_000 });
+      phones.push({ context, problems });
       return { ...createBrowserUser(page), page, problems };
+    },
+
+    /** Closes every phone, and gives the problems of all. */
+    async closePhones() {
+      const open = phones.splice(0);
+      for (const { context } of open) await context.close();
+      return open.flatMap(({ problems }) => problems);
     },
 
     async close() {

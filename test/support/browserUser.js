@@ -6,7 +6,9 @@ const CONTROLS = ":is(button, [role=button], [role=radio], [role=checkbox], [rol
 
 /** A person at the app in Chromium, with the same verbs as `screenUser.js` so that both share `flows.js`. */
 export function createBrowserUser(page) {
-  const inView = (locator) => locator.filter({ visible: true });
+  // In a browser the other tabs stay drawn, under the open one.
+  const inView = (locator) =>
+    locator.filter({ visible: true }).and(page.locator(":not([aria-hidden=true] *)"));
   const labelled = (name, within = page) => within.getByLabel(name, { exact: true });
   // The last, since a sheet comes after the screen that it covers.
   const control = (name, within) =>
@@ -31,6 +33,8 @@ export function createBrowserUser(page) {
     control,
     input,
     tap,
+    tapFirst: (name) => press(inView(labelled(name)).first()),
+
     /** Taps within the group or the sheet of that name. */
     choose: (group, name) => press(control(name, labelled(group))),
     type: (label, text) => input(label).fill(text),

@@ -1,6 +1,9 @@
 import { EVERY_ROW } from "../../src/config/limits.js";
+import { compareBy } from "../../src/utils/compare.js";
 
 export const FORMATS_FOLDER = "test/fixtures/formats";
+
+const inIdOrder = (rows) => rows.toSorted(compareBy(({ ChildID }) => ChildID));
 
 /** All that a user can see of a phone that has been used in both roles. It leaves the phone an officer's. */
 export async function contentsOf(services, currentPin) {
@@ -26,7 +29,7 @@ export async function contentsOf(services, currentPin) {
   await become("officer");
   const officer = {
     files: await each(receivedFiles.list(), ({ seq }) => receivedFiles.get(seq)),
-    children: await lists.page(EVERY_ROW, {}),
+    children: inIdOrder(await lists.page(EVERY_ROW, {})),
     overview: await compile.overview(),
     changes: await decisions.questions(EVERY_ROW, { kind: "changed" }),
     decisions: await decisions.list(EVERY_ROW),
@@ -40,10 +43,16 @@ export function fromSchema4({ officer: { merges, leftOut, decidedPairs, ...offic
   const { gone: removed, leftOut: _count, ...overview } = officer.overview;
   const openIn = ({ fileName }) =>
     officer.changes.filter((change) => change.fileName === fileName).length;
+  // Of a household that came again, the time now moves on with no question.
+  const movedOn = (row) =>
+    leftOut.some(({ HouseholdID }) => HouseholdID === row.HouseholdID)
+      ? { ...row, SurveyedAt: "2027-01-04T11:20:05+05:30" }
+      : row;
   return {
     ...rest,
     officer: {
       ...officer,
+      children: inIdOrder(officer.children.map(movedOn)),
       overview: { ...overview, removed },
       files: officer.files.map((file) => ({ ...file, changed: openIn(file) })),
       changes: officer.changes.map(({ fileName, offered, held }) => ({
@@ -57,6 +66,7 @@ export function fromSchema4({ officer: { merges, leftOut, decidedPairs, ...offic
           row: { ChildID: droppedId },
         })),
         ...leftOut.map(({ id }) => ({ kind: "accept_removal", row: { ChildID: id } })),
+        { kind: "accept_change" },
         ...merges.map(({ block, countsAs }) => ({
           kind: "merge",
           from: { block },

@@ -73,3 +73,16 @@ describe.each(FORMATS)("what was stored with %s", (format) => {
     expect(XLSX.utils.sheet_to_json(Children, { raw: false, defval: "" })).toEqual(exportedRows);
   });
 });
+
+test.each(FORMATS.filter((format) => format !== "schema-4"))(
+  "the plan shared with %s reads whole",
+  async (format) => {
+    const { device, services } = await phoneOf("officer");
+    device.filePicker.willPick([
+      { name: "plan.xlsx", content: fs.readFileSync(`${FORMATS_FOLDER}/${format}/plan.xlsx`) },
+    ]);
+    const { prefixes: _everGiven, ...plan } = readJson(`${FORMATS_FOLDER}/${format}/contents.json`)
+      .officer.plan;
+    expect((await services.plans.read((await services.inbox.pick())[0])).plan).toEqual(plan);
+  },
+);

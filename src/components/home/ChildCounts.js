@@ -1,3 +1,4 @@
+import { YStack } from "@tamagui/stacks";
 import { STATUS_COUNTS } from "../../config/childLists.js";
 import { FEWEST_FOR_A_RATE } from "../../config/limits.js";
 import { useGo } from "../../hooks/useGo.js";
@@ -21,17 +22,27 @@ export function ChildCounts({ totals, scope }) {
   return (
     <CardFrame padding={12} gap={8}>
       <Wrap justifyContent="space-between" rowGap={0}>
-        <Tappable
-          label={`Out of school: ${formatCount(outOfSchool)}`}
-          style={LEAD}
-          onPress={open({ list: "out_of_school" })}
-        >
-          <Wrap alignItems="baseline" rowGap={0}>
-            <Text kind="lead">{formatCount(outOfSchool)}</Text>
-            <Text kind="name">out of school</Text>
-          </Wrap>
-          <Text kind="meta">{context}</Text>
-        </Tappable>
+        <YStack maxWidth="100%">
+          <Tappable
+            label={`Out of school: ${formatCount(outOfSchool)}`}
+            style={LEAD}
+            onPress={open({ list: "out_of_school" })}
+          >
+            {/* Reversed, so that its words stand in the order in which they are spoken. */}
+            <Wrap
+              flexDirection="row-reverse"
+              justifyContent="flex-end"
+              alignItems="baseline"
+              rowGap={0}
+            >
+              <Text kind="name">out of school</Text>
+              <Text kind="lead">{formatCount(outOfSchool)}</Text>
+            </Wrap>
+          </Tappable>
+          <Text kind="meta" pointerEvents="none">
+            {context}
+          </Text>
+        </YStack>
         <Tappable label={`All children: ${formatCount(children)}`} style={ASIDE} onPress={open({})}>
           <Text kind="heading">{formatCount(children)}</Text>
           <Text kind="meta">in all</Text>
@@ -55,7 +66,7 @@ export function ChildCounts({ totals, scope }) {
   );
 }
 
-const LEAD = { maxWidth: "100%" };
+const LEAD = { paddingVertical: 4, marginVertical: -4 };
 const ASIDE = {
   minWidth: TOUCH_SIZE,
   minHeight: TOUCH_SIZE,

@@ -38,7 +38,7 @@ export function useVillageFilter(village, onChange) {
 export function HouseholdFilters({ filter, openedOn, counts, onChange }) {
   const byVillage = useVillageFilter(filter.village, (village) => onChange({ village }));
   const byChildren = {
-    title: "Children",
+    title: "Kind of child",
     shown: filter.has.map((kind) => CHILD_KINDS[kind]).join(", "),
     getOptions: () => Object.entries(CHILD_KINDS).map(([code, label]) => ({ code, label })),
     onChoose: (option) =>

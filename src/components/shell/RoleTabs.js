@@ -11,7 +11,6 @@ import { Text } from "../ui/Text.js";
 import { SCREEN_OPTIONS } from "./PlainStack.js";
 
 const TAB = {
-  flex: 1,
   minHeight: 56,
   alignItems: "center",
   justifyContent: "center",
@@ -20,8 +19,10 @@ const TAB = {
 
 const Count = styled(View, {
   position: "absolute",
-  top: -2,
-  left: 34,
+  top: 4,
+  left: "50%",
+  marginLeft: 6,
+  pointerEvents: "none",
   minWidth: 18,
   paddingHorizontal: 4,
   borderRadius: "$round",
@@ -30,47 +31,53 @@ const Count = styled(View, {
 
 function Tab({ label, icon, count, isOpen, onPress }) {
   return (
-    <Tappable
-      label={label}
-      aria-current={isOpen}
-      accessibilityState={{ selected: isOpen }}
-      accessibilityHint={count > 0 ? `${count} waiting` : undefined}
-      style={TAB}
-      onPress={onPress}
-    >
-      <View
-        aria-hidden
-        width={56}
-        height={28}
-        alignItems="center"
-        justifyContent="center"
-        borderRadius="$round"
-        backgroundColor={isOpen ? "$blueTint" : "transparent"}
+    <View flex={1}>
+      <Tappable
+        label={label}
+        aria-current={isOpen}
+        accessibilityState={{ selected: isOpen }}
+        accessibilityHint={count > 0 ? `${count} waiting` : undefined}
+        style={TAB}
+        onPress={onPress}
       >
-        <Icon name={isOpen ? icon : `${icon}-outline`} size={22} hue={isOpen ? "blue" : "slate"} />
-        {count > 0 && (
-          <Count>
-            <Text
-              kind="tag"
-              color="$surface"
-              textAlign="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1}
-            >
-              {count > 9 ? "9+" : count}
-            </Text>
-          </Count>
-        )}
-      </View>
-      <Text
-        kind="tag"
-        hue={isOpen ? "blue" : undefined}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
-      >
-        {label}
-      </Text>
-    </Tappable>
+        <View
+          aria-hidden
+          width={56}
+          height={28}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="$round"
+          backgroundColor={isOpen ? "$blueTint" : "transparent"}
+        >
+          <Icon
+            name={isOpen ? icon : `${icon}-outline`}
+            size={22}
+            hue={isOpen ? "blue" : "slate"}
+          />
+        </View>
+        <Text
+          kind="tag"
+          hue={isOpen ? "blue" : undefined}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
+          {label}
+        </Text>
+      </Tappable>
+      {count > 0 && (
+        <Count aria-hidden>
+          <Text
+            kind="tag"
+            color="$surface"
+            textAlign="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+          >
+            {count > 9 ? "9+" : count}
+          </Text>
+        </Count>
+      )}
+    </View>
   );
 }
 

@@ -14,6 +14,7 @@ const Frame = styled(TamaguiButton.Frame, {
   pressStyle: PRESSED,
   minHeight: "$touch",
   minWidth: "$touch",
+  maxWidth: "100%",
   paddingHorizontal: 10,
   paddingVertical: 6,
   gap: 6,
@@ -23,7 +24,7 @@ const Frame = styled(TamaguiButton.Frame, {
   alignItems: "center",
   justifyContent: "center",
   variants: {
-    grow: { true: { flexGrow: 1, maxWidth: "100%" } },
+    grow: { true: { flexGrow: 1 } },
     kind: {
       primary: { backgroundColor: "$primary" },
       outline: { backgroundColor: "$surface", borderColor: "$primary" },

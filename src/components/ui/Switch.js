@@ -24,6 +24,8 @@ export const Switch = ({ label, note, value, onChange }) => (
     checked={value}
     onCheckedChange={useAction(onChange)}
     width="100%"
+    height="auto"
+    minHeight="$touch"
     padding={0}
     borderWidth={0}
     backgroundColor="transparent"

@@ -102,14 +102,14 @@ export const countFiles = (sql) =>
 export async function listSurveysReceived(sql) {
   const surveys = await sql.all(`
     SELECT seq, name, started_at AS startedAt, is_open AS isOpen,
-      (SELECT json_group_array((row_facts ->> 'firstSurveyed' + row_facts ->> 'lastSurveyed') / 2)
-        FROM imports WHERE survey = surveys.seq AND row_facts ->> 'firstSurveyed' IS NOT NULL) AS middles,
+      (SELECT json_group_array(time ORDER BY time) ->> (count(*) / 2) FROM (
+        SELECT (row_facts ->> 'firstSurveyed' + row_facts ->> 'lastSurveyed') / 2 AS time
+        FROM imports WHERE survey = surveys.seq AND time IS NOT NULL)) AS middle,
       (SELECT json_group_array(json_object('tag', about ->> 'tag', 'surveyId', about ->> 'surveyId'))
         FROM imports WHERE survey = surveys.seq AND about IS NOT NULL) AS workbooks
     FROM surveys ORDER BY seq`);
   return surveys.map((survey) => ({
     ...survey,
-    middles: JSON.parse(survey.middles),
     workbooks: JSON.parse(survey.workbooks),
   }));
 }

@@ -131,7 +131,9 @@ INSERT INTO versions (seq, survey, state, is_counted, ${CELLS})
 SELECT seq, 1, iif(is_held, 'counted', NULL), is_counted, ${CELLS} FROM imported_rows;
 CREATE INDEX versions_by_child ON versions (child_id, survey);
 CREATE INDEX versions_by_household ON versions (household_id, survey);
-CREATE INDEX versions_counted ON versions (is_counted, survey);
+-- A search or a table reads only this, a third of the rows' size. In order of seq, it grows at its end.
+  CREATE INDEX versions_counted ON versions (is_counted, survey, seq, name_key, place, status, age, reason, gender,
+    community, religion, mother_tongue, cwsn, disability_type, certificate, support, class, last_class);
 
 INSERT OR IGNORE INTO copies
 SELECT seq >> 32, seq, seq & 0xffffffff FROM imported_rows

@@ -39,14 +39,18 @@ const LEARNING_ELSEWHERE = REASONS.options
 export const OF_SCHOOL_AGE = `${AGE} BETWEEN ${SCHOOL_AGE} AND ${MAX_CHILD_AGE}`;
 export const OUT_OF_SCHOOL = `NOT ${hasStatus("enrolled")} AND ${OF_SCHOOL_AGE} AND reason NOT IN (${LEARNING_ELSEWHERE.join(", ")})`;
 
-/** Every figure that the app shows is one of these, over a source's rows or its tallies. */
-export const TOTALS = [
+const COUNTED = [
   ["children", "1"],
   ...EDUCATION_STATUSES.options.map(({ code, total }) => [total, hasStatus(code)]),
   [SPECIAL_NEEDS.total, HAS_SPECIAL_NEEDS],
   ["underSchoolAge", `${hasStatus("never_enrolled")} AND ${AGE} < ${SCHOOL_AGE}`],
   ["ofSchoolAge", OF_SCHOOL_AGE],
   ["outOfSchool", OUT_OF_SCHOOL],
-]
-  .map(([name, condition]) => `ifnull(sum(n) FILTER (WHERE ${condition}), 0) AS ${name}`)
-  .join(", ");
+];
+
+export const TOTAL_NAMES = COUNTED.map(([name]) => name);
+
+/** Every total that the app shows is one of these, over a source's rows or its tallies. */
+export const TOTALS = COUNTED.map(
+  ([name, condition]) => `ifnull(sum(n) FILTER (WHERE ${condition}), 0) AS ${name}`,
+).join(", ");

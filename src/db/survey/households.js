@@ -44,7 +44,7 @@ const FIELDS = fieldsSql([
 const nextSaveOrder = (sql) =>
   firstValue(sql, `SELECT ifnull(max(save_order), 0) + 1 FROM households WHERE ${IN_OPEN_SURVEY}`);
 
-export const householdKeys = ({ village, habitation, householdNo, headName }) => ({
+const householdKeys = ({ village, habitation, householdNo, headName }) => ({
   villageKey: foldName(village),
   headKey: foldName(headName),
   numberKey: numberKeyOf(householdNo),

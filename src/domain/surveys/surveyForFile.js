@@ -1,9 +1,7 @@
 import { SURVEY_GAP_DAYS } from "../../config/limits.js";
-import { compareBy, compareValues, lastBy } from "../../utils/compare.js";
+import { compareBy, lastBy } from "../../utils/compare.js";
 import { DAY_MS, daysBetween } from "../../utils/dates.js";
 import { sumBy } from "../../utils/sum.js";
-
-const middleOf = (values) => [...values].sort(compareValues)[Math.floor(values.length / 2)];
 
 /** Gathers the days of a file's rows, and gives the middle one. */
 export function createMiddleDay() {
@@ -21,9 +19,9 @@ export function createMiddleDay() {
 }
 
 /** A survey is dated by its files, and an empty one by its start. The first has none until it is used. */
-function daysAway({ middles, startedAt, isOpen }, day) {
-  const days = Math.abs(Date.parse(day) - (middleOf(middles) ?? Date.parse(startedAt))) / DAY_MS;
-  if (!Number.isNaN(days)) return days;
+function daysAway({ middle, startedAt, isOpen }, day) {
+  const days = Math.abs(Date.parse(day) - (middle ?? Date.parse(startedAt))) / DAY_MS;
+  if (!Number.isNaN(days)) return Math.round(days);
   return isOpen ? 0 : Infinity;
 }
 

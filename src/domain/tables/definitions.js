@@ -179,7 +179,7 @@ export const TABLES = [
 }));
 
 /** The further tables of the one-page summary. */
-export const SUMMARY_TABLES = [
+const SUMMARY_TABLES = [
   { code: "ageBands", rows: ["ageBand"], columns: RATE_COLUMNS },
   { code: "genders", rows: ["gender"], columns: RATE_COLUMNS },
 ];

@@ -5,7 +5,7 @@ import { removeImport } from "../../db/compile/undo.js";
 import { withinSurvey } from "../../db/surveys/surveys.js";
 import { newestFirst } from "../../formats/fileNames.js";
 import { createCheckpoint } from "../../utils/progress.js";
-import { storeFile } from "./storeFile.js";
+import { createSurveyCheck, storeFile } from "./storeFile.js";
 
 // A commit writes out most pages of the ID indexes, so small files share one.
 const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
@@ -45,7 +45,9 @@ export function createImportService({ device: { clock }, db, inbox }) {
   const storeTogether = (batch, stored, reportOf) =>
     db.write((sql) =>
       withinSurvey(sql, batch[0].survey, async () => {
-        for (const file of batch) stored.push(await storeFile(sql, file, clock, reportOf(file)));
+        const checkSurvey = await createSurveyCheck(sql);
+        for (const file of batch)
+          stored.push(await storeFile(sql, file, { clock, report: reportOf(file), checkSurvey }));
         const last = batch.at(-1);
         await afterRowsChanged(sql, {
           newFiles: stored.filter((_seq, at) => !batch[at].refusal),

@@ -7,11 +7,24 @@ import { createMiddleDay, surveyForFile } from "../../domain/surveys/surveyForFi
 import { localTime, timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
 
-/**
- * Stores one file in the open survey, and gives its `seq`. Unless the file has its `survey`, this
- * throws `other_survey` with the `route` where it belongs elsewhere or the officer must be asked.
- */
-export async function storeFile(sql, file, clock, report) {
+/** Gives the function that throws `other_survey`, with the `route`, for a file that belongs elsewhere or must be asked about. */
+export async function createSurveyCheck(sql) {
+  const surveys = await listSurveysReceived(sql);
+  const open = surveys.find(({ isOpen }) => isOpen);
+  return (file, { about, middleDay }) => {
+    const route = !file.survey && surveyForFile({ about, middleDay }, surveys);
+    if (route && (route.doubt || route.survey !== open)) {
+      throw Object.assign(new AppError("other_survey", "This file is of another survey."), {
+        route: { ...route, surveys, middleDay },
+      });
+    }
+    open.middle ??= middleDay && Date.parse(middleDay);
+    if (about) open.workbooks.push(about);
+  };
+}
+
+/** Stores one file in the open survey, and gives its `seq`. */
+export async function storeFile(sql, file, { clock, report, checkSurvey }) {
   const seq = await insertImport(sql, {
     fileName: file.name,
     pick: file.pick,
@@ -54,15 +67,7 @@ export async function storeFile(sql, file, clock, report) {
       ),
   });
 
-  if (!file.survey) {
-    const surveys = await listSurveysReceived(sql);
-    const middleDay = middle.result();
-    const route = surveyForFile({ about, middleDay }, surveys);
-    if (route.doubt || !route.survey.isOpen)
-      throw Object.assign(new AppError("other_survey", "This file is of another survey."), {
-        route: { ...route, surveys, middleDay },
-      });
-  }
+  checkSurvey(file, { about, middleDay: middle.result() });
   await finishImport(sql, seq, { ...counts, cutShort, about });
   return seq;
 }

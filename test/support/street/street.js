@@ -9,6 +9,7 @@ const SCHOOLS = [
   { "School name": "Sishu Niketan", "School type": "Private" },
 ];
 const [NAMES] = NAME_SETS;
+const DOOR_WITH = { grandmotherAsHead: 3, nephew: 5 };
 
 function educationOf(random, age) {
   const Reason = random.pick(["Family cannot afford it", "Does household work", "Long illness"]);
@@ -28,13 +29,13 @@ export function sampleStreet(seed = 1) {
   const random = createRandom(seed);
   return CHILDREN_AT_EACH_DOOR.map((childCount, door) => {
     const family = random.pick(NAMES.family);
-    const nameOf = (gender) => `${random.pick(NAMES[gender])} ${family}`;
+    const nameOf = (gender, surname = family) => `${random.pick(NAMES[gender])} ${surname}`;
     const [father, mother] = [nameOf("male"), nameOf("female")];
     const household = {
       "Village or ward": "Dubra",
       Habitation: "Majhi Tola",
       "Household number": String(21 + door),
-      "Head of household": father,
+      "Head of household": door === DOOR_WITH.grandmotherAsHead ? nameOf("female", "Devi") : father,
       "Number of members": String(childCount + random.between(2, 4)),
       Religion: random.pick(["Hindu", "Muslim"]),
       Community: random.pick(["OBC", "SC", "ST"]),
@@ -51,6 +52,14 @@ export function sampleStreet(seed = 1) {
         ...educationOf(random, age),
       };
     });
+    if (door === DOOR_WITH.nephew) {
+      Object.assign(children.at(-1), {
+        "Child's name": nameOf("male", "Rajwar"),
+        Gender: "Male",
+        "Mother's name": nameOf("female", "Rajwar"),
+        "Father's name": nameOf("male", "Rajwar"),
+      });
+    }
     return { household, children };
   });
 }

@@ -49,7 +49,7 @@ test.each([
   const { completed, profile, households, numbers } = await surveyor();
   const previous = await completed();
   await profile.chooseArea(area);
-  expect((await households.open("new", previous)).typed).toEqual(BLANK_HOUSEHOLD);
+  expect((await households.open("new", { after: previous })).typed).toEqual(BLANK_HOUSEHOLD);
   await completed();
   expect(await numbers({ group: "completed" })).toEqual(["12", "12"]);
 });
@@ -57,7 +57,7 @@ test.each([
 test("the next household carries the place and the next free number, and nothing else", async () => {
   const { completed, draft, households } = await surveyor();
   await draft({ householdNo: "13" });
-  expect((await households.open("new", await completed())).typed).toEqual({
+  expect((await households.open("new", { after: await completed() })).typed).toEqual({
     ...BLANK_HOUSEHOLD,
     village: "Dubra",
     habitation: "Majhi Tola",

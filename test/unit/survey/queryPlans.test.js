@@ -19,7 +19,7 @@ async function planOf(work) {
 test.each([
   ["Home", ({ householdList }) => householdList.overview()],
   ["the village filter", ({ householdList }) => householdList.villages()],
-  ["the next household", ({ households }, id) => households.open("new", id)],
+  ["the next household", ({ households }, id) => households.open("new", { after: id })],
   ["the number check", ({ households }) => households.numberClash("new", "12")],
   ["the household's chips", ({ db }) => db.read(householdSuggestions)],
   ["the child's chips", ({ db }) => db.read(childSuggestions)],
