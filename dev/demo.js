@@ -87,9 +87,8 @@ function blockFiles(householdsEach) {
 export async function importBlockFiles(services, householdsEach) {
   for (const { name, text } of blockFiles(householdsEach)) {
     const { uri } = await services.outbox.write(name, (append) => append(text));
-    await services.imports.addPicked([
-      { name, uri, size: await services.device.files.sizeOf(uri) },
-    ]);
+    const picked = [{ name, uri, size: await services.device.files.sizeOf(uri) }];
+    await services.imports.addPicked(picked, undefined, ({ surveys }) => surveys.at(-1).seq);
   }
 }
 

@@ -6,7 +6,6 @@ import { TOURS } from "../test/support/tours.js";
 const FOLDER = "docs/pictures";
 const IN_THE_DOCS = [
   "home",
-  "households",
   "household",
   "child",
   "export",

@@ -38,12 +38,10 @@ export function placeMerger(merges) {
     village,
   });
   const followVillage = mergeFollower(
-    merges
-      .filter(isOfVillages)
-      .map(({ from, into }) => ({
-        from: inMergedBlock(from),
-        into: inMergedBlock({ ...from, village: into.village }),
-      })),
+    merges.filter(isOfVillages).map(({ from, into }) => ({
+      from: inMergedBlock(from),
+      into: inMergedBlock({ ...from, village: into.village }),
+    })),
     villageIdOf,
   );
   return (place) => followVillage(inMergedBlock(place));

@@ -44,8 +44,8 @@ export function ChildCounts({ totals, scope }) {
           </Text>
         </YStack>
         <Tappable label={`All children: ${formatCount(children)}`} style={ASIDE} onPress={open({})}>
+          <Text kind="meta">All children</Text>
           <Text kind="heading">{formatCount(children)}</Text>
-          <Text kind="meta">in all</Text>
         </Tappable>
       </Wrap>
       <CountCells>
