@@ -34,8 +34,12 @@ function ReceivedRow({ file }) {
   const { role } = useProfile();
   const choose = useIncoming((incoming) => incoming.choose);
   const go = useGo();
-  if (file.refusal)
-    return <ListRow icon="alert" hue="red" title={file.name} lines={[file.refusal]} />;
+  const problem =
+    file.refusal ??
+    (file.kind === "survey" &&
+      file.namesChildren === false &&
+      "This is no survey file, plan or backup.");
+  if (problem) return <ListRow icon="alert" hue="red" title={file.name} lines={[problem]} />;
   const { label, icon, [role]: [action, route] = [] } = KINDS[file.kind];
   function open() {
     choose(file);

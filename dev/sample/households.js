@@ -20,12 +20,13 @@ const UNANSWERED = {
   receivingSupport: null,
 };
 
-function sampleReason(random, status, lastClass) {
+function sampleReason(random, status, age, lastClass) {
   if (random.chance(55)) return random.pick(COMMON_REASONS);
   const offered = REASONS.options.filter(
     ({ onlyFor = status, onlyUnderAge }) => onlyFor === status && !onlyUnderAge,
   );
   const { code } = random.pick(offered);
+  if (code === "marriage" && age < 15) return COMMON_REASONS[0];
   return code === COMPLETED_SCHOOL && lastClass < 12 ? "other_course" : code;
 }
 
@@ -34,7 +35,10 @@ function sampleEducation(random, age, village, leavingRisk) {
     return { educationStatus: "never_enrolled", reason: age < 3 ? "too_young" : "preschool" };
   }
   if (random.chance(5 * leavingRisk)) {
-    return { educationStatus: "never_enrolled", reason: sampleReason(random, "never_enrolled") };
+    return {
+      educationStatus: "never_enrolled",
+      reason: sampleReason(random, "never_enrolled", age),
+    };
   }
   if (age > 7 && random.chance(age * leavingRisk)) {
     const lastClass = random.between(1, age - 6);
@@ -43,7 +47,7 @@ function sampleEducation(random, age, village, leavingRisk) {
       educationStatus: "dropout",
       lastClass,
       leftYear,
-      reason: sampleReason(random, "dropout", lastClass),
+      reason: sampleReason(random, "dropout", age, lastClass),
     };
   }
   const currentClass = Math.min(12, Math.max(1, age - random.between(5, 6)));

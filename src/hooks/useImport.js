@@ -33,13 +33,10 @@ export function useImport() {
     const added = await run("Importing", (progress) =>
       imports.addPicked(picked, progress, askSurvey),
     );
-    if (added?.length === 1 && (await receivedFiles.get(added[0])))
-      show(ROUTES.fileResult, { seq: added[0] });
-    else
-      show(ROUTES.pickResults, {
-        from: (latest?.seq ?? 0) + 1,
-        picked: (added ?? picked).length,
-        ...(!added && { cancelled: "yes" }),
-      });
+    const from = (latest?.seq ?? 0) + 1;
+    const here = (await receivedFiles.list()).filter(({ seq }) => seq >= from).length;
+    const elsewhere = (added ?? picked).length - here;
+    if (added?.length === 1 && here === 1) show(ROUTES.fileResult, { seq: added[0] });
+    else show(ROUTES.pickResults, { from, elsewhere, ...(!added && { cancelled: "yes" }) });
   };
 }

@@ -1,7 +1,7 @@
 import { TEST_PIN } from "../../dev/logins.js";
 import { injectFaults } from "../stand-ins/faults.js";
 import { filesUnder } from "../support/fallible.js";
-import { enterPin } from "../support/flows.js";
+import { enterPin, tapAll } from "../support/flows.js";
 import { phoneOf } from "../support/phone.js";
 import { openApp, startApp } from "../support/screenUser.js";
 import { DROPOUT, fileOf, householdsLike, LOW_VISION, NEVER_ENROLLED } from "../support/seeded.js";
@@ -110,4 +110,12 @@ test("a file of another year is asked about before anything is stored", async ()
   await user.pickFiles("Import files", [nextYears]);
   await user.tap("Import into this survey");
   await user.seeDetails({ "Rows rejected": 0 });
+});
+
+test("a pick's results count its own files, though the Files tab was opened before", async () => {
+  const { user } = await withFileImported();
+  await tapAll(user, "Files", "Compile");
+  await user.pickFiles("Import files", [FILE, FILE]);
+  await user.see("0 children added from 2 files");
+  await user.seeNo(/another survey/);
 });

@@ -93,6 +93,7 @@ export async function playNextSurvey(world, weeks) {
   const successor = people.find(({ isSilent }) => isSilent);
 
   for (let done = 0; done < 5; done++) await surveySome(world, lateSender);
+  for (const household of lateSender.year.households) await markComplete(lateSender, household);
   const lateFile = await exportFile(world, lateSender, { format: "xlsx" });
   const firstYearsRows = await allAsCsv(teacher);
   const handedOver = shouldCount(world, block).filter((row) => row.village === village);

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
 import { FileRow, needsLook } from "../../../src/components/compile/FileRow.js";
 import { WaitingCard } from "../../../src/components/compile/WaitingCard.js";
 import { Notice } from "../../../src/components/ui/Notice.js";
@@ -39,7 +38,7 @@ function Summary({ files, elsewhere, isCancelled }) {
 }
 
 export default function PickResults() {
-  const { from, picked, cancelled } = useLocalSearchParams();
+  const { from, elsewhere, cancelled } = useLocalSearchParams();
   const query = withData(useRead(useServices().receivedFiles.list), (all) =>
     orderedFirst(
       all.filter(({ seq }) => seq >= from),
@@ -47,16 +46,15 @@ export default function PickResults() {
     ),
   );
   const files = query.data;
-  // Later undos are not cancelled files.
-  const [elsewhere, setElsewhere] = useState(null);
-  if (files && elsewhere === null) setElsewhere(Number(picked) - files.length);
   return (
     <Screen title="Import results" icon="documents" hue="teal">
       <VirtualList
         query={query}
         keyOf={({ seq }) => seq}
         header={
-          files && <Summary files={files} elsewhere={elsewhere} isCancelled={Boolean(cancelled)} />
+          files && (
+            <Summary files={files} elsewhere={Number(elsewhere)} isCancelled={Boolean(cancelled)} />
+          )
         }
         renderRow={(file) => <FileRow file={file} />}
       />

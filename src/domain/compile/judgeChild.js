@@ -7,12 +7,12 @@ function applyDecisions({ copies, decisions }) {
     version: firstCounted(copies),
     declined: [],
     removedAfter: null,
+    backAfter: 0,
     keptAfter: { removed: 0, missing: 0 },
   };
   for (const { kind, version, afterImport } of decisions) {
     if (kind === "accept_change") {
-      if (result.removedAfter !== null)
-        result.keptAfter = { removed: afterImport, missing: afterImport };
+      if (result.removedAfter !== null) result.backAfter = afterImport;
       Object.assign(result, { version, declined: [], removedAfter: null });
     }
     if (kind === "keep_old") result.declined.push(version);
@@ -23,14 +23,20 @@ function applyDecisions({ copies, decisions }) {
   return result;
 }
 
-function absenceQuestion(words, keptAfter) {
+function absenceQuestion(words, { keptAfter, backAfter }) {
+  const counting = words.filter(({ kind }) => kind === "counts");
+  // Nobody known never sends again, so such a file outweighs no word that came after it.
+  const isOutweighed = ({ file, lastFile }) =>
+    counting.some((other) => (other.file.tag ? file : lastFile).firstSeq <= backAfter);
   const unanswered = (wanted) =>
-    words.filter(({ kind, file }) => kind === wanted && file.firstSeq > keptAfter[kind]);
+    words.filter(
+      (word) =>
+        word.kind === wanted && word.file.firstSeq > keptAfter[wanted] && !isOutweighed(word),
+    );
   const removals = unanswered("removed");
   const word = removals.find(({ isSure }) => isSure) ?? removals[0] ?? unanswered("missing")[0];
   if (!word) return null;
-  const isDisputed = words.some(({ kind }) => kind === "counts");
-  const doubt = (isDisputed && "disputed") || (!word.isSure && "undated") || null;
+  const doubt = (counting.length > 0 && "disputed") || (!word.isSure && "undated") || null;
   return { kind: word.kind, file: word.file, doubt: word.kind === "missing" ? "guess" : doubt };
 }
 
@@ -41,7 +47,7 @@ function absenceQuestion(words, keptAfter) {
  */
 export function judgeChild(child, received) {
   const words = latestWords(child, received);
-  const { version, declined, removedAfter, keptAfter } = applyDecisions(child);
+  const { version, declined, removedAfter, ...answered } = applyDecisions(child);
   const isRemoved = removedAfter !== null;
 
   const stillSent = words.filter(({ kind }) => kind !== "removed").map(({ copy }) => copy);
@@ -54,7 +60,7 @@ export function judgeChild(child, received) {
       ...offered,
       doubt: null,
     };
-  const absence = !isRemoved && absenceQuestion(words, keptAfter);
+  const absence = !isRemoved && absenceQuestion(words, answered);
   const questions = absence && !absence.doubt ? [absence] : [change, absence].filter(Boolean);
 
   const isLeftOut =

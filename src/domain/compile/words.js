@@ -40,10 +40,17 @@ function latestWord(files, child) {
   const own = child.copies.filter(({ file }) => file.sender === files[0].sender);
   const last = lastBy(own, WITHIN_ONE_SENDER);
   // A sender who never had the child says nothing in a file from before anyone had.
-  const from = last?.file.rank ?? Math.min(...child.copies.map(({ file }) => file.rank));
+  const isAfterChild = (file) =>
+    last
+      ? file.rank > last.file.rank
+      : child.copies.some(
+          (copy) =>
+            file.rank > copy.file.rank &&
+            (!copy.file.hasWrongClock || child.removedIn.includes(file.seq)),
+        );
   let word = last && { kind: "counts", files: [last.file] };
   for (const file of files) {
-    const kind = file.rank > from && wordIn(file, child, last, word?.kind);
+    const kind = isAfterChild(file) && wordIn(file, child, last, word?.kind);
     if (kind) word = { kind, files: kind === word?.kind ? [...word.files, file] : [file] };
   }
   if (!word) return [];
@@ -54,6 +61,7 @@ function latestWord(files, child) {
       kind: word.kind,
       copy: last,
       file: lastBy(word.files, LAST_TO_COME_FIRST),
+      lastFile: word.files.at(-1),
       isSure: word.files.some(isSure),
     },
   ];
@@ -62,8 +70,8 @@ function latestWord(files, child) {
 const LAST_TO_COME_FIRST = compareBy(({ seq }) => -seq);
 
 /**
- * Each sender's latest word about a child: its `kind`, the `file` in which it first came, and the
- * sender's last `copy`. `filesBySender` has each sender's files, earliest first.
+ * Each sender's latest word about a child: its `kind`, the `file` in which it first came, the
+ * `lastFile` to say so, and the sender's last `copy`. `filesBySender` has each sender's files, earliest first.
  */
 export function latestWords(child, { filesBySeq, filesBySender }) {
   const files = [
@@ -71,5 +79,9 @@ export function latestWords(child, { filesBySeq, filesBySender }) {
     ...[...child.householdIn, ...child.removedIn].map((seq) => filesBySeq.get(seq)),
   ];
   const senders = [...new Set(files.map(({ sender }) => sender))];
-  return senders.flatMap((sender) => latestWord(filesBySender.get(sender), child));
+  const words = senders.flatMap((sender) => latestWord(filesBySender.get(sender), child));
+  // Nobody known can never take a removal back, so any later file that has the child does.
+  const isAnswered = ({ file }) =>
+    !file.tag && child.copies.some((copy) => copy.file.rank > file.rank);
+  return words.filter((word) => word.kind === "counts" || !isAnswered(word));
 }
