@@ -3,8 +3,10 @@ import { forgetDuplicateSearch } from "../../db/compile/possibleDuplicates.js";
 import { recount } from "../../db/compile/recount.js";
 import { removeImport } from "../../db/compile/undo.js";
 import { withinSurvey } from "../../db/surveys/surveys.js";
+import { countOfChildren } from "../../domain/wording.js";
 import { newestFirst } from "../../formats/fileNames.js";
 import { createCheckpoint } from "../../utils/progress.js";
+import { formatCount } from "../../utils/text.js";
 import { createSurveyCheck, storeFile } from "./storeFile.js";
 
 // A commit writes out most pages of the ID indexes, so small files share one.
@@ -12,6 +14,8 @@ const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
 
 const NOT_PLACED =
   "It seems to be of another survey, so it was not imported. Start a new survey in Settings, or import it again and choose one.";
+
+const recountText = (done, total) => `Comparing ${formatCount(done)} of ${countOfChildren(total)}`;
 
 /** The first of these files, and as many more of its survey as may share its commit. */
 function firstBatchOf(waiting) {
@@ -51,7 +55,7 @@ export function createImportService({ device: { clock }, db, inbox }) {
         const last = batch.at(-1);
         await afterRowsChanged(sql, {
           newFiles: stored.filter((_seq, at) => !batch[at].refusal),
-          checkpoint: () => reportOf(last)(last.size),
+          checkpoint: (...counts) => reportOf(last)(last.size, recountText(...counts)),
         });
         return stored;
       }),
@@ -87,8 +91,8 @@ export function createImportService({ device: { clock }, db, inbox }) {
       return {
         ...file,
         pick,
-        report: (bytesRead) =>
-          checkpoint(before + bytesRead, total, `File ${at + 1} of ${files.length}`),
+        report: (bytesRead, detail = `File ${at + 1} of ${files.length}`) =>
+          checkpoint(before + bytesRead, total, detail),
       };
     });
     const added = [];
@@ -128,7 +132,10 @@ export function createImportService({ device: { clock }, db, inbox }) {
         const checkpoint = createCheckpoint(clock, progress);
         await checkpoint(0);
         await removeImport(sql, seq, checkpoint);
-        await afterRowsChanged(sql, { isAfterUndo: true, checkpoint: () => checkpoint(1, 1) });
+        await afterRowsChanged(sql, {
+          isAfterUndo: true,
+          checkpoint: (...counts) => checkpoint(1, 1, recountText(...counts)),
+        });
       }),
   };
 }
