@@ -36,6 +36,8 @@ export const WORKSHEET_ROWS = 1_048_576;
 export const MAX_IMPORT_FILE_BYTES = 250 * MB;
 export const MAX_IMPORT_ROW_BYTES = 64 * KB;
 export const MAX_IMPORT_CELL_LENGTH = 1000;
+/** Far more than a household has, even in files pasted together. */
+export const MAX_ROWS_OF_ONE_ID = 200;
 export const MAX_UNPACKED_BYTES = 1024 * MB;
 export const MAX_ZIP_FILES = 2000;
 /** A workbook's shared texts are held in memory while it is read. This is twice a district's. */

@@ -69,12 +69,12 @@ export const refreshVersionKeys = (sql) =>
     },
   );
 
-const STORED = [...CELLS, "place", "name_key", "door_key", "school_key", "surveyor_key", "seq"];
+const GIVEN = [...CELLS, "seq", "place", "name_key", "door_key", "school_key", "surveyor_key"];
 
 // OR FAIL spares a journal for the statement, and the OFFSET has SQLite parse each row only once.
 const INSERT = `
-  INSERT OR FAIL INTO versions (survey, ${STORED})
-  SELECT ${OPEN_SURVEY}, ${STORED.map((_, at) => `json_extract(cells, '$[${at}]')`)}
+  INSERT OR FAIL INTO versions (survey, ${GIVEN})
+  SELECT ${OPEN_SURVEY}, ${GIVEN.map((_, at) => `json_extract(cells, '$[${at}]')`)}
   FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
 
 const KNOWN = `
@@ -101,15 +101,17 @@ async function findKnown(sql, childIds) {
   };
 }
 
-function sameVersion(versions, cells) {
-  const text = JSON.stringify(cells);
-  return versions.find((version) => (version.text ??= JSON.stringify(version.cells)) === text);
+const textOf = (row) => JSON.stringify(row.slice(0, LINE));
+
+function sameVersion(versions, row) {
+  const text = textOf(row);
+  return versions.find((version) => (version.text ??= textOf(version.row)) === text);
 }
 
 /**
  * Stores a piece of a file: a copy for each row, and a version for each that is spelt in a new way.
  * It marks the children who now have several versions or already had a history, and gives the
- * number who are new.
+ * number who are new. A new version's row is changed in place, to what `GIVEN` names.
  */
 export async function storeRows(sql, importSeq, rows) {
   const { known, lastSeq, withHistory } = await findKnown(
@@ -120,28 +122,23 @@ export async function storeRows(sql, importSeq, rows) {
   const added = [];
   const copies = rows.map((row) => {
     const id = row[AT.ChildID];
-    const cells = row.slice(0, LINE);
+    const line = row[LINE];
     const versions = known.get(id);
-    let version = versions && sameVersion(versions, cells);
+    let version = versions && sameVersion(versions, row);
     if (!version) {
-      version = { seq: lastSeq + added.length + 1, cells };
-      added.push(version);
+      version = { seq: lastSeq + added.push(row), row };
+      row[LINE] = version.seq;
       if (versions) {
         versions.push(version);
         withHistory.push(id);
       } else known.set(id, [version]);
     }
-    return [version.seq, row[LINE]];
+    return [version.seq, line];
   });
 
   if (added.length > 0) {
-    const keys = await keysOf(
-      sql,
-      added.map(({ cells }) => cells),
-    );
-    await sql.run(INSERT, [
-      JSON.stringify(added.map(({ cells, seq }, at) => cells.concat(keys[at], seq))),
-    ]);
+    (await keysOf(sql, added)).forEach((keys, at) => added[at].push(...keys));
+    await sql.run(INSERT, [JSON.stringify(added)]);
   }
   await sql.run(
     `INSERT OR IGNORE INTO copies SELECT ?, * FROM (${jsonRows("?", ["seq", "line"])})`,

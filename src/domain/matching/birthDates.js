@@ -16,8 +16,11 @@ export function birthGroups(children) {
   const byYear = groupBy(children, ({ dob }) => yearOf(dob));
   return Array.from(byDate, ([dob, sameDate]) => {
     const year = yearOf(dob);
-    return isFromAge(dob)
-      ? [year - 1, year, year + 1].flatMap((each) => byYear.get(each) ?? [])
-      : sameDate.concat(byDate.get(`${year + 1}-${dayOf(dob)}`) ?? []);
+    if (!isFromAge(dob)) return sameDate.concat(byDate.get(`${year + 1}-${dayOf(dob)}`) ?? []);
+    // A 1 January of the year before has a group that already spans both years.
+    const years = byDate.has(`${year - 1}-${dayOf(dob)}`)
+      ? [year, year + 1]
+      : [year - 1, year, year + 1];
+    return years.flatMap((each) => byYear.get(each) ?? []);
   }).filter((group) => group.length > 1);
 }

@@ -1,9 +1,11 @@
+import { MAX_ROWS_OF_ONE_ID } from "../../config/limits.js";
 import { importedAge } from "../../domain/age.js";
 import { AT, COLUMNS } from "../../domain/columns.js";
 import { countOf, toAsciiDigits } from "../../utils/text.js";
 import { cellReadersWith, readId } from "./cellReaders.js";
 import { typedText } from "./cellText.js";
 import { createDateReaders } from "./dateCells.js";
+import { refuse } from "./refusals.js";
 import { COLUMN_REJECTIONS, REJECTIONS } from "./rejections.js";
 
 const WIDTH = COLUMNS.length;
@@ -38,6 +40,18 @@ function readChangedCells(cells, cellsAbove, readers, values) {
   for (let index = WIDTH - 1; index >= 0; index--) {
     const cell = cells[index];
     if (cell !== cellsAbove[index]) values[index] = readers[index](cell);
+  }
+}
+
+/** An ID that was filled down its column would make one household or child of them all. */
+function refuseFilledDownIds(rows) {
+  for (const column of ["HouseholdID", "ChildID"]) {
+    const at = AT[column];
+    for (let last = MAX_ROWS_OF_ONE_ID; last < rows.length; last += MAX_ROWS_OF_ONE_ID / 4) {
+      const above = rows.slice(last - MAX_ROWS_OF_ONE_ID, last);
+      if (above.every((row) => row[at] === rows[last][at]))
+        throw refuse.repeatedId(column, rows[last][WIDTH]);
+    }
   }
 }
 
@@ -83,5 +97,6 @@ export function checkRows(records, { today, fileDate, utcOffsetMinutes, order })
   }
 
   records.forEach(check);
+  refuseFilledDownIds(rows);
   return { rows, rejected };
 }

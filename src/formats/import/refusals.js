@@ -2,6 +2,7 @@ import {
   MAX_IMPORT_CELL_LENGTH,
   MAX_IMPORT_FILE_BYTES,
   MAX_IMPORT_ROW_BYTES,
+  MAX_ROWS_OF_ONE_ID,
   MAX_UNPACKED_BYTES,
   MAX_ZIP_FILES,
 } from "../../config/limits.js";
@@ -69,6 +70,8 @@ export const refuse = {
     refusal(`Line ${line} is a child's row, with no header starting "${firstName}" above it.`),
   unclosedQuote: (line) =>
     refusal(`A quote (") in the row on line ${line} is not closed, so rows cannot be told apart.`),
+  repeatedId: (column, line) =>
+    refusal(`Over ${MAX_ROWS_OF_ONE_ID} rows, up to line ${line}, have the same ${column}.`),
   fileTooLarge: () =>
     refusal(`This file is over the limit of ${formatBytes(MAX_IMPORT_FILE_BYTES)}.`, ASK_FOR_LESS),
   rowTooLong: (line, hasOpenQuote) =>

@@ -58,7 +58,11 @@ export async function read(content, options) {
 
 /** A file with one row for each cell of a column: what each was read as, or `{ reason }`. */
 export async function readColumn(name, cells, { others, ...options } = {}) {
-  const file = csvOf(cells.map((cell) => rowWith({ Age: "", ...others, [name]: cell })));
+  const file = csvOf(
+    cells.map((cell, at) =>
+      rowWith({ HouseholdID: `a${at}`, ChildID: `c${at}`, Age: "", ...others, [name]: cell }),
+    ),
+  );
   const { rows, lines, rejected } = await read(file, options);
   return [
     ...rows.map((row, index) => [lines[index], row[AT[name]]]),

@@ -1,7 +1,16 @@
 import { csvOf } from "../../../../dev/sample/rows.js";
 import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_BYTES } from "../../../../src/config/limits.js";
 import { AT, HEADER } from "../../../../src/domain/columns.js";
-import { fileOf, HEADER_LINE, lineOf, read, refusedFor, rowWith, wholly } from "./reading.js";
+import {
+  fileOf,
+  HEADER_LINE,
+  lineOf,
+  read,
+  refusedFor,
+  rowWith,
+  sampleRows,
+  wholly,
+} from "./reading.js";
 
 const ROW = rowWith({ HeadName: "Tapan Das", ChildName: "Rupa Das", Reason: "" });
 const ROW_LINE = lineOf(ROW);
@@ -110,6 +119,16 @@ describe("limits", () => {
     const { rows } = await read(csvOf([rowWith({ School: `'${"=".repeat(1000)}` })]));
     expect(rows[0][AT.School]).toHaveLength(1000);
   });
+
+  test.each(["HouseholdID", "ChildID"])(
+    "a %s that was filled down its column is refused",
+    async (column) => {
+      const filledDown = (count) =>
+        read(csvOf(sampleRows(count).map((row) => row.with(AT[column], "1"))));
+      expect((await filledDown(200)).rows).toHaveLength(200);
+      expect(await filledDown(201)).toEqual(refusedFor(`line 202, have the same ${column}`));
+    },
+  );
 
   test("a row of many lines counts as one", async () => {
     const tall = HEADER.map(() => `${"क".repeat(99)}\n`.repeat(9));
