@@ -18,7 +18,10 @@ async function replaceStored(start, households) {
 
 async function run(call, fault) {
   const device = await createBrowserDevice();
-  if (call) injectFaults(device).failAlways(call, fault);
+  if (call) {
+    window.faults = injectFaults(device);
+    window.faults.failAlways(call, fault);
+  }
   registerRootComponent(() => (
     <Desk>
       <App device={device} />

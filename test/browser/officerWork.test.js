@@ -1,6 +1,9 @@
 import fs from "node:fs";
+import { sampleHouseholds } from "../../dev/sample/households.js";
 import { browserForTests } from "../support/browserSuite.js";
 import { fill, tapAll } from "../support/flows.js";
+import { untilStill } from "../support/layout.js";
+import { fileOf } from "../support/seeded.js";
 
 const { newUser, openDemo } = browserForTests();
 const countOn = async (user) =>
@@ -83,4 +86,36 @@ test("a plan is edited, deleted and started from the files, and a village is mer
     "Fewest households first",
   );
   await user.see("9 villages");
+});
+
+test("a child and a household are left out, all changes are kept old, and a refused file is taken off the list", async () => {
+  const user = await openDemo("officer");
+  await tapAll(user, /changed record/, "Keep all old", "Keep all old", "Back", /^Dropout: /);
+  for (const kind of ["child", "household"]) {
+    await user.tapFirst(/ years, /);
+    await tapAll(user, `Leave out this ${kind}`, "Leave out");
+    await user.seeControl("Filters").then(() => user.page.evaluate(untilStill));
+  }
+  await tapAll(user, "Back", "Decisions");
+  for (const decision of [/^Child left out/, /^Household left out/, /^Old record kept/])
+    await user.see(decision);
+
+  await user.tap("Back");
+  await user.pickFiles("Import files", [{ name: "scan.pdf", content: "%PDF-1.7" }]);
+  await tapAll(user, "Remove from list", "Files");
+  await user.see("6 files");
+});
+
+test("a large import is cancelled and made again, and is searched for pairs only when asked", async () => {
+  const user = await newUser({ role: "Compiling officer", area: { District: "Purulia" } });
+  user.page.setDefaultTimeout(150_000);
+  const file = fileOf([...sampleHouseholds({ children: 50_001 })]);
+  await user.pickFiles("Import files", [file]);
+  await user.control("Cancel").dispatchEvent("click");
+  await user.see(/^Cancelled, with 1 file not imported/);
+  await user.tap("Back");
+  await user.pickFiles("Import files", [file]);
+  await user.see("50,001");
+  await tapAll(user, "Back", "Search for children counted twice", "Search now");
+  await user.see(/^(No likely pairs|They are different children)$/);
 });

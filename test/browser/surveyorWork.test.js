@@ -75,3 +75,30 @@ test("a plan's villages are picked from Settings, picked again and removed, and 
   await user.see("Namaste");
   await user.seeNo("Your villages");
 });
+
+test("a birth date is picked or given as an age, and a child and a mark are taken away again", async () => {
+  await tapAll(user, "1 house to visit again", /Nobody home$/, /^Nobody home: /, "Remove the mark");
+  await user.seeControl("Nobody home, refused, no children?");
+  await tapAll(user, "Add child", "Pick from a calendar");
+  await user.page.locator("input[type=date]").fill("2016-02-29");
+  await user.page.getByRole("button", { name: "OK" }).tap();
+  await user.see("Age: 10 years");
+  await fill(user, { "Date not known": true, "Age in years": "8", "Use this age": true });
+  await user.see("Age: 8 years");
+  await tapAll(user, "Back", "Discard No name yet", "Discard");
+  await user.seeNo("Unfinished");
+
+  const count = Number(
+    (await user.page.getByText(/^Children \(\d\)$/).textContent()).replace(/\D/g, ""),
+  );
+  await tapAll(user, /ale · \d+ year/, "Delete child", "Delete");
+  await user.see(`Children (${count - 1})`);
+});
+
+test("a typed block is met with the listed one that it is like", async () => {
+  await tapAll(user, /Change area$/, /^Block: /, "Not listed? Type it");
+  await fill(user, { "Block name": "Para Block", "Use this name": true });
+  await user.see("Did you mean Para?");
+  await tapAll(user, "Use Para", "Save area", "Change area");
+  await user.see("Para block, Purulia district");
+});

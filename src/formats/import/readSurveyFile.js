@@ -4,7 +4,7 @@ import { readRecords } from "./readRecords.js";
 import { DATE_DOUBTS } from "./rejections.js";
 
 // Smaller pieces take less memory, and more database calls.
-const PIECE_BYTES = 256 * 1024;
+const PIECE_BYTES = 180 * 1024;
 const DOUBTS = new Set(Object.values(DATE_DOUBTS));
 
 /** Checks the records that `read(onRecords, isLookingAhead)` hands over, from a CSV or a workbook alike. */
