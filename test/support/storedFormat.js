@@ -40,7 +40,7 @@ export async function contentsOf(services, currentPin) {
 
 /** The contents that schema 4 noted, in the shape that `contentsOf` now gives. */
 export function fromSchema4({ officer: { merges, leftOut, decidedPairs, ...officer }, ...rest }) {
-  const { gone: removed, leftOut: _count, ...overview } = officer.overview;
+  const { gone: removed, leftOut: _count, cutShort: _nowByFile, ...overview } = officer.overview;
   const openIn = ({ fileName }) =>
     officer.changes.filter((change) => change.fileName === fileName).length;
   // Of a household that came again, the time now moves on with no question.
