@@ -27,13 +27,13 @@ const DELETE_SPENT_DECISIONS = `
     ELSE import_seq IS $import OR ${lacks("child_id = subject")} OR ${lacks("child_id = ifnull(other, subject)")} END`;
 
 /** A delete that overfills the page cache writes the same index pages out over and over. */
-async function withoutIdIndexes(sql, work) {
+async function withoutIdIndexes(sql, work, pause) {
   const indexes = await sql.all(
     "SELECT name, sql AS definition FROM sqlite_schema WHERE name IN ('versions_by_child', 'versions_by_household')",
   );
   for (const { name } of indexes) await sql.exec(`DROP INDEX ${name}`);
   await work();
-  for (const { definition } of indexes) await sql.exec(definition);
+  for (const { definition } of indexes) await sql.exec(definition).then(pause);
 }
 
 /** Deletes the file's copies, and the versions that no other file holds. */
@@ -63,9 +63,13 @@ export async function removeImport(sql, $import, checkpoint) {
   const file = received.filesBySeq.get($import);
   if (file) {
     await markBeforeUndo(sql, file, received);
+    await checkpoint(0);
     await sql.run(HAND_ON_ACCEPTED, { $import });
+    await checkpoint(0);
     const work = () => deleteRows(sql, file, checkpoint);
-    await (file.accepted > MOST_DELETED_WITH_INDEXES ? withoutIdIndexes(sql, work) : work());
+    await (file.accepted > MOST_DELETED_WITH_INDEXES
+      ? withoutIdIndexes(sql, work, () => checkpoint(1, 1))
+      : work());
     await removeExtras(sql, $import);
     await sql.run(DELETE_SPENT_DECISIONS, { $import });
     for (const table of ["questions", "withdrawals"])

@@ -170,7 +170,11 @@ SELECT 1, iif(dropped_child IS NULL, 'different_children', 'same_child'),
 FROM (
   SELECT *, (dropped_child IS NOT child_b)
     <> EXISTS (SELECT 1 FROM imported_rows WHERE child_id = dropped_child AND is_counted) AS drops_a
-  FROM pair_verdicts ORDER BY rowid)`;
+  FROM pair_verdicts ORDER BY rowid);
+
+-- A record dropped for two others would now make those two one child. That is asked afresh.
+DELETE FROM decisions WHERE kind = 'same_child'
+  AND seq NOT IN (SELECT min(seq) FROM decisions WHERE kind = 'same_child' GROUP BY subject)`;
 
 const REPLACED = `imported_rows repeated_rows latest_visits unsettled_households unsettled_rows
   old_decisions block_merges block_spellings likely_pairs pair_search pair_verdicts row_tallies`;
