@@ -20,17 +20,56 @@ export const xmlText = (text) =>
 /** Some programs put a namespace's prefix before every name. */
 export const localName = (name) => name.slice(name.indexOf(":") + 1);
 
+function createParser(handlers) {
+  const parser = new Parser().on("error", () => {
+    throw refuse.damagedZip();
+  });
+  for (const [event, handler] of Object.entries(handlers)) parser.on(event, handler);
+  return parser;
+}
+
+/**
+ * Most rows and texts are spelt in one plain way, which a pattern reads several times faster than
+ * saxen. So after each `closing` tag, `read(xml, at)` takes what it can and gives where it stopped.
+ */
+function createParserWithShortcut(handlers, { closing, read }) {
+  let hasClosed;
+  const parser = createParser({
+    ...handlers,
+    closeTag(name) {
+      hasClosed = true;
+      handlers.closeTag(name);
+    },
+  });
+
+  function write(xml) {
+    let at = 0;
+    for (let end; (end = xml.indexOf(closing, at)) >= 0; at = read(xml, at)) {
+      parser.write(xml.slice(at, end));
+      hasClosed = false;
+      parser.write(closing);
+      at = end + closing.length;
+      // Inside a comment, the same letters close nothing.
+      if (!hasClosed) break;
+    }
+    parser.write(xml.slice(at));
+  }
+
+  return { write, end: () => parser.end() };
+}
+
 /**
  * Parses a part of a workbook with saxen's `handlers`. After each piece it awaits
  * `afterPiece(bytesRead)`, which gives whether the piece ended a row or a text. A long run that
  * ends none is refused with `tooLong()`, so that nothing can swell in memory.
  */
-export async function readXml(file, entry, { handlers, afterPiece, tooLong = refuse.damagedZip }) {
+export async function readXml(
+  file,
+  entry,
+  { handlers, shortcut, afterPiece, tooLong = refuse.damagedZip },
+) {
   const decoder = new TextDecoder();
-  const parser = new Parser().on("error", () => {
-    throw refuse.damagedZip();
-  });
-  for (const [event, handler] of Object.entries(handlers)) parser.on(event, handler);
+  const parser = shortcut ? createParserWithShortcut(handlers, shortcut) : createParser(handlers);
   let [bytesRead, run] = [0, 0];
   await readEntry(file, entry, async (bytes) => {
     parser.write(decoder.decode(bytes, { stream: true }));

@@ -1,9 +1,10 @@
 import { MAX_IMPORT_ROW_BYTES, MAX_SHARED_TEXT } from "../../config/limits.js";
 import { refuse } from "../import/refusals.js";
 import { readXml } from "./readXml.js";
-import { createTextGatherer } from "./textGatherer.js";
+import { createTextGatherer, PLAIN_TEXT } from "./textGatherer.js";
 
 const BLOCK = 1024;
+const PLAIN_ITEM = new RegExp(`<si><t(?: xml:space="preserve")?>${PLAIN_TEXT}</t></si>`, "y");
 
 /** Gives the text at each index. Texts are joined in blocks, which takes a third of the memory. */
 export async function readSharedStrings(file, entry, pause) {
@@ -19,17 +20,23 @@ export async function readSharedStrings(file, entry, pause) {
     });
   }
 
-  const { handlers, take } = createTextGatherer({
-    onClose(tag) {
-      if (tag !== "si") return;
-      // Longer than any cell may be, so a row that uses it is still refused.
-      const text = take().slice(0, MAX_IMPORT_ROW_BYTES);
-      total.length += text.length;
-      if (++total.count > MAX_SHARED_TEXT.count || total.length > MAX_SHARED_TEXT.length)
-        throw refuse.tooMuchText();
-      if (texts.push(text) === BLOCK) closeBlock();
-    },
-  });
+  function add(whole) {
+    // Longer than any cell may be, so a row that uses it is still refused.
+    const text = whole.slice(0, MAX_IMPORT_ROW_BYTES);
+    total.length += text.length;
+    if (++total.count > MAX_SHARED_TEXT.count || total.length > MAX_SHARED_TEXT.length)
+      throw refuse.tooMuchText();
+    if (texts.push(text) === BLOCK) closeBlock();
+  }
+
+  function readPlainItems(xml, at) {
+    PLAIN_ITEM.lastIndex = at;
+    for (let item; (item = PLAIN_ITEM.exec(xml)); at = PLAIN_ITEM.lastIndex) add(item[1]);
+    return at;
+  }
+
+  const { handlers, take } = createTextGatherer({ onClose: (tag) => tag === "si" && add(take()) });
+  const shortcut = { closing: "</si>", read: readPlainItems };
 
   async function afterPiece() {
     await pause?.();
@@ -38,7 +45,8 @@ export async function readSharedStrings(file, entry, pause) {
     return hasEndedAny;
   }
 
-  if (entry) await readXml(file, entry, { handlers, afterPiece, tooLong: refuse.cellTooLong });
+  if (entry)
+    await readXml(file, entry, { handlers, shortcut, afterPiece, tooLong: refuse.cellTooLong });
   closeBlock();
 
   return (index) => {

@@ -1,6 +1,9 @@
 import { unescapeFromSheet } from "./escapes.js";
 import { localName, xmlText } from "./readXml.js";
 
+/** A pattern that captures a text with nothing in it to decode or unescape. */
+export const PLAIN_TEXT = "([^<&_\\r]*)";
+
 /**
  * Gathers the text of one cell or shared string: its value, or its runs of rich text without their
  * phonetic notes. `onOpen` and `onClose` hear every other element.

@@ -24,8 +24,7 @@ export function fileOf(content) {
     size: bytes.length,
     opened: 0,
     closed: 0,
-    async open() {
-      let position = 0;
+    async open(position = 0) {
       file.opened++;
       return {
         read: async (maxBytes) => bytes.subarray(position, (position += maxBytes)),
