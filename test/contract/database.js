@@ -64,6 +64,32 @@ export const DATABASE_CHECKS = {
     expectEqual((await sql.run("DELETE FROM people WHERE id = ?", [9])).changes, 0);
   },
 
+  async "a statement runs again after other values, a failure, a new schema and many others"({
+    open,
+  }) {
+    const sql = await openFilled(open);
+    const add = (id) => sql.run("INSERT INTO people(id) VALUES (?)", [id]);
+    const find = (id) => sql.all("SELECT * FROM people WHERE id = ?", [id]);
+    await expectFailure(add(1));
+    await add(2);
+    expectEqual(await Promise.all([find(1), find(2)]), [
+      [{ id: 1, name: NAME }],
+      [{ id: 2, name: null }],
+    ]);
+    await sql.exec("ALTER TABLE people DROP COLUMN name");
+    expectEqual(await find(2), [{ id: 2 }]);
+    for (let other = 0; other < 40; other++) await sql.all(`SELECT ${other}`);
+    expectEqual(await find(1), [{ id: 1 }]);
+  },
+
+  async "an insert can return its rows, and a savepoint takes back only its own"({ open }) {
+    const sql = await openFilled(open);
+    await sql.exec("BEGIN");
+    expectEqual(await sql.all("INSERT INTO people(name) VALUES ('a') RETURNING id"), [{ id: 2 }]);
+    await sql.exec("SAVEPOINT part; DELETE FROM people; ROLLBACK TO part; COMMIT");
+    expectEqual(await sql.all("SELECT id FROM people"), [{ id: 1 }, { id: 2 }]);
+  },
+
   async "a commit outlives its connection, and an open transaction does not"({ open }) {
     const sql = await openFilled(open);
     expectEqual(await sql.isInTransaction(), false);

@@ -1,28 +1,12 @@
 import { rankFiles } from "../../domain/compile/files.js";
+import { createRowFacts } from "../../domain/compile/rowFacts.js";
 import { groupBy } from "../../utils/groupBy.js";
 import { IN_OPEN_SURVEY, insertInSurvey } from "../core/openSurvey.js";
-import { fieldsSql, firstValue, jsonRows, listed, updateRecords } from "../core/sql.js";
+import { fieldsSql, firstColumn, firstValue, jsonRows, updateRecords } from "../core/sql.js";
 import { versionsIn } from "./marks.js";
+import { forEachStoredPage } from "./versions.js";
 
-const NO_ROWS = { rowTags: [], surveyors: [], blocks: [], firstSurveyed: null, lastSurveyed: null };
-
-/** Notes what a file's rows say about the file, for the rules of src/domain/compile/files.js. */
-export const noteRowFacts = (sql, $import) =>
-  sql.run(
-    `UPDATE imports SET row_facts = (
-      SELECT json_object(
-        'rowTags', json(tags), 'surveyors', json(surveyors), 'zone', zone,
-        'firstSurveyed', earliest * 1000, 'lastSurveyed', latest * 1000,
-        'blocks', json((SELECT json_group_array(json_object('district', district, 'block', block))
-          FROM (SELECT DISTINCT district, block FROM places WHERE seq IN ${listed("place_seqs")}))))
-      FROM (
-        SELECT json_group_array(DISTINCT device_tag) AS tags, json_group_array(DISTINCT surveyor_name) AS surveyors,
-          json_group_array(DISTINCT place) AS place_seqs, substr(max(surveyed_at), 20) AS zone,
-          min(unixepoch(surveyed_at)) AS earliest, max(unixepoch(surveyed_at)) AS latest
-        FROM ${versionsIn("$import")}))
-    WHERE seq = $import`,
-    { $import },
-  );
+const NO_ROWS = createRowFacts().result();
 
 const FIELDS = fieldsSql([
   "seq",
@@ -88,11 +72,19 @@ export const nextPick = (sql) => firstValue(sql, "SELECT ifnull(max(pick), 0) + 
 export const insertImport = async (sql, file) =>
   (await insertInSurvey(sql, "imports", file)).lastInsertRowId;
 
-export async function finishImport(sql, seq, { about, ...counts }) {
-  await updateRecords(sql, "imports", [
-    { seq, ...counts, about: about ? JSON.stringify(about) : null },
+export const finishImport = (sql, seq, { about, rowFacts, ...counts }) =>
+  updateRecords(sql, "imports", [
+    { seq, ...counts, about: about && JSON.stringify(about), rowFacts: JSON.stringify(rowFacts) },
   ]);
-  await noteRowFacts(sql, seq);
+
+/** For the files that schema 4 stored without them. */
+export async function addMissingRowFacts(sql) {
+  const lacking = `SELECT seq FROM imports WHERE ${IN_OPEN_SURVEY} AND row_facts IS NULL`;
+  for (const seq of await firstColumn(sql, lacking)) {
+    const facts = createRowFacts();
+    await forEachStoredPage(sql, versionsIn(seq), (rows) => rows.forEach(facts.add));
+    await updateRecords(sql, "imports", [{ seq, rowFacts: JSON.stringify(facts.result()) }]);
+  }
 }
 
 export const countFiles = (sql) =>

@@ -36,7 +36,7 @@ export const IS_IN_ANOTHER =
 const UNEVEN_HOUSEHOLDS = `
   SELECT child_id FROM (
     SELECT * FROM ${ITS_HOUSEHOLDS} own WHERE (
-      SELECT NOT min(${IS_IN_IT}) OR count(DISTINCT ${IS_IN_ANOTHER}) > 1
+      SELECT NOT min(${IS_IN_IT}) OR sum(${IS_IN_ANOTHER}) NOT IN (0, count(*))
       FROM versions WHERE household_id = own.household_id AND survey = own.survey))
   CROSS JOIN versions USING (household_id, survey)`;
 

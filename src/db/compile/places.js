@@ -1,20 +1,22 @@
 import { resolvePlaces } from "../../domain/places.js";
 import { IN_OPEN_SURVEY, OPEN_SURVEY } from "../core/openSurvey.js";
-import { firstColumn, firstJson, jsonRows, updateRecords } from "../core/sql.js";
+import { firstJson, jsonRows, updateRecords } from "../core/sql.js";
 
 const NAMES = ["district", "block", "village"];
 
-/** Gives the `seq` of each `[district, block, village]`, storing those that are new. */
+/** Gives the `seq` of each of `spellings`, the JSON of `[district, block, village]`. New ones are stored. */
 export async function storePlaces(sql, spellings) {
-  const params = [JSON.stringify(spellings)];
-  await sql.run(
-    `INSERT OR IGNORE INTO places (survey, ${NAMES}) SELECT ${OPEN_SURVEY}, * FROM (${jsonRows("?", NAMES)})`,
-    params,
+  const places = await sql.all(
+    `INSERT INTO places (survey, ${NAMES})
+     SELECT ${OPEN_SURVEY}, * FROM (${jsonRows("?", NAMES)}) WHERE true
+     ON CONFLICT DO UPDATE SET block_key = block_key RETURNING seq, ${NAMES}`,
+    [`[${spellings}]`],
   );
-  return firstColumn(
-    sql,
-    `SELECT seq FROM (${jsonRows("?", NAMES)}) CROSS JOIN places USING (${NAMES}) WHERE ${IN_OPEN_SURVEY}`,
-    params,
+  return new Map(
+    places.map(({ seq, district, block, village }) => [
+      JSON.stringify([district, block, village]),
+      seq,
+    ]),
   );
 }
 

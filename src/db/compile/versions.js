@@ -14,11 +14,10 @@ const KEYS = ["place", "nameKey", "doorKey", "schoolKey", "surveyorKey"];
 /** A row that has just been read has its line number after its cells. */
 const LINE = COLUMNS.length;
 
-const foldRepeated = memoize(foldName);
-
 /** For each row of cells, the values of `KEYS`, by which it is grouped, sorted and searched. */
 async function keysOf(sql, rows) {
   const { District, Block, Village, Habitation, HouseholdNo, ChildName, School, SurveyorName } = AT;
+  const foldRepeated = memoize(foldName);
   const spellings = [];
   let above = [];
   let doorKey;
@@ -35,46 +34,41 @@ async function keysOf(sql, rows) {
     above = row;
     return [
       spellings.at(-1),
-      foldRepeated(row[ChildName]),
+      foldName(row[ChildName]),
       doorKey,
       foldRepeated(row[School]),
       foldRepeated(row[SurveyorName]),
     ];
   });
-  const distinct = [...new Set(spellings)];
-  const seqs = await storePlaces(
-    sql,
-    distinct.map((text) => JSON.parse(text)),
-  );
-  const places = new Map(distinct.map((text, at) => [text, seqs[at]]));
+  const places = await storePlaces(sql, [...new Set(spellings)]);
   keys.forEach((values) => (values[0] = places.get(values[0])));
   return keys;
 }
 
-export const refreshVersionKeys = (sql) =>
-  forEachPage(
-    sql,
-    `SELECT seq, json_array(${CELLS}) AS cells FROM versions WHERE ${IN_OPEN_SURVEY}`,
-    async (page) => {
-      const keys = await keysOf(
-        sql,
-        page.map(({ cells }) => JSON.parse(cells)),
-      );
-      const named = (values) => Object.fromEntries(KEYS.map((key, at) => [key, values[at]]));
-      await updateRecords(
-        sql,
-        "versions",
-        page.map(({ seq }, at) => ({ seq, ...named(keys[at]) })),
-      );
-    },
+/** Awaits `onRows(rows, seqs)` for the cells of all of `versions`, a page at a time. */
+export const forEachStoredPage = (sql, versions, onRows) =>
+  forEachPage(sql, `SELECT seq, json_array(${CELLS}) AS cells FROM ${versions}`, (page) =>
+    onRows(
+      page.map(({ cells }) => JSON.parse(cells)),
+      page.map(({ seq }) => seq),
+    ),
   );
+
+export const refreshVersionKeys = (sql) =>
+  forEachStoredPage(sql, `versions WHERE ${IN_OPEN_SURVEY}`, async (rows, seqs) => {
+    const named = (values, at) => ({
+      seq: seqs[at],
+      ...Object.fromEntries(KEYS.map((key, index) => [key, values[index]])),
+    });
+    await updateRecords(sql, "versions", (await keysOf(sql, rows)).map(named));
+  });
 
 const GIVEN = [...CELLS, "seq", "place", "name_key", "door_key", "school_key", "surveyor_key"];
 
 // OR FAIL spares a journal for the statement, and the OFFSET has SQLite parse each row only once.
 const INSERT = `
   INSERT OR FAIL INTO versions (survey, ${GIVEN})
-  SELECT ${OPEN_SURVEY}, ${GIVEN.map((_, at) => `json_extract(cells, '$[${at}]')`)}
+  SELECT ${OPEN_SURVEY}, ${GIVEN.map((_, at) => `cells ->> ${at}`)}
   FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)`;
 
 const KNOWN = `

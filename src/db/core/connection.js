@@ -1,14 +1,14 @@
 import { AppError } from "../../utils/errors.js";
 import { MIGRATIONS } from "../migrations/index.js";
 import { refreshDerived } from "./derived.js";
+import { FULL_CACHE } from "./pageCache.js";
 import { firstRow } from "./sql.js";
 import { inTransaction } from "./transaction.js";
 
-// A 32 MB page cache halves a district's import: every page that leaves it is encrypted again.
 // Temporary tables stay in memory, since their files would not be encrypted.
 const SETTINGS = `
   PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -32768; PRAGMA temp_store = MEMORY`;
+  ${FULL_CACHE}; PRAGMA temp_store = MEMORY`;
 
 /** How many migrations a database that Dehleez made has had. */
 export async function versionOf(connection) {

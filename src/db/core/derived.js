@@ -1,4 +1,4 @@
-import { listFiles, noteRowFacts } from "../compile/files.js";
+import { addMissingRowFacts } from "../compile/files.js";
 import { markAllForRecount } from "../compile/marks.js";
 import { recount } from "../compile/recount.js";
 import { refreshVersionKeys } from "../compile/versions.js";
@@ -16,7 +16,7 @@ export async function refreshDerived(sql) {
   for (const { seq } of await listSurveys(sql)) {
     await withinSurvey(sql, seq, async () => {
       await refreshVersionKeys(sql);
-      for (const file of await listFiles(sql)) await noteRowFacts(sql, file.seq);
+      await addMissingRowFacts(sql);
       await markAllForRecount(sql);
       await recount(sql);
     });

@@ -15,3 +15,20 @@ export async function inTransaction(sql, work) {
     throw error;
   }
 }
+
+/**
+ * Inside a transaction, gives `{ result }`, or `{ error }` with only `work` taken back. Throws a
+ * failure that has ended the whole transaction.
+ */
+export async function inSavepoint(sql, work) {
+  await sql.exec("SAVEPOINT part");
+  try {
+    const result = await work();
+    await sql.exec("RELEASE part");
+    return { result };
+  } catch (error) {
+    if (!(await sql.isInTransaction())) throw error;
+    await sql.exec("ROLLBACK TO part; RELEASE part");
+    return { error };
+  }
+}

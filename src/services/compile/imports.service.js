@@ -2,15 +2,18 @@ import { nextPick } from "../../db/compile/files.js";
 import { forgetDuplicateSearch } from "../../db/compile/possibleDuplicates.js";
 import { recount } from "../../db/compile/recount.js";
 import { removeImport } from "../../db/compile/undo.js";
+import { withCacheForAdding } from "../../db/core/pageCache.js";
+import { inSavepoint } from "../../db/core/transaction.js";
 import { withinSurvey } from "../../db/surveys/surveys.js";
 import { countOfChildren } from "../../domain/wording.js";
 import { newestFirst } from "../../formats/fileNames.js";
 import { createCheckpoint } from "../../utils/progress.js";
+import { sumBy } from "../../utils/sum.js";
 import { formatCount } from "../../utils/text.js";
 import { createSurveyCheck, storeFile } from "./storeFile.js";
 
 // A commit writes out most pages of the ID indexes, so small files share one.
-const SHARED_COMMIT_BYTES = 2 * 1024 * 1024;
+const SHARED_COMMIT_BYTES = 10 * 1024 * 1024;
 
 const NOT_PLACED =
   "It seems to be of another survey, so it was not imported. Start a new survey in Settings, or import it again and choose one.";
@@ -45,41 +48,48 @@ export function createImportService({ device: { clock }, db, inbox }) {
     await forgetDuplicateSearch(sql);
   }
 
-  /** One transaction. `stored` gathers each file's `seq`, and so shows where a failure came. */
-  const storeTogether = (batch, stored, reportOf) =>
-    db.write((sql) =>
-      withinSurvey(sql, batch[0].survey, async () => {
-        const checkSurvey = await createSurveyCheck(sql);
-        for (const file of batch)
-          stored.push(await storeFile(sql, file, { clock, report: reportOf(file), checkSurvey }));
-        const last = batch.at(-1);
-        await afterRowsChanged(sql, {
-          newFiles: stored.filter((_seq, at) => !batch[at].refusal),
-          checkpoint: (...counts) => reportOf(last)(last.size, recountText(...counts)),
-        });
-        return stored;
-      }),
-    );
-
-  /** Stores files up to the first that fails, each whole or not at all. That one gets its refusal or its survey. */
-  async function storeBatch(batch, chooseSurvey) {
-    const stored = [];
-    try {
-      return await storeTogether(batch, stored, (file) => file.report);
-    } catch (error) {
-      const failedAt = Math.min(stored.length, batch.length - 1);
-      const failed = batch[failedAt];
-      // The rollback also took out the files that were done.
-      const kept =
-        failedAt > 0
-          ? await storeTogether(batch.slice(0, failedAt), [], () => clock.yieldToScreen)
-          : [];
-      if (error.code === "other_survey")
-        Object.assign(failed, await chooseSurvey(failed, error.route));
-      else if (error.code === "file_refused") failed.refusal = error.message;
-      else throw error;
-      return kept;
+  /** Gives the `seq` of each file `stored` before the first that fails, and that one's `error`. */
+  async function storeUntilFailure(sql, batch) {
+    const checkSurvey = await createSurveyCheck(sql);
+    const store = (file) => storeFile(sql, file, { clock, report: file.report, checkSurvey });
+    // The first file may be huge, and a savepoint holds in memory each page that it changes.
+    const stored = [await store(batch[0])];
+    for (const file of batch.slice(1)) {
+      const { result, error } = await inSavepoint(sql, () => store(file));
+      if (error) return { stored, error };
+      stored.push(result);
     }
+    return { stored };
+  }
+
+  async function storeAndRecount(sql, batch) {
+    const { stored, error } = await withCacheForAdding(
+      sql,
+      sumBy(batch, ({ size }) => size),
+      () => storeUntilFailure(sql, batch),
+    );
+    const last = batch.at(-1);
+    await afterRowsChanged(sql, {
+      newFiles: stored.filter((_seq, at) => !batch[at].refusal),
+      // After Cancel, the files that were done are still kept.
+      checkpoint: error
+        ? clock.yieldToScreen
+        : (...counts) => last.report(last.size, recountText(...counts)),
+    });
+    return { stored, error };
+  }
+
+  /** One transaction, with each file whole or not at all. One that fails gets its refusal or its survey. */
+  async function storeBatch(batch, chooseSurvey) {
+    const { stored, error } = await db
+      .write((sql) => withinSurvey(sql, batch[0].survey, () => storeAndRecount(sql, batch)))
+      .catch((failure) => ({ stored: [], error: failure }));
+    const failed = batch[stored.length];
+    if (error?.code === "other_survey")
+      Object.assign(failed, await chooseSurvey(failed, error.route));
+    else if (error?.code === "file_refused") failed.refusal = error.message;
+    else if (error) throw error;
+    return stored;
   }
 
   async function storeAll(files, checkpoint, chooseSurvey) {

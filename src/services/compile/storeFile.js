@@ -3,6 +3,7 @@ import { finishImport, insertImport, listSurveysReceived } from "../../db/compil
 import { insertRejections } from "../../db/compile/rejections.js";
 import { storeRows } from "../../db/compile/versions.js";
 import { AT } from "../../domain/columns.js";
+import { createRowFacts } from "../../domain/compile/rowFacts.js";
 import { createMiddleDay, surveyForFile } from "../../domain/surveys/surveyForFile.js";
 import { localTime, timestampOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
@@ -39,7 +40,7 @@ export async function storeFile(sql, file, { clock, report, checkSurvey }) {
     pause: () => report(0),
   });
   const counts = { rowCount: 0, accepted: 0, rejected: 0 };
-  const middle = createMiddleDay();
+  const [middle, facts] = [createMiddleDay(), createRowFacts()];
   const onExtras = (kind, rows) => storeExtras(sql, seq, kind, rows);
 
   async function onPiece({ rows, rejected, bytesRead }) {
@@ -52,6 +53,7 @@ export async function storeFile(sql, file, { clock, report, checkSurvey }) {
       );
     }
     rows.forEach((row) => middle.add(row[AT.SurveyedAt]));
+    rows.forEach(facts.add);
     counts.rowCount += rows.length;
     counts.rejected += rejected.length;
     await report(bytesRead);
@@ -68,6 +70,6 @@ export async function storeFile(sql, file, { clock, report, checkSurvey }) {
   });
 
   checkSurvey(file, { about, middleDay: middle.result() });
-  await finishImport(sql, seq, { ...counts, cutShort, about });
+  await finishImport(sql, seq, { ...counts, cutShort, about, rowFacts: facts.result() });
   return seq;
 }

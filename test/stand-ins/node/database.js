@@ -1,6 +1,7 @@
 import Database from "better-sqlite3-multiple-ciphers";
 import { storageError, translatingErrors } from "../../../src/device/errors.js";
 import { rawKey } from "../../../src/device/rawKey.js";
+import { createStatementCache } from "../../../src/device/statementCache.js";
 import { boundParams } from "../sqlParams.js";
 
 const AS_ON_THE_PHONE = "PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY";
@@ -21,14 +22,18 @@ export function openKeyed(path, key) {
   }
 }
 
-const connectionTo = (file, key) =>
-  translatingErrors(storageError, {
+function connectionTo(file, key) {
+  // better-sqlite3 finalises a statement when it is collected.
+  const statements = createStatementCache({ prepare: (sql) => file.prepare(sql), finalize() {} });
+  return translatingErrors(storageError, {
     exec: (sql) => void file.exec(sql),
-    run(sql, params) {
-      const { changes, lastInsertRowid } = file.prepare(sql).run(bound(params));
+    async run(sql, params) {
+      const { changes, lastInsertRowid } = await statements.withStatement(sql, (each) =>
+        each.run(bound(params)),
+      );
       return { changes, lastInsertRowId: lastInsertRowid };
     },
-    all: (sql, params) => file.prepare(sql).all(bound(params)),
+    all: (sql, params) => statements.withStatement(sql, (each) => each.all(bound(params))),
     isInTransaction: () => file.inTransaction,
     // This SQLite has no sqlcipher_export, and its VACUUM INTO keeps the key.
     copyTo(uri, copyKey) {
@@ -42,6 +47,7 @@ const connectionTo = (file, key) =>
     },
     close: () => void file.close(),
   });
+}
 
 /** Real SQLite on a file that is really encrypted. */
 export const createDatabase = () =>
