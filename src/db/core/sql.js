@@ -26,6 +26,10 @@ export const listed = (param) => `(SELECT value FROM json_each(${param}))`;
 export const jsonRows = (param, names) =>
   `SELECT ${names.map((name, at) => `value ->> ${at} AS ${name}`).join(", ")} FROM json_each(${param})`;
 
+/** `expression`, in which each of `values` has its name and is worked out only once. */
+export const withValues = (values, expression) =>
+  `(SELECT ${expression} FROM (SELECT ${Object.entries(values).map(([name, value]) => `${value} AS ${name}`)}))`;
+
 /** Joins those of `[condition, params]` that are given into `{ where, params }`. */
 export function allOf(conditions) {
   const given = conditions.filter(Boolean);

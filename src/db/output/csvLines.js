@@ -1,3 +1,5 @@
+import { withValues } from "../core/sql.js";
+
 // Spreadsheets may also split at a semicolon or a tab, and then run what follows as a formula.
 const QUOTED_FOR = [...',";\t\n\r'];
 
@@ -24,6 +26,12 @@ export function csvLineSql(columns) {
     ...["", "*,"].map((before) => `${before}[''${FORMULA_STARTS}]*`),
   ];
   const needsCare = signs.map((sign) => `plain_line GLOB '${sign}'`).join(" OR ");
-  return `(SELECT iif(${needsCare}, ${joined(cells.map(carefulCell))}, plain_line) || '\r\n'
-    FROM (SELECT ${joined(cells)} AS plain_line))`;
+  const carefulLine = withValues(
+    Object.fromEntries(cells.map((cell) => [cell, cell])),
+    joined(cells.map(carefulCell)),
+  );
+  return withValues(
+    { plain_line: joined(cells) },
+    `iif(${needsCare}, ${carefulLine}, plain_line) || '\r\n'`,
+  );
 }

@@ -2,9 +2,9 @@ import { EVERY_ROW } from "../../config/limits.js";
 import { COMPILED_ROWS } from "../compile/compiledRows.js";
 import { IN_OPEN_SURVEY, insertInSurvey } from "../core/openSurvey.js";
 import { allOf, fieldsSql, firstValue, pageSql, updateRecord } from "../core/sql.js";
-import { SURVEYED_ROWS } from "../survey/surveyedRows.js";
+import { BLOCK_KEY, SURVEYED_ROWS } from "../survey/surveyedRows.js";
 import { selectionOf } from "./childFilter.js";
-import { blockSelection, selectedSql } from "./selection.js";
+import { blockSelection, selectedSql, totalsByBlock } from "./selection.js";
 
 const FIELDS = fieldsSql([
   "seq",
@@ -49,6 +49,17 @@ export const exportSelection = (request) =>
     ? officerScope(request)
     : { source: SURVEYED_ROWS, ...allOf([surveyorScope(request)]) };
 
+/** The condition for the households of a surveyor's selection. By `seq`, they are read in the table's own order. */
+const isHeldBy = (selection) => `seq IN (SELECT entry_order FROM ${selectedSql(selection)})`;
+
+export const listBlocksOfExport = (sql, selection) =>
+  selection.source.role === "officer"
+    ? totalsByBlock(sql, selection)
+    : sql.all(
+        `SELECT ${BLOCK_KEY} AS blockKey, block_name AS block FROM households h WHERE ${isHeldBy(selection)} GROUP BY blockKey`,
+        selection.params,
+      );
+
 const UNCHANGED = `SELECT 1 FROM households WHERE id = household_id AND ${IN_OPEN_SURVEY} AND +save_order = sent.save_order`;
 const countOfIts = (condition) =>
   `(SELECT count(*) FROM export_households sent WHERE export_seq = log.seq AND ${condition})`;
@@ -77,18 +88,17 @@ export const insertExport = (sql, log) => insertInSurvey(sql, "export_logs", log
 
 export const updateExport = (sql, id, changes) => updateRecord(sql, "export_logs", id, changes);
 
-/** Notes which households an export held, and as of which save. */
-export async function markExported(sql, $export, selection) {
+/** Notes which households an export held, and as of which save. OR FAIL spares a journal in memory. */
+export async function markExported(sql, $newExport, selection) {
   await sql.run(
-    `INSERT INTO export_households SELECT $newExport, id, save_order FROM households
-    WHERE ${IN_OPEN_SURVEY} AND +id IN (SELECT household_id FROM ${selectedSql(selection)})`,
-    { ...selection.params, $newExport: $export },
+    `INSERT OR FAIL INTO export_households
+     SELECT $newExport, id, save_order FROM households WHERE ${isHeldBy(selection)} ORDER BY +id`,
+    { ...selection.params, $newExport },
   );
-  // The + has SQLite go in table order. By id it would decrypt each page many times over.
   await sql.run(
-    `UPDATE households SET exported_since_completion = (state = 'completed'), unsent_since = NULL
-    WHERE ${IN_OPEN_SURVEY} AND state <> 'exported' AND NOT exported_since_completion AND +id IN ${IN_EXPORT}`,
-    { $export },
+    `UPDATE OR FAIL households SET exported_since_completion = (state = 'completed'), unsent_since = NULL
+     WHERE state <> 'exported' AND NOT exported_since_completion AND ${isHeldBy(selection)}`,
+    selection.params,
   );
 }
 
@@ -106,7 +116,6 @@ export async function lockUnchanged(sql, $export) {
 export const countSentBefore = (sql, selection) =>
   firstValue(
     sql,
-    `SELECT count(*) FROM households WHERE ${IN_OPEN_SURVEY} AND (exported_since_completion OR state = 'exported')
-      AND +id IN (SELECT household_id FROM ${selectedSql(selection)})`,
+    `SELECT count(*) FROM households WHERE (exported_since_completion OR state = 'exported') AND ${isHeldBy(selection)}`,
     selection.params,
   );

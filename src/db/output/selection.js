@@ -1,3 +1,4 @@
+import { sumBy } from "../../utils/sum.js";
 import { COMPILED_ROWS } from "../compile/compiledRows.js";
 import { allOf, firstRow, firstValue, literal } from "../core/sql.js";
 import { TOTALS } from "./rowSource.js";
@@ -56,7 +57,7 @@ async function talliedCursor(sql, selection) {
   const households = new Set();
   let lastKey = 0;
   return {
-    childCount: blocks.reduce((sum, { children }) => sum + children, 0),
+    childCount: sumBy(blocks, ({ children }) => children),
     async nextKeys(limit) {
       const page = await firstRow(
         sql,
@@ -87,15 +88,14 @@ export const selectionOfKeys = (source, keys) => ({
 
 /**
  * The rows with these keys as one value, each spelt by `lineSql`, so that the interpreter touches no
- * cell. `lineSql` may also name a row's `place` in the file, from 0. The LIMIT keeps SQLite from
- * working a cell out again each time that it is named.
+ * cell. `lineSql` may also name a row's `place` in the file, from 0.
  */
-export const joinRows = (sql, rows, { keys, firstPlace }, columns, { lineSql, pageType }) =>
+export const joinRows = (sql, rows, { keys, firstPlace }, { lineSql, pageType }) =>
   firstValue(
     sql,
     `SELECT CAST(group_concat(${lineSql}, '') AS ${pageType}) AS page FROM (
-      SELECT CAST(? + k.key AS INTEGER) AS place, ${columns.map(({ column }) => `ifnull(r.${column}, '') AS ${column}`)}
-      FROM json_each(?) k CROSS JOIN (${rows}) r ON r.row_key = k.value LIMIT -1)`,
+      SELECT CAST(? + k.key AS INTEGER) AS place, r.*
+       FROM json_each(?) k CROSS JOIN (${rows}) r ON r.row_key = k.value)`,
     [firstPlace, JSON.stringify(keys)],
   );
 

@@ -3,6 +3,7 @@ import {
   exportSelection,
   findExport,
   insertExport,
+  listBlocksOfExport,
   listExports,
   lockUnchanged,
   markExported,
@@ -10,7 +11,7 @@ import {
   updateExport,
 } from "../../db/output/exportLogs.js";
 import { closeExtraSheets, prepareExtraSheets } from "../../db/output/extraSheets.js";
-import { scanSelection, totalsByBlock } from "../../db/output/selection.js";
+import { scanSelection } from "../../db/output/selection.js";
 import { countSentChildren, markSent } from "../../db/output/sent.js";
 import { findOpenSurvey } from "../../db/surveys/surveys.js";
 import { areaOf } from "../../domain/areas.js";
@@ -102,7 +103,7 @@ export function createExportService({ device: { clock, crypto }, db, areas, rowF
     const { role, format } = plan;
     const profile = await findProfile(sql);
     const selection = exportSelection(plan);
-    const blocks = await totalsByBlock(sql, selection);
+    const blocks = await listBlocksOfExport(sql, selection);
     const only = blocks.length === 1 ? blocks[0] : null;
     const log = {
       ...plan,
@@ -122,7 +123,7 @@ export function createExportService({ device: { clock, crypto }, db, areas, rowF
     const furtherSheets = format === "xlsx" && (await prepareFurtherSheets(sql, log, selection));
     const { uri, keys, ...written } = await rowFiles.write(
       sql,
-      { fileName, format, selection, columns: COLUMNS, blocks, furtherSheets },
+      { fileName, format, selection, columns: COLUMNS, furtherSheets },
       progress,
     );
     if (furtherSheets) await closeExtraSheets(sql, role);

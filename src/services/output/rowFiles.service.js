@@ -33,7 +33,7 @@ export function createRowFileService({ device: { clock, files }, outbox }) {
      * workbook also gets `furtherSheets(childCount)`: one with `rows` but no `keys` has a row for
      * each child. Gives the file, its counts and the `keys` of its children.
      */
-    async write(sql, { fileName, format, selection, columns, blocks, furtherSheets }, progress) {
+    async write(sql, { fileName, format, selection, columns, furtherSheets }, progress) {
       const checkpoint = createCheckpoint(clock, progress);
       await checkpoint(0);
       const cursor = await openCursor(sql, selection);
@@ -72,7 +72,7 @@ export function createRowFileService({ device: { clock, files }, outbox }) {
       async function writeRows(sheet, spelling, add) {
         for (let firstPlace = 0; firstPlace < sheet.rowCount; firstPlace += PAGE_ROWS[format]) {
           const keys = await sheet.nextKeys(PAGE_ROWS[format]);
-          await add(await joinRows(sql, sheet.rows, { keys, firstPlace }, sheet.columns, spelling));
+          await add(await joinRows(sql, sheet.rows, { keys, firstPlace }, spelling));
           await checkpoint((done += keys.length * sheet.columns.length), total);
         }
       }
@@ -87,7 +87,7 @@ export function createRowFileService({ device: { clock, files }, outbox }) {
           throw new AppError("too_many_rows", worksheetProblem(childCount));
         const sheets = [
           children,
-          summarySheet(blocks ?? (await totalsByBlock(sql, selection))),
+          summarySheet(await totalsByBlock(sql, selection)),
           ...further,
         ].map((sheet) => ({
           ...sheet,
