@@ -1,4 +1,5 @@
 import { AppState, Platform } from "react-native";
+import { createClock } from "../../src/device/clock.js";
 import { CONTRACT } from "../contract/index.js";
 import { installNativeModules } from "../stand-ins/native/index.js";
 import { writeFile } from "../stand-ins/wholeFiles.js";
@@ -148,6 +149,20 @@ test("only leaving the app and coming back are reported", () => {
   device.appState.subscribe((state) => states.push(state));
   ["inactive", "active", "inactive", "background", "active"].forEach(changeAppState);
   expect(states).toEqual(["background", "active"]);
+});
+
+test("long work waits for the screen only now and then", async () => {
+  jest.useFakeTimers();
+  const { yieldToScreen } = createClock({ subscribe() {} });
+  const waits = [0, 30, 30, 30, 30].map((worked) => {
+    jest.advanceTimersByTime(worked);
+    yieldToScreen();
+    const timers = jest.getTimerCount();
+    jest.runOnlyPendingTimers();
+    return timers;
+  });
+  jest.useRealTimers();
+  expect(waits).toEqual([1, 0, 0, 1, 0]);
 });
 
 test("long work goes on in the background, where timers stop", async () => {

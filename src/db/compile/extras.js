@@ -5,7 +5,9 @@ import { updateRecords } from "../core/sql.js";
 
 // What a file says besides its children's rows. An extra is a list of cells that starts with an ID.
 
-const GIVEN = "(SELECT value ->> 0 AS given_id, value AS given_cells FROM json_each($rows))";
+// The OFFSET has SQLite take each ID out only once.
+const GIVEN =
+  "(SELECT value ->> 0 AS given_id, value AS given_cells FROM json_each($rows) LIMIT -1 OFFSET 0)";
 const SAME_ID = `kind = $kind AND id = given_id AND ${IN_OPEN_SURVEY}`;
 
 /** Like a version, an extra is stored once however many files hold it. */
@@ -13,7 +15,7 @@ export async function storeExtras(sql, importSeq, kind, rows) {
   const lastOfEachId = [...new Map(rows.map((cells) => [cells[0], cells])).values()];
   const params = { $kind: kind, $rows: JSON.stringify(lastOfEachId) };
   await sql.run(
-    `INSERT INTO extras (survey, kind, id, cells, is_outdated)
+    `INSERT OR FAIL INTO extras (survey, kind, id, cells, is_outdated)
     SELECT ${OPEN_SURVEY}, $kind, given_id, given_cells, EXISTS (SELECT 1 FROM extras WHERE ${SAME_ID})
     FROM ${GIVEN} WHERE NOT EXISTS (SELECT 1 FROM extras WHERE ${SAME_ID} AND cells = given_cells)`,
     params,

@@ -1,8 +1,9 @@
 import { firstValue } from "./sql.js";
 
 const MEGABYTE = 1024 * 1024;
-// Room for a district's ID indexes: every page that leaves the cache is encrypted again.
-const MOST_BYTES = 32 * MEGABYTE;
+// Room for a district's ID indexes, or for the index that its searches and tables read. A page that
+// leaves the cache has to be decrypted again.
+const MOST_BYTES = 44 * MEGABYTE;
 const FEWEST_BYTES = 2 * MEGABYTE;
 
 const cacheOf = (bytes) => `PRAGMA cache_size = -${Math.ceil(bytes / 1024)}`;

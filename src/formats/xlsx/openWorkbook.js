@@ -1,3 +1,4 @@
+import { memoize } from "../../utils/memoize.js";
 import { WORKBOOK_PART } from "../fileKinds.js";
 import { serialText } from "../import/dateParts.js";
 import { refuse } from "../import/refusals.js";
@@ -31,7 +32,7 @@ export async function openWorkbook(file, entries, pause) {
     : 0;
 
   return {
-    dateText: (number) => serialText(number + epoch) ?? String(number),
+    dateText: memoize((number) => serialText(number + epoch) ?? String(number)),
     sheets: elements
       .filter(({ tag }) => tag === "sheet")
       .map(({ name, id }) => {

@@ -5,13 +5,18 @@ import { createTextGatherer, PLAIN_TEXT } from "./textGatherer.js";
 
 const LAST_COLUMN = 16_383;
 
-const ROW_START = /<row r="(\d+)"(?: (?!r=)[\w:]+="[^"<>]*")*>/y;
-const PLAIN_CELL = new RegExp(
-  `<c r="([A-Z]+)\\d+"(?: s="\\d+")?(?: t="(\\w+)")?` +
-    `(?:><v>${PLAIN_TEXT}</v></c>|/>|><is><t>${PLAIN_TEXT}</t></is></c>)`,
+const ROW_END = "</row>";
+const PLAIN_COLUMNS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ", "AA", "AB"];
+// Interpreted, this runs quicker than a question mark.
+const optional = (pattern) => `(?:${pattern}|)`;
+const plainCell = (letters) =>
+  `<c r="${letters}\\1"${optional(' s="\\d+"')}${optional(' t="(\\w+)"')}` +
+  `(?:><(?:v|is><t)>${PLAIN_TEXT}</(?:v|t></is)></c>|/>)`;
+/** Captures the row's number, and then the type and the text of each of `PLAIN_COLUMNS`. */
+const PLAIN_ROW = new RegExp(
+  `<row r="(\\d+)"(?: (?!r=)[\\w:]+="[^"<>]*")*>${PLAIN_COLUMNS.map(plainCell).map(optional).join("")}${ROW_END}`,
   "y",
 );
-const ROW_END = "</row>";
 
 function columnOf(address) {
   let column = 0;
@@ -26,7 +31,6 @@ function columnOf(address) {
  */
 export function readSheet(file, entry, sharedText, onRows) {
   const rows = [];
-  const columnsByLetters = {};
   let cells = [];
   let line = 0;
   let isPastRows = false;
@@ -37,8 +41,6 @@ export function readSheet(file, entry, sharedText, onRows) {
   }
 
   function addCell(column, type, text) {
-    if (!text) return;
-    if (!(column >= 0 && column <= LAST_COLUMN)) throw refuse.rowTooLong(line);
     while (cells.length < column) cells.push("");
     if (type === undefined || type === "n") cells[column] = Number(text);
     else if (type === "s") cells[column] = sharedText(Number(text));
@@ -52,18 +54,12 @@ export function readSheet(file, entry, sharedText, onRows) {
   }
 
   function readPlainRows(xml, at) {
-    for (let start; (ROW_START.lastIndex = at), (start = ROW_START.exec(xml));) {
-      const lineAbove = line;
-      moveToRow(start[1]);
-      let end = (PLAIN_CELL.lastIndex = ROW_START.lastIndex);
-      for (let cell; (cell = PLAIN_CELL.exec(xml)); end = PLAIN_CELL.lastIndex)
-        addCell((columnsByLetters[cell[1]] ??= columnOf(cell[1])), cell[2], cell[3] ?? cell[4]);
-      if (!xml.startsWith(ROW_END, end)) {
-        [cells, line] = [[], lineAbove];
-        break;
-      }
+    PLAIN_ROW.lastIndex = at;
+    for (let row; (row = PLAIN_ROW.exec(xml)); at = PLAIN_ROW.lastIndex) {
+      moveToRow(row[1]);
+      for (let column = 0, text = 3; text < row.length; column++, text += 2)
+        if (row[text]) addCell(column, row[text - 1], row[text]);
       endRow();
-      at = end + ROW_END.length;
     }
     return at;
   }
@@ -81,8 +77,12 @@ export function readSheet(file, entry, sharedText, onRows) {
       }
     },
     onClose(tag) {
-      if (tag === "c") addCell(column, type, take());
-      else if (tag === "row") endRow();
+      if (tag === "c") {
+        const text = take();
+        if (text === "") return;
+        if (!(column >= 0 && column <= LAST_COLUMN)) throw refuse.rowTooLong(line);
+        addCell(column, type, text);
+      } else if (tag === "row") endRow();
       else if (tag === "sheetData") isPastRows = true;
     },
   });
