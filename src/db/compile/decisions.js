@@ -45,7 +45,7 @@ export async function answerQuestions(sql, which, answer, decidedAt) {
     `INSERT INTO decisions (survey, kind, subject, version_seq, import_seq, after_import, batch, decided_at)
     SELECT survey, CASE kind ${kinds.join(" ")} END, child_id, iif(kind = 'changed', version_seq, NULL),
       import_seq, (SELECT max(seq) FROM imports), $batch, $now
-    FROM questions WHERE ${where}`,
+     FROM questions WHERE ${where} ORDER BY version_seq`,
     { ...params, $batch, $now: decidedAt },
   );
   return changes;

@@ -12,15 +12,20 @@ const TEXT_BYTES = 60 * 1024;
 const LONGEST_TYPED_CELL = OTHER_PREFIX.length + MAX_TEXT_LENGTH;
 const SEPARATOR_LINE = /^\s*"?sep=.?"?$/i;
 
-/** The parser outlives its call, so cells left in its `data` would slow every garbage collection. */
+/**
+ * The parser outlives its call, with its last chunk and that one's cells. So it is given a second
+ * chunk of one line end, and holds nothing that would fill memory with garbage.
+ */
 function parseCells(texts, delimiter) {
   const chunks = [];
-  Papa.parse([...texts, ""].join("\n"), {
+  const text = [...texts, "", ""].join("\n");
+  Papa.parse(text, {
     delimiter,
     newline: "\n",
-    chunk: ({ data }) => chunks.push(data.splice(0)),
+    chunkSize: text.length - 1,
+    chunk: ({ data }) => chunks.push(data),
   });
-  return chunks.pop();
+  return chunks.splice(0)[0];
 }
 
 /** Rows without quotes are parsed apart, since one quote turns papaparse's fast mode off. */
