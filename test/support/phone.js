@@ -4,6 +4,7 @@ import path from "node:path";
 import { setUpLogin, TEST_LOGINS } from "../../dev/logins.js";
 import { createServices } from "../../src/services/index.js";
 import { createNodeDevice } from "../stand-ins/node/index.js";
+import { refuseQuadraticQueries } from "./queryPlans.js";
 
 export const NOW = "2027-01-05T10:32:00+05:30";
 
@@ -17,6 +18,7 @@ export const scratchFolder = () => fs.mkdtempSync(path.join(root, "scratch-"));
 export function freshPhone({ now = NOW } = {}) {
   const folder = scratchFolder();
   const device = createNodeDevice({ folder, now });
+  refuseQuadraticQueries(device.database);
   return { folder, device, services: createServices(device) };
 }
 

@@ -24,8 +24,9 @@ export const versionRowsWhere = (condition) => `
 /** The version that stands for each child, counted or not. */
 export const CURRENT_ROWS = versionRowsWhere(`state IS NOT NULL AND ${IN_OPEN_SURVEY}`);
 
+// A tally's columns have no type, and its key is searched only for a number that has none either.
 const BLOCKS = `
-  SELECT DISTINCT survey, district, block, block_key, shown_district, shown_block
+  SELECT DISTINCT +survey AS survey, district, block, block_key, shown_district, shown_block
   FROM places JOIN place_tallies ON place = +seq WHERE ${IN_OPEN_SURVEY} AND n > 0`;
 
 // Without likely(), SQLite would go through every counted row to find one child.

@@ -134,7 +134,7 @@ export const listVillages = (sql) =>
 export const countDoors = (sql, villages) =>
   firstColumn(
     sql,
-    `SELECT (SELECT count(*) FROM households WHERE village_key = value AND ${IN_OPEN_SURVEY}
+    `SELECT (SELECT count(*) FROM households WHERE village_key = value AND +${IN_OPEN_SURVEY}
       AND (state <> 'draft' OR visit_outcome IS NOT NULL)) FROM json_each(?)`,
     [JSON.stringify(villages.map(foldName))],
   );

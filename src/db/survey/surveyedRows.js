@@ -40,6 +40,8 @@ const STORED_IN = {
 
 function cellSql({ name, kind, list, hasOtherText }) {
   const stored = STORED_IN[name];
+  // Bare, so that a lookup by ID can use its index.
+  if (kind === "id") return stored;
   if (hasOtherText) {
     return `iif(${stored} = ${literal(OTHER)} AND ${stored}_other <> '',
       ${literal(OTHER_PREFIX)} || ${stored}_other, ${labelSql(stored, list)})`;
@@ -57,12 +59,13 @@ export const BLOCK_KEY = "h.district_code || '/' || h.block_code";
 
 const TALLIED = COLUMNS.filter(({ name }) => ["Status", "CWSN", "Age", "Reason"].includes(name));
 
-// Without likely(), SQLite would go through the whole survey to find one child.
+// Without likely(), SQLite would go through the whole survey to find one child. Without CROSS, it
+// would do so for each household.
 const rowsIn = (survey) => `
   SELECT c.seq AS row_key, h.seq AS entry_order, 1 AS n, c.survey, h.state, ${surveyedCellsSql(COLUMNS)},
     ${BLOCK_KEY} AS block_key, h.village_key, c.name_key, h.door_key, c.school_key, '' AS surveyor_key,
     c.mother_name, c.father_name, ${labelSql("c.school_type", SCHOOL_TYPES)} AS school_type, h.member_count
-  FROM children c JOIN households h ON h.id = c.household_id AND h.survey = c.survey
+  FROM children c CROSS JOIN households h ON h.id = c.household_id AND h.survey = c.survey
   WHERE likely(c.survey = ${survey})`;
 
 /** The surveyor's row source. Its rows also carry their household's `state`. */

@@ -43,3 +43,11 @@ test.each([
   expect(plan).toContain(index);
   expect(plan).not.toContain("TEMP B-TREE");
 });
+
+test.each([
+  "SELECT 1 FROM households h CROSS JOIN children c ON c.survey = h.survey AND +c.household_id = h.id",
+  "SELECT (SELECT count(*) FROM children WHERE name = head_name) FROM households",
+])("every test's phone refuses the quadratic %s", async (query) => {
+  const { db } = await surveyor();
+  await expect(db.read((sql) => sql.all(query))).rejects.toThrow("is repeated for each row");
+});
