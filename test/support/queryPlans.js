@@ -46,3 +46,14 @@ export function refuseQuadraticQueries(database) {
     return { ...connection, run: checking(connection.run), all: checking(connection.all) };
   };
 }
+
+/** SQLite's plan for every query that `work` makes of `db`. */
+export async function planOfQueries(db, work) {
+  const sql = await db.read((connection) => connection);
+  const queries = jest.spyOn(sql, "all");
+  await work();
+  const steps = [];
+  for (const [query, params] of [...queries.mock.calls])
+    steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${query}`, params)));
+  return steps.map(({ detail }) => detail).join("\n");
+}

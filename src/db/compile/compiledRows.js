@@ -29,9 +29,10 @@ const BLOCKS = `
   SELECT DISTINCT +survey AS survey, district, block, block_key, shown_district, shown_block
   FROM places JOIN place_tallies ON place = +seq WHERE ${IN_OPEN_SURVEY} AND n > 0`;
 
-// Without likely(), SQLite would go through every counted row to find one child.
+// Left to itself, SQLite would go through every counted row to find one child. With likely(), it
+// would read every survey's whole rows to find one village.
 const rowsIn = (survey) =>
-  versionRowsWhere(`likely(is_counted = 1) AND likely(survey = ${survey})`);
+  versionRowsWhere(`likelihood(is_counted = 1, 0.5) AND likelihood(survey = ${survey}, 0.5)`);
 
 /** The officer's row source. Its tallies also carry the block, the gender and the community. */
 export const COMPILED_ROWS = {

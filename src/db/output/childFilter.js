@@ -2,10 +2,11 @@ import { READY_LISTS } from "../../config/childLists.js";
 import { MAX_CHILD_AGE } from "../../config/limits.js";
 import { cleanText } from "../../utils/text.js";
 import { SURVEY_BEFORE } from "../core/openSurvey.js";
-import { allOf, holdsWords, listed, literal } from "../core/sql.js";
+import { allOf, firstValue, holdsWords, listed, literal } from "../core/sql.js";
 import { dueSql, hasOutcomeSql, openDuringSql, stageSql } from "../followUps/states.js";
 import { dimensionOf } from "./dimensions.js";
 import { AGE, HAS_SPECIAL_NEEDS, hasStatus, OUT_OF_SCHOOL, sourceOf, YES } from "./rowSource.js";
+import { selectedSql } from "./selection.js";
 
 // An unanswered question counts as "without": that child needs a visit too.
 const KINDS = {
@@ -33,6 +34,7 @@ const CONDITIONS = {
     };
   },
   search: (search) => cleanText(search) && { condition: holdsWords("name_key", search) },
+  rowKeys: (keys) => ({ condition: [`row_key IN ${listed("$rowKeys")}`, { $rowKeys: keys }] }),
   devices: (tags) => ({
     condition: [`device_tag IN ${listed("$devices")}`, { $devices: JSON.stringify(tags) }],
   }),
@@ -79,3 +81,11 @@ export function selectionOf(source, filter) {
 }
 
 export const filterSelection = async (sql, filter) => selectionOf(await sourceOf(sql), filter);
+
+/** No index has the surveyor, so for many reads of one `scope`, that surveyor's rows are found once. */
+export async function withRowsFound(sql, scope) {
+  if (scope.surveyor == null) return scope;
+  const selection = await filterSelection(sql, { surveyor: scope.surveyor });
+  const keys = `SELECT json_group_array(row_key) FROM ${selectedSql(selection)}`;
+  return { ...scope, rowKeys: await firstValue(sql, keys, selection.params) };
+}

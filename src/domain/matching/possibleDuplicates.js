@@ -10,7 +10,7 @@ import { createCandidateFinder } from "./duplicateCandidates.js";
 // Four records of one child give all six pairs; hundreds give a chain, not every combination.
 const MOST_PAIRS_LED = 3;
 
-const STEPS_BETWEEN_PAUSES = 1000;
+const STEPS_BETWEEN_PAUSES = 250;
 
 // A village has far fewer names than people.
 const nameOf = memoize(readName);
@@ -49,13 +49,15 @@ const canBeOneChild = (a, b) =>
   canBeOneFamily(a, b);
 
 /** A child is at most one child of another household: the closest in name, and so not its twin. */
-function keepClosest(matches) {
+function* keepClosest(matches) {
   const taken = new Set();
   const pairsLed = new Map();
   const pairs = [];
+  let done = 0;
   for (const { a, b } of matches.sort(
     (x, y) => x.distance - y.distance || compareValues(x.order, y.order),
   )) {
+    if (++done % STEPS_BETWEEN_PAUSES === 0) yield 1;
     const seats = [`${a.childId} ${b.householdId}`, `${b.childId} ${a.householdId}`];
     if (seats.some((seat) => taken.has(seat))) continue;
     for (const seat of seats) taken.add(seat);
@@ -95,5 +97,7 @@ export function* findPossibleDuplicates(children) {
       if (++done % STEPS_BETWEEN_PAUSES === 0) yield done / steps;
     }
   }
-  return keepClosest(matches).map((pair) => pair.sort(compareBy(({ childId }) => childId)));
+  return (yield* keepClosest(matches)).map((pair) =>
+    pair.sort(compareBy(({ childId }) => childId)),
+  );
 }

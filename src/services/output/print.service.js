@@ -1,6 +1,6 @@
 import { MAX_PRINTED_CHILDREN } from "../../config/limits.js";
 import { findProfile } from "../../db/account/profile.js";
-import { filterSelection } from "../../db/output/childFilter.js";
+import { filterSelection, withRowsFound } from "../../db/output/childFilter.js";
 import { countRows, listRows, WALKING_ORDER } from "../../db/output/childRows.js";
 import { countGroups, totalsOf } from "../../db/output/groupCounts.js";
 import { listSurveyedHouseholds, listSurveyedVillages } from "../../db/output/registers.js";
@@ -61,7 +61,7 @@ const CONTENTS = {
   },
 
   async summary(sql, { scope = {} }) {
-    const place = { ...scope, period: null };
+    const place = await withRowsFound(sql, { ...scope, period: null });
     const totals = await totalsOf(sql, place);
     if (totals.children === 0) throw nothingToExport();
     const tables = {};

@@ -1,7 +1,7 @@
 import { CHANGES_SINCE } from "../../config/childLists.js";
 import { findProfile } from "../../db/account/profile.js";
 import { hasFollowUps } from "../../db/followUps/entries.js";
-import { filterSelection } from "../../db/output/childFilter.js";
+import { filterSelection, withRowsFound } from "../../db/output/childFilter.js";
 import { countRows } from "../../db/output/childRows.js";
 import { countGroups, countHouseholdsByDay, totalsOf } from "../../db/output/groupCounts.js";
 import { findSurveyBefore } from "../../db/surveys/surveys.js";
@@ -28,7 +28,8 @@ export async function readTable(sql, code, scope) {
   return fillTable(table, filter, await countGroups(sql, filter, dimensionsOf(table)));
 }
 
-export async function readAllTables(sql, scope, checkpoint) {
+export async function readAllTables(sql, chosen, checkpoint) {
+  const scope = await withRowsFound(sql, chosen);
   const { role } = await findProfile(sql);
   if ((await totalsOf(sql, { ...scope, period: null })).children === 0) throw nothingToExport();
   const wanted = tablesFor(role, await hasFollowUps(sql, role));

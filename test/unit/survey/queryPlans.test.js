@@ -1,19 +1,12 @@
 import { childSuggestions, householdSuggestions } from "../../../src/db/survey/suggestions.js";
+import { planOfQueries } from "../../support/queryPlans.js";
 import { HOUSEHOLD } from "./answers.js";
 import { surveyor } from "./surveyor.js";
 
-/** SQLite's plan for every query that `work` makes. With no statistics, it is the same at any size. */
 async function planOf(work) {
   const app = await surveyor();
   const id = await app.completed();
-  const sql = await app.db.read((connection) => connection);
-  const queries = jest.spyOn(sql, "all");
-  await work(app, id);
-  const steps = [];
-  for (const [query, params] of [...queries.mock.calls]) {
-    steps.push(...(await sql.all(`EXPLAIN QUERY PLAN ${query}`, params)));
-  }
-  return steps.map(({ detail }) => detail).join("\n");
+  return planOfQueries(app.db, () => work(app, id));
 }
 
 test.each([
@@ -28,6 +21,10 @@ test.each([
   const plan = await planOf(work);
   expect(plan).not.toBe("");
   expect(plan).not.toMatch(/SCAN (households|children)\b(?!.*drafts_by)/);
+});
+
+test("a child's record is found by its ID", async () => {
+  expect(await planOf(({ lists }) => lists.child("any"))).toMatch(/SEARCH c .*\(id=\?/);
 });
 
 test.each([

@@ -236,3 +236,19 @@ test("figures are written as India writes them", () => {
     "–",
   ]);
 });
+
+test("an officer's tables for one surveyor are those of that surveyor's children alone", async () => {
+  const households = survey(40).map((household, at) => ({
+    ...household,
+    village: ["Dubra", "Anara", "Rakhera"][at % 3],
+    surveyorName: ["Anima Roy", "Tapan Das"][at % 2],
+  }));
+  async function sheetsOf(held, scope) {
+    const { uri } = await (await phoneWith("officer", held)).reports.writeWorkbook(scope);
+    return Object.values(XLSX.read(fs.readFileSync(uri)).Sheets).map((sheet) =>
+      XLSX.utils.sheet_to_json(sheet, { range: 3 }),
+    );
+  }
+  const own = households.filter(({ surveyorName }) => surveyorName === "Tapan Das");
+  expect(await sheetsOf(households, { surveyor: "Tapan Das" })).toEqual(await sheetsOf(own, {}));
+});
