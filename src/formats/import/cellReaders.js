@@ -7,6 +7,7 @@ import { COLUMN_REJECTIONS } from "./rejections.js";
 
 const OUR_ID = /^[\da-f][\da-f-]*$/;
 const AGES = Array.from({ length: 100 }, (_, age) => String(age));
+const YEARS = AGES.map((_, year) => String(2000 + year));
 
 /** Empty also where a tool or a person has written that there is no value. */
 function presentText(cell) {
@@ -37,7 +38,7 @@ function readerOf({ name }, ourSpellings, find) {
 const BY_KIND = {
   id: () => readId,
   text: () => typedText,
-  integer: (column) => readerOf(column, AGES, findInteger),
+  integer: (column) => readerOf(column, [...AGES, ...YEARS], findInteger),
   label(column) {
     const labels = column.list.options.map(({ label }) => label);
     return readerOf(column, labels, createLabelFinder(column));
