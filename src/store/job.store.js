@@ -9,13 +9,19 @@ export const createJobStore = (session, { appState }, dialogs) =>
     async run(title, work) {
       if (get().running) return null;
       const controller = new AbortController();
-      const job = { title, cancel: () => controller.abort() };
+      const job = { title, percent: 0, cancel: () => controller.abort() };
       set({ running: job });
+      // Work reports thousands of times, and each change here draws the screen again.
+      function onProgress({ done = 0, total, detail }) {
+        const percent = total ? Math.floor((100 * done) / total) : 0;
+        const shown = get().running;
+        if (percent !== shown.percent || detail !== shown.detail)
+          set({ running: { ...job, percent, detail } });
+      }
       // A sleeping phone may stop the work. The work goes on even if this fails.
       const keepAwake = (isOn) => appState.keepAwake(isOn).catch(dialogs.getState().showFailure);
       keepAwake(true);
       try {
-        const onProgress = (progress) => set({ running: { ...job, ...progress } });
         return await work({ signal: controller.signal, onProgress });
       } catch (error) {
         if (error.code === "cancelled") return null;

@@ -90,6 +90,13 @@ export const DATABASE_CHECKS = {
     expectEqual(await sql.all("SELECT id FROM people"), [{ id: 1 }, { id: 2 }]);
   },
 
+  async "it knows its own size"({ open, files, folder }) {
+    const sql = await openFilled(open);
+    const query = "SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size";
+    const [{ size }] = await sql.all(query);
+    expectEqual([size > 0, size <= (await files.sizeOf(`${folder}a.db`))], [true, true]);
+  },
+
   async "a commit outlives its connection, and an open transaction does not"({ open }) {
     const sql = await openFilled(open);
     expectEqual(await sql.isInTransaction(), false);

@@ -9,14 +9,13 @@ import { Column, Fill } from "../ui/Layout.js";
 import { Text } from "../ui/Text.js";
 
 function Progress() {
-  const { title, done = 0, total, detail, cancel } = useJobs((jobs) => jobs.running) ?? {};
+  const { title, percent, detail, cancel } = useJobs((jobs) => jobs.running) ?? {};
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== "android") return undefined;
     // The back button must not leave the screen under the work, nor throw the work away.
     return BackHandler.addEventListener("hardwareBackPress", () => true).remove;
   }, []);
-  const percent = total ? Math.floor((100 * done) / total) : 0;
   return (
     <YStack
       role="dialog"

@@ -14,6 +14,8 @@ import { createSurveyCheck, storeFile } from "./storeFile.js";
 
 // A commit writes out most pages of the ID indexes, so small files share one.
 const SHARED_COMMIT_BYTES = 10 * 1024 * 1024;
+// Each file after the first has a savepoint, which holds in memory every page that the file changes.
+const SMALL_FILE_BYTES = 512 * 1024;
 
 const NOT_PLACED =
   "It seems to be of another survey, so it was not imported. Start a new survey in Settings, or import it again and choose one.";
@@ -23,10 +25,13 @@ const recountText = (done, total) => `Comparing ${formatCount(done)} of ${countO
 /** The first of these files, and as many more of its survey as may share its commit. */
 function firstBatchOf(waiting) {
   let bytes = 0;
-  const end = waiting.findIndex(
-    ({ size, survey }, at) =>
-      ((bytes += size) > SHARED_COMMIT_BYTES || survey !== waiting[0].survey) && at > 0,
-  );
+  const end = waiting.findIndex(({ size, survey }, at) => {
+    bytes += size;
+    return (
+      at > 0 &&
+      (size > SMALL_FILE_BYTES || bytes > SHARED_COMMIT_BYTES || survey !== waiting[0].survey)
+    );
+  });
   return end < 0 ? waiting : waiting.slice(0, end);
 }
 
@@ -52,7 +57,6 @@ export function createImportService({ device: { clock }, db, inbox }) {
   async function storeUntilFailure(sql, batch) {
     const checkSurvey = await createSurveyCheck(sql);
     const store = (file) => storeFile(sql, file, { clock, report: file.report, checkSurvey });
-    // The first file may be huge, and a savepoint holds in memory each page that it changes.
     const stored = [await store(batch[0])];
     for (const file of batch.slice(1)) {
       const { result, error } = await inSavepoint(sql, () => store(file));

@@ -106,6 +106,32 @@ describe("whole or not at all", () => {
     expect(await officer.countedIds()).toEqual(["a", "b", "c"]);
   });
 
+  test("a later file of a pick that is refused near its end leaves no trace beside the others", async () => {
+    const first = fileOf("1.csv", [row("a"), row("b")]);
+    const tooLong = row("z", { School: "s".repeat(1001) });
+    const results = await officer.pick([
+      first,
+      fileOf("2.csv", [row("a", DROPOUT), ...SEVERAL_PIECES.slice(0, 1200), tooLong]),
+    ]);
+    expect(results).toMatchObject([{ accepted: 2 }, { refusal: expect.stringContaining("1,000") }]);
+    await officer.imports.undo(results[1].seq);
+    const withFirstAlone = await newOfficer();
+    await withFirstAlone.pick([first]);
+    expect(await officer.everythingShown()).toEqual(await withFirstAlone.everythingShown());
+  });
+
+  test("a full disk in a later file of a pick is told as such, and a second try takes them all", async () => {
+    const faults = injectFaults(officer.device);
+    await officer.session.start();
+    const files = ["a", "b"].map((id) => fileOf(`${id}.csv`, [row(id, { HouseholdID: `h${id}` })]));
+    const onProgress = ({ detail }) =>
+      detail === "File 2 of 2" && faults.failNext("connection.run", "disk_full");
+    await expect(officer.pick(files, { onProgress })).rejects.toMatchObject({ code: "disk_full" });
+    expect(await officer.receivedFiles.list()).toEqual([]);
+    await officer.pick(files);
+    expect(await officer.countedIds()).toEqual(["a", "b"]);
+  });
+
   test("a file that cannot be opened keeps the files before it", async () => {
     const faults = injectFaults(officer.device);
     const onProgress = ({ detail }) =>
