@@ -34,7 +34,7 @@ async function keysOf(sql, rows) {
     above = row;
     return [
       spellings.at(-1),
-      foldName(row[ChildName]),
+      foldRepeated(row[ChildName]),
       doorKey,
       foldRepeated(row[School]),
       foldRepeated(row[SurveyorName]),

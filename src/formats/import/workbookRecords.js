@@ -19,6 +19,7 @@ function textReader(columns, dateText) {
     let length = 0;
     for (let at = 0; at < cells.length; at++) {
       const cell = cells[at];
+      if (cell === "") continue;
       if (typeof cell === "number") cells[at] = isDate[at] ? dateText(cell) : String(cell);
       else if (cell[0] === "'") cells[at] = withFormulaGuard(cell);
       length += cells[at].length;
