@@ -1,23 +1,22 @@
 import { resolvePlaces } from "../../domain/places.js";
 import { IN_OPEN_SURVEY, OPEN_SURVEY } from "../core/openSurvey.js";
-import { firstJson, jsonRows, updateRecords } from "../core/sql.js";
+import { firstColumn, firstJson, jsonRows, updateRecords } from "../core/sql.js";
 
 const NAMES = ["district", "block", "village"];
 
-/** Gives the `seq` of each of `spellings`, the JSON of `[district, block, village]`. New ones are stored. */
+/** Maps each of `spellings`, the JSON of `[district, block, village]`, to its `seq`. New ones are stored. */
 export async function storePlaces(sql, spellings) {
-  const places = await sql.all(
-    `INSERT INTO places (survey, ${NAMES})
-     SELECT ${OPEN_SURVEY}, * FROM (${jsonRows("?", NAMES)}) WHERE true
-     ON CONFLICT DO UPDATE SET block_key = block_key RETURNING seq, ${NAMES}`,
-    [`[${spellings}]`],
+  const params = [`[${spellings}]`];
+  await sql.run(
+    `INSERT OR IGNORE INTO places (survey, ${NAMES}) SELECT ${OPEN_SURVEY}, * FROM (${jsonRows("?", NAMES)})`,
+    params,
   );
-  return new Map(
-    places.map(({ seq, district, block, village }) => [
-      JSON.stringify([district, block, village]),
-      seq,
-    ]),
+  const seqs = await firstColumn(
+    sql,
+    `SELECT seq FROM (${jsonRows("?", NAMES)}) CROSS JOIN places USING (${NAMES}) WHERE ${IN_OPEN_SURVEY}`,
+    params,
   );
+  return new Map(spellings.map((spelling, at) => [spelling, seqs[at]]));
 }
 
 /** Each is `{ from, into }`, oldest first. */

@@ -62,6 +62,11 @@ test.each([
   expect(await officer.counted()).toMatchObject([{ [column]: expected, DeviceTag: "CWVGNM" }]);
 });
 
+test("a child counts in its block though its village's name has half an emoji", async () => {
+  await pickParts(workbookParts(rowXml(row("a"), { Village: inlineCell("Dubra_xD83D_") })));
+  expect(await officer.compile.blocks()).toMatchObject([{ block: "Hura", children: 1 }]);
+});
+
 test("every name may have a namespace's prefix", async () => {
   const prefixed = Object.entries(workbookParts(rowXml(row("a")))).map(([path, xml]) => [
     path,
