@@ -89,12 +89,14 @@ export const insertExport = (sql, log) => insertInSurvey(sql, "export_logs", log
 export const updateExport = (sql, id, changes) => updateRecord(sql, "export_logs", id, changes);
 
 /** Notes which households an export held, and as of which save. OR FAIL spares a journal in memory. */
-export async function markExported(sql, $newExport, selection) {
+export async function markExported(sql, $newExport, selection, checkpoint) {
+  await checkpoint(0);
   await sql.run(
     `INSERT OR FAIL INTO export_households
      SELECT $newExport, id, save_order FROM households WHERE ${isHeldBy(selection)} ORDER BY +id`,
     { ...selection.params, $newExport },
   );
+  await checkpoint(0);
   await sql.run(
     `UPDATE OR FAIL households SET exported_since_completion = (state = 'completed'), unsent_since = NULL
      WHERE state <> 'exported' AND NOT exported_since_completion AND ${isHeldBy(selection)}`,

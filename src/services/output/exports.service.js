@@ -23,6 +23,7 @@ import { aboutSheet } from "../../formats/about.js";
 import { fileNameOf } from "../../formats/fileNames.js";
 import { timestampOf, todayOf } from "../../utils/dates.js";
 import { AppError } from "../../utils/errors.js";
+import { createCheckpoint } from "../../utils/progress.js";
 import { previewExport } from "./exportPreview.js";
 
 /** A screen keeps every choice that was made, so this drops those that the role and scope lack. */
@@ -120,6 +121,10 @@ export function createExportService({ device: { clock, crypto }, db, areas, rowF
       await codeOf(only, plan, profile),
     );
 
+    // The slow part of the log comes before the file, so that Cancel leaves no file behind.
+    await insertExport(sql, { ...log, fileName, householdCount: 0, childCount: 0 });
+    if (role === "surveyor")
+      await markExported(sql, log.seq, selection, createCheckpoint(clock, progress));
     const furtherSheets = format === "xlsx" && (await prepareFurtherSheets(sql, log, selection));
     const { uri, keys, ...written } = await rowFiles.write(
       sql,
@@ -128,8 +133,7 @@ export function createExportService({ device: { clock, crypto }, db, areas, rowF
     );
     if (furtherSheets) await closeExtraSheets(sql, role);
     await markSent(sql, role, keys);
-    await insertExport(sql, { ...log, ...written });
-    if (role === "surveyor") await markExported(sql, log.seq, selection);
+    await updateExport(sql, log.id, written);
     if (plan.finalised)
       await updateExport(sql, log.id, {
         lockedCount: await lockUnchanged(sql, plan.repeatOf ?? log.seq),
