@@ -81,23 +81,23 @@ test("progress counts cells, and cancelling at any step leaves nothing done", as
   const before = await full.services.householdList.overview();
   const request = { format: "xlsx", finalise: true };
   const pages = [500, 1000, 1001];
+  const beforeTheFile = [0, 0, 0];
   const steps = [
-    0,
+    ...beforeTheFile,
     ...pages.map((rows) => 28 * rows),
     ...pages.map((rows) => 28 * 1001 + 5 * rows),
   ];
 
-  for (const cancelAt of steps) {
+  for (let cancelAt = 1; cancelAt <= steps.length; cancelAt++) {
     const controller = new AbortController();
     const seen = [];
     function onProgress({ done }) {
-      seen.push(done);
-      if (done === cancelAt) controller.abort();
+      if (seen.push(done) === cancelAt) controller.abort();
     }
     await expect(
       exportOf(full, request, { signal: controller.signal, onProgress }),
     ).rejects.toMatchObject({ code: "cancelled" });
-    expect(seen).toEqual(steps.filter((done) => done <= cancelAt));
+    expect(seen).toEqual(steps.slice(0, cancelAt));
   }
 
   expect(await full.services.householdList.overview()).toEqual(before);
