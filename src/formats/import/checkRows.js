@@ -36,8 +36,8 @@ function rejectShape(record) {
 }
 
 /** Most cells repeat the row above, and keep the value that it left in `values`. */
-function readChangedCells(cells, cellsAbove, readers, values) {
-  for (let index = WIDTH - 1; index >= 0; index--) {
+export function readChangedCells(cells, cellsAbove, readers, values) {
+  for (let index = readers.length - 1; index >= 0; index--) {
     const cell = cells[index];
     if (cell !== cellsAbove[index]) values[index] = readers[index](cell);
   }

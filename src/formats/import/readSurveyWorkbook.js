@@ -4,6 +4,7 @@ import { cleanText } from "../../utils/text.js";
 import { ABOUT_SHEET, readAbout } from "../about.js";
 import { readId } from "./cellReaders.js";
 import { typedText } from "./cellText.js";
+import { readChangedCells } from "./checkRows.js";
 import { createDateReaders } from "./dateCells.js";
 import { UNKNOWN_ORDER } from "./dateOrder.js";
 import { createLabelFinder } from "./labels.js";
@@ -35,10 +36,13 @@ function checkExtras(kind, records, options) {
   const readers = columns.map((column) =>
     column.list ? createLabelFinder(column) : (byKind[column.kind] ?? typedText),
   );
+  let cellsAbove = readers.map(() => null);
+  const values = [...cellsAbove];
   return records.map(({ cells, line }) => {
-    const values = readers.map((read, at) => read(cells[at]));
+    readChangedCells(cells, cellsAbove, readers, values);
+    cellsAbove = cells;
     if (values.includes(null)) throw refuse.alteredSheet(name, `Row ${line}`);
-    return values;
+    return values.slice();
   });
 }
 

@@ -1,22 +1,10 @@
 import { WORKSHEET_ROWS } from "../../config/limits.js";
 import { refuse } from "../import/refusals.js";
+import { plainRowPattern, ROW_END } from "./plainRows.js";
 import { readXml } from "./readXml.js";
-import { createTextGatherer, PLAIN_TEXT } from "./textGatherer.js";
+import { createTextGatherer } from "./textGatherer.js";
 
 const LAST_COLUMN = 16_383;
-
-const ROW_END = "</row>";
-const PLAIN_COLUMNS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ", "AA", "AB"];
-// Interpreted, this runs quicker than a question mark.
-const optional = (pattern) => `(?:${pattern}|)`;
-const plainCell = (letters) =>
-  `<c r="${letters}\\1"${optional(' s="\\d+"')}${optional(' t="(\\w+)"')}` +
-  `(?:><(?:v|is><t)>${PLAIN_TEXT}</(?:v|t></is)></c>|/>)`;
-/** Captures the row's number, and then the type and the text of each of `PLAIN_COLUMNS`. */
-const PLAIN_ROW = new RegExp(
-  `<row r="(\\d+)"(?: (?!r=)[\\w:]+="[^"<>]*")*>${PLAIN_COLUMNS.map(plainCell).map(optional).join("")}${ROW_END}`,
-  "y",
-);
 
 function columnOf(address) {
   let column = 0;
@@ -33,6 +21,7 @@ export function readSheet(file, entry, sharedText, onRows) {
   const rows = [];
   let cells = [];
   let line = 0;
+  let widest = 0;
   let isPastRows = false;
 
   function moveToRow(number) {
@@ -50,12 +39,14 @@ export function readSheet(file, entry, sharedText, onRows) {
 
   function endRow() {
     if (cells.length > 0) rows.push({ cells, line });
+    widest = Math.max(widest, cells.length);
     cells = [];
   }
 
   function readPlainRows(xml, at) {
-    PLAIN_ROW.lastIndex = at;
-    for (let row; (row = PLAIN_ROW.exec(xml)); at = PLAIN_ROW.lastIndex) {
+    const pattern = plainRowPattern(widest);
+    pattern.lastIndex = at;
+    for (let row; (row = pattern.exec(xml)); at = pattern.lastIndex) {
       moveToRow(row[1]);
       for (let column = 0, text = 3; text < row.length; column++, text += 2)
         if (row[text]) addCell(column, row[text - 1], row[text]);

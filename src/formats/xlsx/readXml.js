@@ -42,8 +42,12 @@ function createParserWithShortcut(handlers, { closing, read }) {
     },
   });
 
-  function write(xml) {
-    let at = 0;
+  // The start of the row or text that the last piece cut, while saxen stands just before it.
+  let cut = null;
+
+  function write(piece, isLast) {
+    const xml = (cut ?? "") + piece;
+    let at = cut === null ? 0 : read(xml, 0);
     for (let end; (end = xml.indexOf(closing, at)) >= 0; at = read(xml, at)) {
       parser.write(xml.slice(at, end));
       hasClosed = false;
@@ -52,7 +56,8 @@ function createParserWithShortcut(handlers, { closing, read }) {
       // Inside a comment, the same letters close nothing.
       if (!hasClosed) break;
     }
-    parser.write(xml.slice(at));
+    cut = at > 0 && hasClosed && !isLast ? xml.slice(at) : null;
+    if (cut === null) parser.write(xml.slice(at));
   }
 
   return { write, end: () => parser.end() };
@@ -72,8 +77,9 @@ export async function readXml(
   const parser = shortcut ? createParserWithShortcut(handlers, shortcut) : createParser(handlers);
   let [bytesRead, run] = [0, 0];
   await readEntry(file, entry, async (bytes) => {
-    parser.write(decoder.decode(bytes, { stream: true }));
-    run = (await afterPiece?.((bytesRead += bytes.length))) ? 0 : run + bytes.length;
+    bytesRead += bytes.length;
+    parser.write(decoder.decode(bytes, { stream: true }), bytesRead === entry.size);
+    run = (await afterPiece?.(bytesRead)) ? 0 : run + bytes.length;
     if (run > LONGEST_RUN) throw tooLong();
   });
   parser.end();

@@ -91,9 +91,18 @@ test("a row inside a comment is no row", async () => {
   ]);
 });
 
-test("no row is lost or repeated where one piece of the sheet ends and the next begins", async () => {
-  const rows = Array.from({ length: 5000 }, (_, at) => ({ line: at + 2, cells: [`রূপা ${at}`] }));
-  expect(await rowsOf(rows.map(({ line, cells }) => plainRow(line, cells[0])).join(""))).toEqual(
-    rows,
-  );
+test.each([
+  ["plain rows", (xml) => xml],
+  [
+    "every third row left to saxen, and the last",
+    (xml, at) => (at % 3 === 1 ? withoutShortcuts(xml) : xml),
+  ],
+  [
+    "a long comment between rows",
+    (xml, at) => (at === 2000 ? `${xml}<!--${xml.repeat(3000)}-->` : xml),
+  ],
+])("no row is lost or repeated where one piece of the sheet ends: %s", async (_, respell) => {
+  const rows = Array.from({ length: 5000 }, (_row, at) => ({ line: at + 2, cells: [`রূপা ${at}`] }));
+  const xml = rows.map(({ line, cells }) => plainRow(line, cells[0])).map(respell);
+  expect(await rowsOf(xml.join(""))).toEqual(rows);
 });
