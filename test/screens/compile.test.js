@@ -112,10 +112,10 @@ test("a file of another year is asked about before anything is stored", async ()
   await user.seeDetails({ "Rows rejected": 0 });
 });
 
-test("a pick's results count its own files, though the Files tab was opened before", async () => {
+test("a pick's results count its own files that went in, though the Files tab was opened before", async () => {
   const { user } = await withFileImported();
   await tapAll(user, "Files", "Compile");
-  await user.pickFiles("Import files", [FILE, FILE]);
+  await user.pickFiles("Import files", [FILE, FILE, { name: "scan.pdf", content: "%PDF-1.7" }]);
   await user.see("0 children added from 2 files");
   await user.seeNo(/another survey/);
 });

@@ -13,6 +13,7 @@ import { sumBy } from "../../../src/utils/sum.js";
 import { countOf } from "../../../src/utils/text.js";
 
 function Summary({ files, elsewhere, isCancelled }) {
+  const taken = files.filter(({ refusal }) => !refusal).length;
   const troubled = files.filter(needsLook).length;
   const others = countOf(elsewhere, "file");
   return (
@@ -32,7 +33,7 @@ function Summary({ files, elsewhere, isCancelled }) {
         <Notice hue="amber" text={`${countOf(troubled, "file")} with problems, listed first.`} />
       )}
       <WaitingCard />
-      <Text kind="label">{`${countOfChildren(sumBy(files, ({ accepted }) => accepted))} added from ${countOf(files.length, "file")}`}</Text>
+      <Text kind="label">{`${countOfChildren(sumBy(files, ({ accepted }) => accepted))} added from ${countOf(taken, "file")}`}</Text>
     </>
   );
 }
